@@ -1,0 +1,7 @@
+"""Production entry point: `uvicorn roundbook.main:app`."""
+
+from roundbook.app import create_app
+from roundbook.auth.mailer import SmtpMailer
+from roundbook.settings import Settings, SmtpSettings
+
+app = create_app(Settings(), SmtpMailer(SmtpSettings()))

@@ -1,0 +1,34 @@
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from roundbook.records.schemas.fields import BodyWeightKg
+from roundbook.schema import ApiModel, LocalDate, Name
+
+
+class ChecklistItem(ApiModel):
+    id: UUID
+    text: Name
+    is_done: bool
+
+
+class Camp(ApiModel):
+    name: Name
+    start_date: LocalDate
+    event_date: LocalDate
+    target_weight_kg: BodyWeightKg | None
+    competition_id: UUID | None
+    checklist: list[ChecklistItem] = Field(max_length=50)
+
+    @model_validator(mode="after")
+    def validate_date_order(self) -> Self:
+        if self.event_date <= self.start_date:
+            raise ValueError("eventDate must be after startDate")
+        return self
+
+
+class WeighIn(ApiModel):
+    camp_id: UUID
+    date: LocalDate
+    weight_kg: BodyWeightKg

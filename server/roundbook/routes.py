@@ -1,0 +1,16 @@
+"""Collects each feature's router."""
+
+from fastapi import APIRouter
+
+from roundbook.auth.router import router as auth_router
+from roundbook.errors import ErrorResponse
+from roundbook.health.router import router as health_router
+from roundbook.sync.router import router as sync_router
+
+api_router = APIRouter(
+    responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    generate_unique_id_function=lambda route: route.name,
+)
+api_router.include_router(auth_router)
+api_router.include_router(health_router)
+api_router.include_router(sync_router)

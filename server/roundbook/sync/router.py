@@ -1,0 +1,31 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from roundbook.auth.authentication import ClaimsDependency
+from roundbook.database import DatabaseDependency
+from roundbook.sync.pull import pull_changes
+from roundbook.sync.push import push_writes
+from roundbook.sync.schemas import MAX_SAFE_INTEGER, PullResponse, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.post("")
+def push_records(
+    body: PushRequest, claims: ClaimsDependency, database: DatabaseDependency
+) -> PushResponse:
+    """Applies each write that is newer than the stored record, in one transaction."""
+    with database.begin() as session:
+        return PushResponse(results=push_writes(session, claims.user_id, body.writes))
+
+
+@router.get("")
+def pull_records(
+    claims: ClaimsDependency,
+    database: DatabaseDependency,
+    cursor: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
+) -> PullResponse:
+    """Returns the records changed after `cursor`, oldest first."""
+    with database.begin() as session:
+        return pull_changes(session, claims.user_id, cursor)
