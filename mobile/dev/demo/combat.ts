@@ -1,0 +1,7 @@
+import type { RecordChange } from '@/domain/records/changes';
+
+import type { DemoContext } from './demo-context';
+
+export function buildCombatDemo(_context: DemoContext): RecordChange[] {
+  return [];
+}

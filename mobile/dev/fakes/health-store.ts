@@ -1,0 +1,7 @@
+import type { HealthStore } from '@/services/health-store';
+
+import type { Fake } from './fake';
+
+export function createFakeHealthStore(): Fake<HealthStore> {
+  return { panelActions: [] };
+}

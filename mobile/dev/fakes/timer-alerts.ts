@@ -1,0 +1,7 @@
+import type { TimerAlerts } from '@/services/timer-alerts';
+
+import type { Fake } from './fake';
+
+export function createFakeTimerAlerts(): Fake<TimerAlerts> {
+  return { panelActions: [] };
+}

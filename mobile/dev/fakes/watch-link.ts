@@ -1,0 +1,7 @@
+import type { WatchLink } from '@/services/watch-link';
+
+import type { Fake } from './fake';
+
+export function createFakeWatchLink(): Fake<WatchLink> {
+  return { panelActions: [] };
+}

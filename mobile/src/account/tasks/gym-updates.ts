@@ -1,0 +1,3 @@
+import type { AccountTask } from '../account';
+
+export const startGymUpdates: AccountTask = () => () => undefined;

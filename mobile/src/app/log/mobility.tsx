@@ -1,0 +1,1 @@
+export { MobilityLoggerScreen as default } from '@/screens/logger/mobility-logger-screen';

@@ -1,0 +1,1 @@
+export { TeamLoggerScreen as default } from '@/screens/logger/team-logger-screen';

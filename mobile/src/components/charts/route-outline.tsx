@@ -1,0 +1,3 @@
+import type { RouteMapComponent } from '@/services/route-map';
+
+export const RouteOutline: RouteMapComponent = () => null;

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Text } from '../text/text';
+
+export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Text variant="captionBold" color="amber" role="alert" style={styles.message}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.sm } });

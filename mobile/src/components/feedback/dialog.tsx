@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+
+import { colors, durations, radii, shadows, spacing } from '@/theme';
+
+import { Button } from '../controls/button';
+import { Text } from '../text/text';
+
+interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before an action that Undo cannot reverse. */
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: DialogProps): ReactElement {
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={durations.content}
+      animationOutTiming={durations.press}
+      backdropOpacity={1}
+      backdropTransitionOutTiming={durations.press}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={styles.backdrop} />
+      }
+      onBackButtonPress={onCancel}
+      statusBarTranslucent
+    >
+      <View style={styles.dialog}>
+        <Text variant="stat" role="heading">
+          {title}
+        </Text>
+        <Text color="muted" style={styles.message}>
+          {message}
+        </Text>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.modalScrim },
+  dialog: {
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+    boxShadow: shadows.floating,
+    gap: spacing.sm,
+  },
+  message: { marginBottom: spacing.md },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { SheetBody, type SheetLayout } from './sheet-body';
+import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+import { useSheetMotion } from './use-sheet-motion';
+
+export interface SheetFrameProps extends SheetHeaderProps {
+  children: ReactNode;
+  /** Pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  layout?: SheetLayout;
+  testID?: string;
+}
+
+/** The dark panel shared by routes, modals and the sign-in steps. */
+export function SheetFrame({
+  children,
+  footer,
+  layout = 'scroll',
+  testID,
+  ...header
+}: SheetFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { gesture, style } = useSheetMotion(header.onDismiss);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={layout !== 'scroll'}
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={header.onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View testID={testID} style={[styles.sheet, layout !== 'fit' && styles.full, style]}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false}>
+            <SheetHeader {...header} />
+          </View>
+        </GestureDetector>
+        <SheetBody layout={layout} footer={footer}>
+          {children}
+        </SheetBody>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+    overflow: 'hidden',
+  },
+  full: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme';
+
+/** A virtualized list for a sheet with `layout="fill"`. */
+export function SheetList<Item>(props: FlashListProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      // By default the list keeps its first visible row, which hides rows added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      {...props}
+    />
+  );
+}

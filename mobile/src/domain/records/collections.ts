@@ -1,0 +1,47 @@
+import { findPartitionIndex } from '@/domain/collections/sorted-search';
+import type { Entity, RecordType } from '@/types/records';
+
+import type { RecordChange } from './changes';
+import { RECORD_REGISTRY } from './registry';
+
+type CollectionItem<T extends RecordType> = T extends 'route' ? { id: string } : Entity<T>;
+
+/** Every record of an account, each type sorted as the registry defines. */
+export type Collections = { [T in RecordType]: readonly CollectionItem<T>[] };
+
+export function getSortKey<T extends RecordType>(type: T, entity: Entity<T>): string {
+  return (RECORD_REGISTRY[type].getSortKey?.(entity) ?? '') + entity.id;
+}
+
+export function sortEntities(type: RecordType, entities: readonly Entity[]): Entity[] {
+  return entities
+    .map((entity) => ({ entity, key: getSortKey(type, entity) }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1))
+    .map(({ entity }) => entity);
+}
+
+/** Inserts by binary search, so a save does not sort the whole log again. */
+function insertEntities(type: RecordType, sorted: Entity[], additions: Entity[]): Entity[] {
+  for (const addition of sortEntities(type, additions)) {
+    const key = getSortKey(type, addition);
+    const index = findPartitionIndex(sorted, (entity) => getSortKey(type, entity) < key);
+    sorted.splice(index, 0, addition);
+  }
+  return sorted;
+}
+
+/** Collections without a change keep their identity, so their selectors stay memoized. */
+export function applyChanges(collections: Collections, changes: RecordChange[]): Collections {
+  const updated: Record<RecordType, readonly { id: string }[]> = { ...collections };
+  for (const type of new Set(changes.map((change) => change.type))) {
+    const entitiesById = new Map(
+      changes.filter((change) => change.type === type).map(({ id, entity }) => [id, entity]),
+    );
+    const unchanged = updated[type].filter(({ id }) => !entitiesById.has(id));
+    const additions = [...entitiesById.values()]
+      .filter((entity) => entity !== null)
+      .map((entity) => (RECORD_REGISTRY[type].isLazy ? { id: entity.id } : entity));
+    updated[type] = insertEntities(type, unchanged as Entity[], additions as Entity[]);
+  }
+  return updated as Collections;
+}

@@ -1,0 +1,3 @@
+import type { HealthStore } from '@/services/health-store';
+
+export const healthStore: HealthStore = {};

@@ -1,0 +1,3 @@
+import type { Shortcuts } from '@/services/shortcuts';
+
+export const shortcuts: Shortcuts = {};

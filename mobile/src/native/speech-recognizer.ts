@@ -1,0 +1,3 @@
+import type { SpeechRecognizer } from '@/services/speech-recognizer';
+
+export const speechRecognizer: SpeechRecognizer = {};

@@ -1,0 +1,3 @@
+import type { TimerAlerts } from '@/services/timer-alerts';
+
+export const timerAlerts: TimerAlerts = {};

@@ -1,0 +1,3 @@
+import type { WatchLink } from '@/services/watch-link';
+
+export const watchLink: WatchLink = {};

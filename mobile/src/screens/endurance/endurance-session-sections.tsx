@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import type { TrainingSession } from '@/types/records';
+export function EnduranceSessionSections(_props: {
+  session: TrainingSession;
+}): ReactElement | null {
+  return null;
+}

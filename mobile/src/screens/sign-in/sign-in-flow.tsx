@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SignInFlow(_props: { expiredEmail?: string }): ReactElement | null {
+  return null;
+}

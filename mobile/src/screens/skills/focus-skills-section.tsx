@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function FocusSkillsSection(_props: { art: string }): ReactElement | null {
+  return null;
+}

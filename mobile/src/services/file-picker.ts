@@ -1,0 +1,11 @@
+export interface PickedFile {
+  name: string;
+  /** Known before reading, so an oversized file is refused at once. */
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Resolves to an empty list when the athlete cancels. */
+  pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
+}

@@ -1,0 +1,177 @@
+import { Mutex } from 'es-toolkit';
+
+import { formatRecordKey, type RecordChange } from '@/domain/records/changes';
+import { type Collections, sortEntities } from '@/domain/records/collections';
+import { RECORD_TYPES } from '@/domain/records/registry';
+import type { Entity, RecordKey, RecordType } from '@/types/records';
+
+import { migrateDatabase } from './migrations';
+import {
+  clearQueueError,
+  deleteQueueEntries,
+  insertQueueEntries,
+  type QueueEntry,
+  recordFailedAttempt,
+  selectPendingVersions,
+  selectQueueEntries,
+} from './queue-table';
+import {
+  type RecordVersion,
+  selectDeletedIds,
+  selectEntities,
+  selectEntity,
+  selectTimestamps,
+  upsertVersions,
+  type VersionKey,
+} from './record-table';
+import { runInTransaction, type SqlDatabase } from './sql-database';
+
+export interface Commit {
+  changes: RecordChange[];
+  queue: QueueEntry[];
+  origin: 'local' | 'server';
+}
+
+/** One account's records and write queue. Operations run one at a time. */
+export class RecordRepository {
+  /** Called after each transaction, in commit order. */
+  onCommit?: (commit: Commit) => void;
+  private readonly mutex = new Mutex();
+
+  private constructor(private readonly database: SqlDatabase) {}
+
+  static async open(database: SqlDatabase): Promise<RecordRepository> {
+    await migrateDatabase(database);
+    return new RecordRepository(database);
+  }
+
+  close(): Promise<void> {
+    return this.runExclusively(() => this.database.closeAsync());
+  }
+
+  async readCollections(): Promise<Collections> {
+    const collections: Partial<Record<RecordType, Entity[]>> = {};
+    for (const type of RECORD_TYPES) {
+      const entities = await this.runExclusively(() => selectEntities(this.database, type));
+      collections[type] = sortEntities(type, entities);
+    }
+    return collections as Collections;
+  }
+
+  readEntity<T extends RecordType>(type: T, id: string): Promise<Entity<T> | null> {
+    return this.runExclusively(
+      () => selectEntity(this.database, { type, id }) as Promise<Entity<T> | null>,
+    );
+  }
+
+  readDeletedIds(type: RecordType): Promise<string[]> {
+    return this.runExclusively(() => selectDeletedIds(this.database, type));
+  }
+
+  readQueue(): Promise<QueueEntry[]> {
+    return this.runExclusively(() => selectQueueEntries(this.database));
+  }
+
+  readPendingVersions(maxCount: number, maxBytes: number): Promise<RecordVersion[]> {
+    return this.runExclusively(() => selectPendingVersions(this.database, maxCount, maxBytes));
+  }
+
+  async readSyncState(): Promise<{ cursor: number; hasCompletedPull: boolean }> {
+    const [row] = await this.runExclusively(() =>
+      this.database.getAllAsync<{ cursor: number; has_completed_pull: number }>(
+        'SELECT * FROM sync_state',
+        [],
+      ),
+    );
+    return { cursor: row.cursor, hasCompletedPull: row.has_completed_pull === 1 };
+  }
+
+  /** Stores `changes` and their queue entries, all or nothing. */
+  writeChanges(
+    changes: RecordChange[],
+    nowMs: number,
+    onProgress?: (fraction: number) => void,
+  ): Promise<void> {
+    return this.commit('local', async () => {
+      const stored = await selectTimestamps(this.database, changes);
+      const versions = changes.map((change) => {
+        // An edit must beat the version it was made from, even when the clock is wrong.
+        const previousMs = stored.get(formatRecordKey(change))?.updatedAt ?? 0;
+        return { ...change, updatedAt: Math.max(change.timestampMs ?? nowMs, previousMs + 1) };
+      });
+      await upsertVersions(this.database, versions, onProgress);
+      await insertQueueEntries(this.database, versions);
+      return changes;
+    });
+  }
+
+  /** `serverVersions` are the records that the server kept in place of stale writes. */
+  acknowledgeWrites(sent: VersionKey[], serverVersions: RecordVersion[]): Promise<void> {
+    return this.commit('server', async () => {
+      const changes = await this.storeServerVersions(serverVersions);
+      await deleteQueueEntries(this.database, sent);
+      return changes;
+    });
+  }
+
+  /** Moves each write to the back of the queue. One with an `error` waits for a retry or edit. */
+  recordFailedWrites(failures: { key: VersionKey; error: string | null }[]): Promise<void> {
+    return this.commit('server', async () => {
+      for (const { key, error } of failures) await recordFailedAttempt(this.database, key, error);
+      return [];
+    });
+  }
+
+  retryWrite(key: RecordKey): Promise<void> {
+    return this.commit('local', async () => {
+      await clearQueueError(this.database, key);
+      return [];
+    });
+  }
+
+  applyPulledPage(versions: RecordVersion[], cursor: number, isLastPage: boolean): Promise<void> {
+    return this.commit('server', async () => {
+      await this.database.runAsync(
+        'UPDATE sync_state SET cursor = ?, has_completed_pull = max(has_completed_pull, ?)',
+        [cursor, Number(isLastPage)],
+      );
+      return this.storeServerVersions(versions);
+    });
+  }
+
+  private async storeServerVersions(versions: RecordVersion[]): Promise<RecordVersion[]> {
+    const stored = await selectTimestamps(this.database, versions);
+    const accepted = versions.filter((version) => {
+      const local = stored.get(formatRecordKey(version));
+      if (!local) return true;
+      // Without a queued write, an equal timestamp is this phone's own write coming back.
+      if (local.queuedAt === null) return version.updatedAt !== local.updatedAt;
+      return version.updatedAt >= local.queuedAt;
+    });
+    await upsertVersions(this.database, accepted);
+    await deleteQueueEntries(
+      this.database,
+      accepted.flatMap((version) => stored.get(formatRecordKey(version)) ?? []),
+    );
+    return accepted;
+  }
+
+  private commit(origin: Commit['origin'], write: () => Promise<RecordChange[]>): Promise<void> {
+    return this.runExclusively(async () => {
+      const result = await runInTransaction(this.database, async () => ({
+        changes: await write(),
+        queue: await selectQueueEntries(this.database),
+      }));
+      this.onCommit?.({ ...result, origin });
+    });
+  }
+
+  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    await this.mutex.acquire();
+    try {
+      return await operation();
+    } finally {
+      this.mutex.release();
+    }
+  }
+}

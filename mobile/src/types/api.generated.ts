@@ -1,0 +1,1308 @@
+// Generated from server/openapi.json by `npm run api:generate`. Do not edit.
+export interface paths {
+    "/auth/request-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Request Code
+         * @description Emails a sign-in code. The response is the same whether or not the account exists.
+         */
+        post: operations["request_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verify Code
+         * @description Exchanges a code for a session token, creating the account on first use.
+         */
+        post: operations["verify_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Sign Out
+         * @description Revokes the bearer token.
+         */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Health
+         * @description Responds 200 when the database answers, and 503 otherwise.
+         */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Pull Records
+         * @description Returns the records changed after `cursor`, oldest first.
+         */
+        get: operations["pull_records"];
+        put?: never;
+        /**
+         * Push Records
+         * @description Applies each write that is newer than the stored record, in one transaction.
+         */
+        post: operations["push_records"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** Absence */
+        Absence: {
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /**
+             * Reason
+             * @enum {string}
+             */
+            reason: "vacation" | "planned" | "other";
+        };
+        /** AbsenceRecord */
+        AbsenceRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "absence";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Absence"] | null;
+        };
+        /**
+         * Attire
+         * @enum {string}
+         */
+        Attire: "gi" | "no_gi";
+        /**
+         * Belt
+         * @description One promotion: a new rank, or a stripe or degree on the rank already held.
+         */
+        Belt: {
+            /** Art */
+            art: string;
+            /** Ranksystem */
+            rankSystem: string;
+            /**
+             * Rank
+             * @description A key in the rank system, or the name of a custom rank.
+             */
+            rank: string;
+            /** Customcolor */
+            customColor: string | null;
+            /** Stripecount */
+            stripeCount: number;
+            /**
+             * Awardedat
+             * Format: date
+             */
+            awardedAt: string;
+            /** Instructor */
+            instructor: string;
+            /** Academy */
+            academy: string;
+            /** Note */
+            note: string;
+        };
+        /** BeltRecord */
+        BeltRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "belt";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Belt"] | null;
+        };
+        /** Camp */
+        Camp: {
+            /** Name */
+            name: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Eventdate
+             * Format: date
+             */
+            eventDate: string;
+            /** Targetweightkg */
+            targetWeightKg: number | null;
+            /** Competitionid */
+            competitionId: string | null;
+            /** Checklist */
+            checklist: components["schemas"]["ChecklistItem"][];
+        };
+        /** CampRecord */
+        CampRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "camp";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Camp"] | null;
+        };
+        /** ChecklistItem */
+        ChecklistItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Text */
+            text: string;
+            /** Isdone */
+            isDone: boolean;
+        };
+        /** CoachMessage */
+        CoachMessage: {
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "user" | "coach";
+            /** Text */
+            text: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** CoachMessageRecord */
+        CoachMessageRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "coachMessage";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["CoachMessage"] | null;
+        };
+        /** CodeRequest */
+        CodeRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+        };
+        /** Competition */
+        Competition: {
+            /** Name */
+            name: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Location */
+            location: string;
+            /** Art */
+            art: string;
+            /** Ruleset */
+            ruleset: string;
+            /** Notes */
+            notes: string;
+            /** Entries */
+            entries: components["schemas"]["CompetitionEntry"][];
+        };
+        /** CompetitionEntry */
+        CompetitionEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Division */
+            division: string;
+            attire: components["schemas"]["Attire"] | null;
+            /** Agegroup */
+            ageGroup: string;
+            /** Rank */
+            rank: string;
+            /** Weightclass */
+            weightClass: string;
+            /** Weightlimitkg */
+            weightLimitKg: number | null;
+            /** Weighinkg */
+            weighInKg: number | null;
+            /** Placement */
+            placement: number | null;
+            /** Result */
+            result: string;
+            /** Matches */
+            matches: components["schemas"]["CompetitionMatch"][];
+        };
+        /** CompetitionMatch */
+        CompetitionMatch: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Opponent */
+            opponent: string;
+            /** Stage */
+            stage: string;
+            /**
+             * Outcome
+             * @enum {string}
+             */
+            outcome: "win" | "loss" | "draw" | "no_contest" | "bye" | "walkover";
+            /** Method */
+            method: string | null;
+            /**
+             * Technique
+             * @description The finishing technique.
+             */
+            technique: string | null;
+            /** Ownscore */
+            ownScore: number | null;
+            /** Opponentscore */
+            opponentScore: number | null;
+            /** Endround */
+            endRound: number | null;
+            /** Endtimesec */
+            endTimeSec: number | null;
+            /** Notes */
+            notes: string;
+            /** Videourl */
+            videoUrl: string | null;
+        };
+        /** CompetitionRecord */
+        CompetitionRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "competition";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Competition"] | null;
+        };
+        /** Credentials */
+        Credentials: {
+            /** Token */
+            token: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Email */
+            email: string;
+        };
+        /**
+         * Discipline
+         * @enum {string}
+         */
+        Discipline: "bjj" | "mma" | "muay_thai" | "boxing" | "wrestling" | "strength" | "running" | "cycling" | "swimming" | "mobility" | "team_sport" | "other";
+        /**
+         * DistanceUnit
+         * @enum {string}
+         */
+        DistanceUnit: "km" | "mi" | "m" | "yd";
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /** Issues */
+            issues?: components["schemas"]["ValidationIssue"][] | null;
+            /** Retryaftersec */
+            retryAfterSec?: number | null;
+        };
+        /**
+         * Exercise
+         * @description A custom exercise. The built-in catalogue ships with the app.
+         */
+        Exercise: {
+            /** Name */
+            name: string;
+            /** Musclegroup */
+            muscleGroup: string;
+            /** Equipment */
+            equipment: string;
+            kind: components["schemas"]["ExerciseKind"];
+            /** Instructions */
+            instructions: string;
+        };
+        /**
+         * ExerciseKind
+         * @enum {string}
+         */
+        ExerciseKind: "weighted" | "bodyweight" | "assisted" | "timed" | "distance";
+        /** ExerciseRecord */
+        ExerciseRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "exercise";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Exercise"] | null;
+        };
+        /** HealthCheckResponse */
+        HealthCheckResponse: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "ok";
+        };
+        /** HealthReading */
+        HealthReading: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Metric
+             * @enum {string}
+             */
+            metric: "sleep_min" | "hrv_sdnn_ms" | "hrv_rmssd_ms" | "resting_hr";
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "manual" | "healthkit" | "health_connect";
+            /** Value */
+            value: number;
+        };
+        /** HealthReadingRecord */
+        HealthReadingRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "healthReading";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["HealthReading"] | null;
+        };
+        /**
+         * ImportSource
+         * @enum {string}
+         */
+        ImportSource: "strava" | "hevy" | "strong" | "fitbod" | "garmin";
+        /** Injury */
+        Injury: {
+            /** Bodypart */
+            bodyPart: string;
+            /**
+             * Region
+             * @description The body map region, such as head or knee.
+             */
+            region: string | null;
+            /** Side */
+            side: ("left" | "right" | "both") | null;
+            /**
+             * Startedat
+             * Format: date
+             */
+            startedAt: string;
+            /** Resolvedat */
+            resolvedAt: string | null;
+            /** Painhistory */
+            painHistory: components["schemas"]["PainEntry"][];
+            /** Notes */
+            notes: string;
+        };
+        /** InjuryRecord */
+        InjuryRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "injury";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Injury"] | null;
+        };
+        /** IntervalBlock */
+        IntervalBlock: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "warmup" | "repeat" | "cooldown";
+            /** Repeatcount */
+            repeatCount: number;
+            work: components["schemas"]["IntervalStep"];
+            recovery: components["schemas"]["IntervalStep"] | null;
+        };
+        /** IntervalStep */
+        IntervalStep: {
+            /** Durationsec */
+            durationSec: number | null;
+            /** Distancem */
+            distanceM: number | null;
+        };
+        /** PainEntry */
+        PainEntry: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Pain */
+            pain: number;
+        };
+        /** Partner */
+        Partner: {
+            /** Name */
+            name: string;
+            /** Ranksystem */
+            rankSystem: string | null;
+            /** Rank */
+            rank: string | null;
+            /** Note */
+            note: string;
+        };
+        /** PartnerRecord */
+        PartnerRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "partner";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Partner"] | null;
+        };
+        /** Profile */
+        Profile: {
+            /** Displayname */
+            displayName: string;
+            /** Birthyear */
+            birthYear: number | null;
+            /** Maxhr */
+            maxHr: number | null;
+            /** Restinghr */
+            restingHr: number | null;
+            /**
+             * Unitsystem
+             * @enum {string}
+             */
+            unitSystem: "metric" | "imperial";
+            /** Disciplines */
+            disciplines: components["schemas"]["Discipline"][];
+            /** Importsources */
+            importSources: components["schemas"]["ImportSource"][];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** ProfileRecord */
+        ProfileRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "profile";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Profile"] | null;
+        };
+        /** PullResponse */
+        PullResponse: {
+            /** Changes */
+            changes: (components["schemas"]["AbsenceRecord"] | components["schemas"]["BeltRecord"] | components["schemas"]["CampRecord"] | components["schemas"]["CoachMessageRecord"] | components["schemas"]["CompetitionRecord"] | components["schemas"]["ExerciseRecord"] | components["schemas"]["HealthReadingRecord"] | components["schemas"]["InjuryRecord"] | components["schemas"]["PartnerRecord"] | components["schemas"]["ProfileRecord"] | components["schemas"]["RouteRecord"] | components["schemas"]["TrainingSessionRecord"] | components["schemas"]["SessionShareRecord"] | components["schemas"]["SkillRecord"] | components["schemas"]["SyncStatusRecord"] | components["schemas"]["TemplateRecord"] | components["schemas"]["WeighInRecord"])[];
+            /** Cursor */
+            cursor: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** PushRequest */
+        PushRequest: {
+            /** Writes */
+            writes: (components["schemas"]["AbsenceRecord"] | components["schemas"]["BeltRecord"] | components["schemas"]["CampRecord"] | components["schemas"]["CoachMessageRecord"] | components["schemas"]["CompetitionRecord"] | components["schemas"]["ExerciseRecord"] | components["schemas"]["HealthReadingRecord"] | components["schemas"]["InjuryRecord"] | components["schemas"]["PartnerRecord"] | components["schemas"]["ProfileRecord"] | components["schemas"]["RouteRecord"] | components["schemas"]["TrainingSessionRecord"] | components["schemas"]["SessionShareRecord"] | components["schemas"]["SkillRecord"] | components["schemas"]["SyncStatusRecord"] | components["schemas"]["TemplateRecord"] | components["schemas"]["WeighInRecord"])[];
+        };
+        /** PushResponse */
+        PushResponse: {
+            /** Results */
+            results: components["schemas"]["WriteResult"][];
+        };
+        /** Round */
+        Round: {
+            /** Worksec */
+            workSec: number;
+            /** Restsec */
+            restSec: number;
+            /** Avghr */
+            avgHr: number | null;
+        };
+        /**
+         * Route
+         * @description The track of the session with the same id.
+         */
+        Route: {
+            /**
+             * Startat
+             * Format: date-time
+             */
+            startAt: string;
+            /**
+             * Points
+             * @description Latitude, longitude, elevation in metres and seconds since startAt.
+             */
+            points: [
+                number,
+                number,
+                number | null,
+                number | null
+            ][];
+        };
+        /** RouteRecord */
+        RouteRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "route";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Route"] | null;
+        };
+        /** SessionExercise */
+        SessionExercise: {
+            /** Exerciseid */
+            exerciseId: string;
+            /**
+             * Name
+             * @description Shown when the exercise is missing from the catalogue.
+             */
+            name: string;
+            kind: components["schemas"]["ExerciseKind"];
+            /** Notes */
+            notes: string;
+            /** Sets */
+            sets: components["schemas"]["StrengthSet"][];
+        };
+        /**
+         * SessionShare
+         * @description Makes the session with the same id visible to one gym.
+         */
+        SessionShare: {
+            /**
+             * Gymid
+             * Format: uuid
+             */
+            gymId: string;
+        };
+        /** SessionShareRecord */
+        SessionShareRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "sessionShare";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["SessionShare"] | null;
+        };
+        /**
+         * SessionType
+         * @enum {string}
+         */
+        SessionType: "class" | "drilling" | "sparring" | "pads" | "bag" | "open_mat" | "competition";
+        /** Skill */
+        Skill: {
+            /** Art */
+            art: string;
+            /** Name */
+            name: string;
+            /** Category */
+            category: string;
+            /** Levelhistory */
+            levelHistory: components["schemas"]["SkillLevelChange"][];
+            /** Notes */
+            notes: string;
+            /** Videourl */
+            videoUrl: string | null;
+            /** Isfocus */
+            isFocus: boolean;
+        };
+        /** SkillLevelChange */
+        SkillLevelChange: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Level */
+            level: number;
+        };
+        /** SkillRecord */
+        SkillRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "skill";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Skill"] | null;
+        };
+        /** SparringNote */
+        SparringNote: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Partnerid */
+            partnerId: string | null;
+            /**
+             * Partnername
+             * @description Shown when the partner record is missing.
+             */
+            partnerName: string;
+            /** Roundcount */
+            roundCount: number;
+            /** Text */
+            text: string;
+            /**
+             * Landed
+             * @description One item for each time it landed.
+             */
+            landed: string[];
+            /** Conceded */
+            conceded: string[];
+            /** Troublepositions */
+            troublePositions: string[];
+            /** Contactlevel */
+            contactLevel: ("light" | "medium" | "hard") | null;
+        };
+        /** StrengthSet */
+        StrengthSet: {
+            /** Reps */
+            reps: number | null;
+            /**
+             * Weightkg
+             * @description The assistance, for assisted exercises.
+             */
+            weightKg: number;
+            /** Rpe */
+            rpe: number | null;
+            /** Iswarmup */
+            isWarmup: boolean;
+            /** Durationsec */
+            durationSec: number | null;
+            /** Distancem */
+            distanceM: number | null;
+        };
+        /**
+         * SyncStatus
+         * @description The last health store run of one device.
+         */
+        SyncStatus: {
+            /**
+             * Kind
+             * @constant
+             */
+            kind: "health";
+            /**
+             * Lastrunat
+             * Format: date-time
+             */
+            lastRunAt: string;
+            /** Lasterror */
+            lastError: string | null;
+        };
+        /** SyncStatusRecord */
+        SyncStatusRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "syncStatus";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["SyncStatus"] | null;
+        };
+        /** Template */
+        Template: {
+            /** Name */
+            name: string;
+            /** Items */
+            items: components["schemas"]["TemplateItem"][];
+        };
+        /** TemplateItem */
+        TemplateItem: {
+            /** Exerciseid */
+            exerciseId: string;
+            /** Sets */
+            sets: number;
+            /** Reps */
+            reps: number | null;
+        };
+        /** TemplateRecord */
+        TemplateRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "template";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["Template"] | null;
+        };
+        /** TrainingSession */
+        TrainingSession: {
+            discipline: components["schemas"]["Discipline"];
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "manual" | "voice" | "watch" | "health" | "csv_strava" | "csv_hevy" | "csv_strong" | "csv_fitbod" | "csv_garmin";
+            /** Externalid */
+            externalId: string | null;
+            /**
+             * Mergedids
+             * @description Duplicates merged into this one.
+             */
+            mergedIds: string[];
+            /**
+             * Startat
+             * Format: date-time
+             */
+            startAt: string;
+            /**
+             * Utcoffsetmin
+             * @description Offset where it took place.
+             */
+            utcOffsetMin: number;
+            /**
+             * Localdate
+             * Format: date
+             */
+            localDate: string;
+            /** Durationmin */
+            durationMin: number;
+            /** Intensity */
+            intensity: number | null;
+            /** Load */
+            load: number;
+            /** Routinename */
+            routineName: string | null;
+            /**
+             * Activityname
+             * @description The sport of a team or other session.
+             */
+            activityName: string | null;
+            /** Notes */
+            notes: string;
+            /** Tags */
+            tags: string[];
+            sessionType: components["schemas"]["SessionType"] | null;
+            attire: components["schemas"]["Attire"] | null;
+            /** Rounds */
+            rounds: components["schemas"]["Round"][];
+            /** Techniques */
+            techniques: string[];
+            /** Sparringnotes */
+            sparringNotes: components["schemas"]["SparringNote"][];
+            /** Competitionid */
+            competitionId: string | null;
+            /** Exercises */
+            exercises: components["schemas"]["SessionExercise"][];
+            /** Distancem */
+            distanceM: number | null;
+            distanceUnit: components["schemas"]["DistanceUnit"] | null;
+            /**
+             * Movingsec
+             * @description Exact time, for pace.
+             */
+            movingSec: number | null;
+            /** Intervals */
+            intervals: components["schemas"]["IntervalBlock"][];
+            /** Avghr */
+            avgHr: number | null;
+            /** Hrzonesec */
+            hrZoneSec: number[] | null;
+        };
+        /** TrainingSessionRecord */
+        TrainingSessionRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "session";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["TrainingSession"] | null;
+        };
+        /** ValidationIssue */
+        ValidationIssue: {
+            /** Path */
+            path: (string | number)[];
+            /** Message */
+            message: string;
+        };
+        /** VerifyRequest */
+        VerifyRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Code */
+            code: string;
+        };
+        /** WeighIn */
+        WeighIn: {
+            /**
+             * Campid
+             * Format: uuid
+             */
+            campId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Weightkg */
+            weightKg: number;
+        };
+        /** WeighInRecord */
+        WeighInRecord: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "weighIn";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * @description Unix time in milliseconds.
+             */
+            updatedAt: number;
+            data: components["schemas"]["WeighIn"] | null;
+        };
+        /** WriteResult */
+        WriteResult: {
+            /** Type */
+            type: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "applied" | "stale";
+            /**
+             * Current
+             * @description The stored record, when stale.
+             */
+            current?: (components["schemas"]["AbsenceRecord"] | components["schemas"]["BeltRecord"] | components["schemas"]["CampRecord"] | components["schemas"]["CoachMessageRecord"] | components["schemas"]["CompetitionRecord"] | components["schemas"]["ExerciseRecord"] | components["schemas"]["HealthReadingRecord"] | components["schemas"]["InjuryRecord"] | components["schemas"]["PartnerRecord"] | components["schemas"]["ProfileRecord"] | components["schemas"]["RouteRecord"] | components["schemas"]["TrainingSessionRecord"] | components["schemas"]["SessionShareRecord"] | components["schemas"]["SkillRecord"] | components["schemas"]["SyncStatusRecord"] | components["schemas"]["TemplateRecord"] | components["schemas"]["WeighInRecord"]) | null;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    request_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerifyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Credentials"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthCheckResponse"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    pull_records: {
+        parameters: {
+            query?: {
+                cursor?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PullResponse"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    push_records: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushResponse"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

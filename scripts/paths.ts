@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
