@@ -34,17 +34,18 @@ export async function createSignedInServices({
   return services;
 }
 
-let accountManager;
+const managers = [];
 
 afterEach(async () => {
-  const state = accountManager?.getState();
-  if (state?.status === 'signedIn') await state.account.close();
+  // Signing out stops each account's timers, which were set before renderRouter faked them.
+  jest.useRealTimers();
+  await act(() => Promise.all(managers.splice(0).map((manager) => manager.signOut())));
 });
 
 /** Renders the real routes at `path`. Reusing `services` is a restart of the app. */
 export async function renderAppWith(services, path = '/') {
   const manager = new AccountManager(services);
-  accountManager = manager;
+  managers.push(manager);
   await manager.restore();
   const wrapper = ({ children }) => (
     <AppProviders accountManager={manager}>{children}</AppProviders>
