@@ -98,6 +98,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("art", sa.Text(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("event_date", sa.Date(), nullable=False),
         sa.Column("target_weight_kg", sa.Double(), nullable=True),
@@ -172,6 +173,7 @@ def upgrade() -> None:
         sa.Column("side", sa.Text(), nullable=True),
         sa.Column("started_at", sa.Date(), nullable=False),
         sa.Column("resolved_at", sa.Date(), nullable=True),
+        sa.Column("past_resolutions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("pain_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(

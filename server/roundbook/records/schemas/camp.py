@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from roundbook.records.schemas.fields import BodyWeightKg
-from roundbook.schema import ApiModel, LocalDate, Name
+from roundbook.schema import ApiModel, CatalogKey, LocalDate, Name
 
 
 class ChecklistItem(ApiModel):
@@ -15,6 +15,7 @@ class ChecklistItem(ApiModel):
 
 class Camp(ApiModel):
     name: Name
+    art: CatalogKey
     start_date: LocalDate
     event_date: LocalDate
     target_weight_kg: BodyWeightKg | None
