@@ -1,0 +1,78 @@
+import { createId } from '@/domain/records/ids';
+import type { Competition, Schemas } from '@/types/records';
+
+export type CompetitionEntry = Schemas['CompetitionEntry'];
+export type CompetitionMatch = Schemas['CompetitionMatch'];
+export type MatchOutcome = CompetitionMatch['outcome'];
+
+export function buildEntry(fields: Partial<CompetitionEntry> = {}): CompetitionEntry {
+  return {
+    id: createId(),
+    division: '',
+    attire: null,
+    ageGroup: '',
+    rank: '',
+    weightClass: '',
+    weightLimitKg: null,
+    weighInKg: null,
+    placement: null,
+    result: '',
+    matches: [],
+    ...fields,
+  };
+}
+
+export function buildMatch(fields: Partial<CompetitionMatch> = {}): CompetitionMatch {
+  return {
+    id: createId(),
+    opponent: '',
+    stage: '',
+    outcome: 'win',
+    method: null,
+    technique: null,
+    ownScore: null,
+    opponentScore: null,
+    endRound: null,
+    endTimeSec: null,
+    notes: '',
+    videoUrl: null,
+    ...fields,
+  };
+}
+
+function upsertById<Item extends { id: string }>(items: readonly Item[], item: Item): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map((existing) => (existing.id === item.id ? item : existing))
+    : [...items, item];
+}
+
+export function upsertEntry(competition: Competition, entry: CompetitionEntry): Competition {
+  return { ...competition, entries: upsertById(competition.entries, entry) };
+}
+
+export function removeEntry(competition: Competition, entryId: string): Competition {
+  return { ...competition, entries: competition.entries.filter(({ id }) => id !== entryId) };
+}
+
+export function removeMatch(competition: Competition, matchId: string): Competition {
+  const entries = competition.entries.map((entry) => ({
+    ...entry,
+    matches: entry.matches.filter(({ id }) => id !== matchId),
+  }));
+  return { ...competition, entries };
+}
+
+/** Moves `match` out of any other entry. An unknown `entryId` adds an entry without a division. */
+export function upsertMatch(
+  competition: Competition,
+  entryId: string | null,
+  match: CompetitionMatch,
+): Competition {
+  const entry = competition.entries.find(({ id }) => id === entryId) ?? buildEntry();
+  const matches = upsertById(entry.matches, match);
+  return upsertEntry(removeMatch(competition, match.id), { ...entry, matches });
+}
+
+export function listMatches(competition: Competition): CompetitionMatch[] {
+  return competition.entries.flatMap(({ matches }) => matches);
+}

@@ -1,0 +1,53 @@
+import { formatCount } from '@/domain/text/numbers';
+import { formatOrdinal } from '@/domain/text/ordinal';
+import type { Belt } from '@/types/records';
+
+import {
+  BELT_COLOR_NAMES,
+  buildRank,
+  type Rank,
+  RANK_SYSTEMS,
+  type RankSystem,
+} from './rank-catalog';
+
+export const CUSTOM_RANK_SYSTEM = 'custom';
+const CUSTOM_MAX_STRIPE_COUNT = 4;
+
+/** Empty for an art without ranks. The first one is the default. */
+export function listRankSystems(art: string): RankSystem[] {
+  return RANK_SYSTEMS.filter((system) => system.art === art);
+}
+
+export function listRanks(rankSystem: string | null): Rank[] {
+  return RANK_SYSTEMS.find(({ key }) => key === rankSystem)?.ranks ?? [];
+}
+
+export function findRank(rankSystem: string | null, rankKey: string | null): Rank | undefined {
+  return listRanks(rankSystem).find(({ key }) => key === rankKey);
+}
+
+/** A rank that is not in the catalogue is custom: `belt.rank` is its name. */
+export function resolveRank(belt: Pick<Belt, 'rankSystem' | 'rank' | 'customColor'>): Rank {
+  return (
+    findRank(belt.rankSystem, belt.rank) ??
+    buildRank(BELT_COLOR_NAMES.find((name) => name === belt.customColor) ?? 'grey', {
+      key: belt.rank,
+      name: belt.rank,
+      title: belt.rank,
+      maxStripeCount: CUSTOM_MAX_STRIPE_COUNT,
+    })
+  );
+}
+
+/** What is held: "3 stripes", "2nd degree" or "1st dan". null without stripes. */
+export function formatStripeCount({ stripeKind }: Rank, stripeCount: number): string | null {
+  if (stripeCount === 0) return null;
+  return stripeKind === 'stripe'
+    ? formatCount(stripeCount, 'stripe')
+    : `${formatOrdinal(stripeCount)} ${stripeKind}`;
+}
+
+/** "Blue belt, 3 stripes". */
+export function describeRank(rank: Rank, stripeCount: number): string {
+  return [rank.title, formatStripeCount(rank, stripeCount)].filter(Boolean).join(', ');
+}
