@@ -189,6 +189,7 @@ def upgrade() -> None:
         sa.Column("rank_system", sa.Text(), nullable=True),
         sa.Column("rank", sa.Text(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("merged_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_partners_user_id"), ondelete="CASCADE"
         ),
@@ -258,6 +259,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("art", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("former_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
         sa.Column("level_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),

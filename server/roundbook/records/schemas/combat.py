@@ -41,6 +41,9 @@ class Partner(ApiModel):
     rank_system: CatalogKey | None
     rank: CatalogKey | None
     note: Notes
+    merged_ids: list[UUID] = Field(
+        max_length=100, description="Partners merged into this one. Notes keep those ids."
+    )
 
 
 class SkillLevelChange(ApiModel):
@@ -51,6 +54,9 @@ class SkillLevelChange(ApiModel):
 class Skill(ApiModel):
     art: CatalogKey
     name: Name
+    former_names: list[Name] = Field(
+        max_length=100, description="Earlier names, which sessions and matches still hold."
+    )
     category: CatalogKey
     level_history: list[SkillLevelChange] = Field(max_length=500)
     notes: Notes

@@ -1,0 +1,71 @@
+import type { LocalDate } from '@/domain/dates/local-date';
+import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
+import type { Competition, TrainingSession } from '@/types/records';
+
+export interface Tally {
+  landed: number;
+  conceded: number;
+}
+
+export interface TechniqueStats {
+  /** The number of sessions that list the technique. */
+  drilledCount: number;
+  lastDrilledDate: LocalDate | null;
+  sparring: Tally;
+  competition: Tally;
+}
+
+export function createEmptyStats(): TechniqueStats {
+  return {
+    drilledCount: 0,
+    lastDrilledDate: null,
+    sparring: { landed: 0, conceded: 0 },
+    competition: { landed: 0, conceded: 0 },
+  };
+}
+
+/** The finishing technique of a win is landed, and that of a loss is conceded. */
+export function listFinishes(competition: Competition): { name: string; side: keyof Tally }[] {
+  return competition.entries
+    .flatMap((entry) => entry.matches)
+    .flatMap(({ outcome, technique }) =>
+      technique && (outcome === 'win' || outcome === 'loss')
+        ? { name: technique, side: outcome === 'win' ? 'landed' : 'conceded' }
+        : [],
+    );
+}
+
+/** The figures of every technique that the art's log mentions. `sessions` must be in date order. */
+export function computeTechniqueStats(
+  index: TechniqueIndex,
+  sessions: readonly TrainingSession[],
+  competitions: readonly Competition[],
+): Map<Technique, TechniqueStats> {
+  const statsByTechnique = new Map<Technique, TechniqueStats>();
+
+  function getStats(name: string): TechniqueStats {
+    const technique = index.resolveTechnique(name);
+    const existing = statsByTechnique.get(technique);
+    if (existing) return existing;
+    const stats = createEmptyStats();
+    statsByTechnique.set(technique, stats);
+    return stats;
+  }
+
+  for (const session of sessions) {
+    if (session.discipline !== index.art) continue;
+    // The set counts a technique once when a session lists it under two names.
+    for (const stats of new Set(session.techniques.map(getStats))) {
+      stats.drilledCount++;
+      stats.lastDrilledDate = session.localDate;
+    }
+    for (const note of session.sparringNotes) {
+      for (const name of note.landed) getStats(name).sparring.landed++;
+      for (const name of note.conceded) getStats(name).sparring.conceded++;
+    }
+  }
+  for (const competition of competitions.filter(({ art }) => art === index.art)) {
+    for (const { name, side } of listFinishes(competition)) getStats(name).competition[side]++;
+  }
+  return statsByTechnique;
+}

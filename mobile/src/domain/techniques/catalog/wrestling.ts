@@ -1,0 +1,91 @@
+import type { ArtCatalog } from './art-catalog';
+
+export const WRESTLING_CATALOG: ArtCatalog = {
+  landedLabel: 'Scored',
+  concededLabel: 'Gave up',
+  hasStriking: false,
+  commonTechniques: ['Double leg', 'Single leg', 'High crotch', 'Snap down', 'Sprawl', 'Stand-up'],
+  positions: ['Neutral', 'Bottom', 'Top', 'Under a front headlock', 'Edge of the mat', 'Scrambles'],
+  categories: [
+    {
+      key: 'setups',
+      label: 'Setups',
+      techniques: [
+        ['Collar tie'],
+        ['Underhook'],
+        ['Russian tie', 'two-on-one', '2 on 1'],
+        ['Arm drag'],
+        ['Snap down'],
+        ['Hand fighting'],
+        ['Slide-by'],
+      ],
+    },
+    {
+      key: 'shots',
+      label: 'Shots',
+      techniques: [
+        ['Double leg', 'blast double'],
+        ['Single leg'],
+        ['High crotch', 'high C'],
+        ['Low single'],
+        ['Sweep single'],
+        ['Ankle pick'],
+        ['Knee tap'],
+        ['Duck under'],
+        ["Fireman's carry", 'kata guruma'],
+      ],
+    },
+    {
+      key: 'throws',
+      label: 'Throws',
+      techniques: [
+        ['Lateral drop', 'lat drop'],
+        ['Headlock throw', 'head and arm'],
+        ['Hip toss'],
+        ['Arm throw', 'arm spin'],
+        ['Suplex'],
+        ['Inside trip'],
+        ['Body lock'],
+      ],
+    },
+    {
+      key: 'top',
+      label: 'Top',
+      techniques: [
+        ['Half nelson'],
+        ['Cradle'],
+        ['Gut wrench'],
+        ['Leg lace', 'ankle lace'],
+        ['Tilt'],
+        ['Arm bar', 'chicken wing'],
+        ['Spiral ride'],
+        ['Leg ride'],
+        ['Mat return'],
+      ],
+    },
+    {
+      key: 'bottom',
+      label: 'Bottom',
+      techniques: [
+        ['Stand-up'],
+        ['Switch'],
+        ['Sit-out'],
+        ['Granby roll'],
+        ['Hip heist'],
+        ['Peterson roll'],
+      ],
+    },
+    {
+      key: 'defence',
+      label: 'Defence',
+      techniques: [
+        ['Sprawl'],
+        ['Whizzer', 'overhook'],
+        ['Down block'],
+        ['Front headlock'],
+        ['Go-behind'],
+        ['Funk roll'],
+      ],
+    },
+  ],
+};
