@@ -3,5 +3,5 @@ import type { HealthStore } from '@/services/health-store';
 import type { Fake } from './fake';
 
 export function createFakeHealthStore(): Fake<HealthStore> {
-  return { panelActions: [] };
+  return { disconnect: async () => undefined, panelActions: [] };
 }

@@ -1,3 +1,3 @@
 import type { HealthStore } from '@/services/health-store';
 
-export const healthStore: HealthStore = {};
+export const healthStore: HealthStore = { disconnect: async () => undefined };

@@ -1,0 +1,79 @@
+import { XMLParser } from 'fast-xml-parser';
+
+import type { Route, TrainingSession } from '@/types/records';
+
+import { buildRoute, type TrackPoint } from './route';
+
+const LIST_TAGS = new Set(['trk', 'trkseg', 'trkpt', 'rte', 'rtept']);
+const CLOSING_TAG = /<\/(\w+:)?gpx\s*>/;
+const ISO_DATE_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)?$/;
+
+interface GpxPoint {
+  lat?: unknown;
+  lon?: unknown;
+  ele?: unknown;
+  time?: unknown;
+}
+
+interface GpxRoot {
+  trk?: { trkseg?: { trkpt?: GpxPoint[] }[] }[];
+  rte?: { rtept?: GpxPoint[] }[];
+}
+
+/** `message` is written for the athlete. */
+export class GpxError extends Error {}
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  parseTagValue: false,
+  processEntities: false,
+  isArray: (tagName) => LIST_TAGS.has(tagName),
+});
+
+function parseRoot(text: string): GpxRoot | undefined {
+  // The parser accepts a truncated file, which would give only part of the route.
+  if (!CLOSING_TAG.test(text)) return undefined;
+  try {
+    return parser.parse(text).gpx;
+  } catch {
+    return undefined;
+  }
+}
+
+function parseNumber(value: unknown): number {
+  return typeof value === 'string' && value !== '' ? Number(value) : NaN;
+}
+
+function parseTimestampMs(value: unknown): number | null {
+  const match = typeof value === 'string' ? ISO_DATE_TIME.exec(value) : null;
+  if (!match) return null;
+  // A GPX time without an offset is UTC.
+  return Date.parse(match[1] ? match[0] : `${match[0]}Z`);
+}
+
+function parsePoint({ lat, lon, ele, time }: GpxPoint): TrackPoint {
+  return {
+    latitude: parseNumber(lat),
+    longitude: parseNumber(lon),
+    elevationM: parseNumber(ele),
+    timestampMs: parseTimestampMs(time),
+  };
+}
+
+/** Reads GPX 1.0 or 1.1 as the route of `session`. Throws GpxError. */
+export function parseGpx(text: string, session: Pick<TrainingSession, 'id' | 'startAt'>): Route {
+  const root = parseRoot(text);
+  if (root === undefined) {
+    throw new GpxError("This isn't a complete GPX file. Export it again and choose the .gpx file.");
+  }
+  const trackPoints = (root.trk ?? [])
+    .flatMap((track) => track.trkseg ?? [])
+    .flatMap((segment) => segment.trkpt ?? []);
+  const plannedPoints = (root.rte ?? []).flatMap((route) => route.rtept ?? []);
+  const points = trackPoints.length > 0 ? trackPoints : plannedPoints;
+  const route = buildRoute(session, points.map(parsePoint));
+  if (!route) throw new GpxError('This file has no route. Choose one recorded with GPS.');
+  return route;
+}
