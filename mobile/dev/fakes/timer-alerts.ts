@@ -1,7 +1,32 @@
+import type { CueKind, TimerNotification } from '@/domain/timer/cues';
 import type { TimerAlerts } from '@/services/timer-alerts';
 
 import type { Fake } from './fake';
 
-export function createFakeTimerAlerts(): Fake<TimerAlerts> {
-  return { panelActions: [] };
+interface FakeTimerAlerts extends Fake<TimerAlerts> {
+  playedCues: CueKind[];
+  scheduledNotifications: TimerNotification[];
+  isScreenAwake: boolean;
+  isPermissionGranted: boolean;
+}
+
+/** Records what the phone would play and schedule. */
+export function createFakeTimerAlerts(): FakeTimerAlerts {
+  const fake: FakeTimerAlerts = {
+    playedCues: [],
+    scheduledNotifications: [],
+    isScreenAwake: false,
+    isPermissionGranted: true,
+    playCue: async (kind) => void fake.playedCues.push(kind),
+    setScreenAwake: async (isAwake) => void (fake.isScreenAwake = isAwake),
+    requestPermission: async () => fake.isPermissionGranted,
+    async scheduleNotifications(notifications) {
+      fake.scheduledNotifications = fake.isPermissionGranted ? notifications : [];
+    },
+    cancelAll: () => fake.scheduleNotifications([]),
+    panelActions: [
+      { label: 'Timer: deny notifications', run: () => void (fake.isPermissionGranted = false) },
+    ],
+  };
+  return fake;
 }

@@ -1,3 +1,0 @@
-import type { Shortcuts } from '@/services/shortcuts';
-
-export const shortcuts: Shortcuts = {};

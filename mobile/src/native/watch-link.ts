@@ -1,3 +1,0 @@
-import type { WatchLink } from '@/services/watch-link';
-
-export const watchLink: WatchLink = {};
