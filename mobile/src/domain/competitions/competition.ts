@@ -1,9 +1,18 @@
 import { createId } from '@/domain/records/ids';
 import type { Competition, Schemas } from '@/types/records';
 
+import { listRulesets } from './rulesets';
+
 export type CompetitionEntry = Schemas['CompetitionEntry'];
 export type CompetitionMatch = Schemas['CompetitionMatch'];
 export type MatchOutcome = CompetitionMatch['outcome'];
+
+export function buildCompetition(
+  fields: Pick<Competition, 'name' | 'date' | 'art'> & Partial<Competition>,
+): Competition {
+  const ruleset = listRulesets(fields.art)[0].name;
+  return { id: createId(), location: '', ruleset, notes: '', entries: [], ...fields };
+}
 
 export function buildEntry(fields: Partial<CompetitionEntry> = {}): CompetitionEntry {
   return {
@@ -75,4 +84,9 @@ export function upsertMatch(
 
 export function listMatches(competition: Competition): CompetitionMatch[] {
   return competition.entries.flatMap(({ matches }) => matches);
+}
+
+/** False for a bye or a walkover, where nobody competed. */
+export function isContested(outcome: MatchOutcome): boolean {
+  return outcome !== 'bye' && outcome !== 'walkover';
 }

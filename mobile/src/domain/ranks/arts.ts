@@ -4,6 +4,8 @@ import { DISCIPLINES, listDisciplines } from '@/domain/sessions/disciplines';
 import { normalizeText } from '@/domain/text/search';
 import type { Discipline, TrainingSession } from '@/types/records';
 
+import { listRankSystems } from './ranks';
+
 // An art is a combat discipline, a key of `EXTRA_ART_LABELS`, or the name of a custom art.
 const EXTRA_ART_LABELS = new Map([
   ['judo', 'Judo'],
@@ -66,4 +68,9 @@ export function listTrainedArts(
 /** "Mat hours" suits grappling; strikers do not train on mats. */
 export function getHoursLabel(art: string): string {
   return ['bjj', 'wrestling', 'judo'].includes(art) ? 'Mat hours' : 'Hours trained';
+}
+
+/** What the art calls a rank. */
+export function getRankNoun(art: string): 'belt' | 'armband' | 'rank' {
+  return listRankSystems(art).at(0)?.ranks[0].shape ?? 'rank';
 }

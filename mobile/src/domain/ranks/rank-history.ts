@@ -1,0 +1,77 @@
+import { addDays, type LocalDate } from '@/domain/dates/local-date';
+import { sliceSessions } from '@/domain/sessions/session';
+import { normalizeText } from '@/domain/text/search';
+import type { Belt, TrainingSession } from '@/types/records';
+
+import type { Rank } from './rank-catalog';
+import { resolveRank } from './ranks';
+import { sumTraining, type TrainingTotals } from './training-totals';
+
+export interface StripeAward {
+  belt: Belt;
+  /** Since the promotion before it. */
+  training: TrainingTotals;
+}
+
+/** The time at one rank, which stripes do not interrupt. */
+export interface RankPeriod {
+  rank: Rank;
+  /** The promotion to this rank. */
+  firstBelt: Belt;
+  latestBelt: Belt;
+  /** Oldest first. */
+  stripes: StripeAward[];
+  /** The date of the next rank, or today. */
+  endDate: LocalDate;
+  training: TrainingTotals;
+  trainingSinceLatest: TrainingTotals;
+}
+
+function isSameRank(first: Belt, second: Belt): boolean {
+  return (
+    first.rankSystem === second.rankSystem &&
+    normalizeText(first.rank) === normalizeText(second.rank)
+  );
+}
+
+function groupByRank(promotions: readonly Belt[]): Belt[][] {
+  const groups: Belt[][] = [];
+  for (const belt of promotions) {
+    const group = groups.at(-1);
+    if (group && isSameRank(group[0], belt)) group.push(belt);
+    else groups.push([belt]);
+  }
+  return groups;
+}
+
+/**
+ * Oldest first. `promotions` and `sessions` belong to one art and are in date order.
+ * A session on the date of a promotion counts toward the new rank.
+ */
+export function computeRankHistory(
+  promotions: readonly Belt[],
+  sessions: readonly TrainingSession[],
+  today: LocalDate,
+): RankPeriod[] {
+  function sumTrainingBetween(start: Belt, end: Belt | undefined): TrainingTotals {
+    const lastDate = end ? addDays(end.awardedAt, -1) : today;
+    return sumTraining(sliceSessions(sessions, start.awardedAt, lastDate));
+  }
+
+  return groupByRank(promotions).map((belts, index, groups) => {
+    const nextBelt = groups.at(index + 1)?.[0];
+    const latestBelt = belts[belts.length - 1];
+    return {
+      rank: resolveRank(latestBelt),
+      firstBelt: belts[0],
+      latestBelt,
+      stripes: belts.slice(1).map((belt, previousIndex) => ({
+        belt,
+        training: sumTrainingBetween(belts[previousIndex], belt),
+      })),
+      endDate: nextBelt?.awardedAt ?? today,
+      training: sumTrainingBetween(belts[0], nextBelt),
+      trainingSinceLatest: sumTrainingBetween(latestBelt, nextBelt),
+    };
+  });
+}

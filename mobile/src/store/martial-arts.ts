@@ -1,0 +1,60 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { computeBreakdown, listOpponents } from '@/domain/competitions/breakdown';
+import { listMatches } from '@/domain/competitions/competition';
+import { computeMatchStats } from '@/domain/competitions/match-stats';
+import { filterArtSessions, listTrainedArts, PRESET_ARTS } from '@/domain/ranks/arts';
+import { listPromotions } from '@/domain/ranks/promotions';
+import { computeRankHistory } from '@/domain/ranks/rank-history';
+import { sumTraining } from '@/domain/ranks/training-totals';
+import type { Belt, Competition } from '@/types/records';
+
+import { selectProfile, selectSessions, selectToday } from './selectors';
+import type { RootState } from './state';
+
+const selectBelts = (state: RootState): readonly Belt[] => state.records.belt;
+const selectCompetitions = (state: RootState): readonly Competition[] => state.records.competition;
+const selectArtArgument = (_state: RootState, art: string): string => art;
+
+export const selectTrainedArts = createSelector(
+  [selectProfile, selectSessions, selectBelts, selectCompetitions],
+  (profile, sessions, belts, competitions) =>
+    listTrainedArts(profile?.disciplines ?? [], sessions, [...belts, ...competitions]),
+);
+
+/** The art on the dashboard: that of the latest promotion, or else the one trained last. */
+export const selectPrimaryArt = createSelector(
+  [selectBelts, selectSessions, selectTrainedArts],
+  (belts, sessions, arts) =>
+    belts.at(-1)?.art ??
+    sessions.findLast(({ discipline }) => arts.includes(discipline))?.discipline ??
+    arts.at(0) ??
+    PRESET_ARTS[0],
+);
+
+const selectArtSessions = createSelector([selectSessions, selectArtArgument], filterArtSessions);
+
+export const selectArtTraining = createSelector([selectArtSessions], sumTraining);
+
+export const selectPromotions = createSelector([selectBelts, selectArtArgument], listPromotions);
+
+export const selectRankHistory = createSelector(
+  [selectPromotions, selectArtSessions, selectToday],
+  computeRankHistory,
+);
+
+export const selectArtCompetitions = createSelector(
+  [selectCompetitions, selectArtArgument],
+  (competitions, art) => competitions.filter((competition) => competition.art === art),
+);
+
+export const selectArtMatchStats = createSelector([selectArtCompetitions], (competitions) =>
+  computeMatchStats(competitions.flatMap(listMatches)),
+);
+
+export const selectOpponents = createSelector([selectArtCompetitions], listOpponents);
+
+export const selectBreakdown = createSelector(
+  [selectArtCompetitions, selectPromotions],
+  computeBreakdown,
+);
