@@ -1,3 +1,4 @@
+import { listMatches } from '@/domain/competitions/competition';
 import type { LocalDate } from '@/domain/dates/local-date';
 import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
 import type { Competition, TrainingSession } from '@/types/records';
@@ -26,13 +27,11 @@ export function createEmptyStats(): TechniqueStats {
 
 /** The finishing technique of a win is landed, and that of a loss is conceded. */
 export function listFinishes(competition: Competition): { name: string; side: keyof Tally }[] {
-  return competition.entries
-    .flatMap((entry) => entry.matches)
-    .flatMap(({ outcome, technique }) =>
-      technique && (outcome === 'win' || outcome === 'loss')
-        ? { name: technique, side: outcome === 'win' ? 'landed' : 'conceded' }
-        : [],
-    );
+  return listMatches(competition).flatMap(({ outcome, technique }) =>
+    technique && (outcome === 'win' || outcome === 'loss')
+      ? { name: technique, side: outcome === 'win' ? 'landed' : 'conceded' }
+      : [],
+  );
 }
 
 /** The figures of every technique that the art's log mentions. `sessions` must be in date order. */

@@ -1,6 +1,59 @@
+import { uniq } from 'es-toolkit';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Chip } from '@/components/controls/chip';
+import { ChipList } from '@/components/controls/chip-list';
+import { Card } from '@/components/layout/card';
+import { Section } from '@/components/layout/section';
+import { resolveNames } from '@/domain/techniques/technique-index';
+import { getSkillHref } from '@/screens/skills/skill-links';
+import { useTechniqueIndex } from '@/screens/skills/use-technique-index';
+import { NoteRow } from '@/screens/sparring/note-row';
+import { useAppSelector } from '@/store/hooks';
+import { selectPartnerIndex } from '@/store/sparring';
 import type { TrainingSession } from '@/types/records';
-export function CombatSessionSections(_props: { session: TrainingSession }): ReactElement | null {
-  return null;
+
+import { RoundsSection } from './rounds-section';
+
+/** The techniques, sparring notes and rounds in session detail. */
+export function CombatSessionSections({ session }: { session: TrainingSession }): ReactElement {
+  const { discipline, rounds, sparringNotes } = session;
+  const techniques = uniq(resolveNames(useTechniqueIndex(discipline), session.techniques));
+  const partnerIndex = useAppSelector(selectPartnerIndex);
+  return (
+    <>
+      {techniques.length > 0 ? (
+        <Section title="Techniques">
+          <ChipList>
+            {techniques.map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                onPress={() => router.push(getSkillHref(discipline, name))}
+              />
+            ))}
+          </ChipList>
+        </Section>
+      ) : null}
+      {sparringNotes.length > 0 ? (
+        <Section title="Sparring">
+          <Card>
+            {sparringNotes.map((note) => {
+              const partner = partnerIndex.findForNote(note);
+              return (
+                <NoteRow
+                  key={note.id}
+                  entry={{ note, session, partner }}
+                  heading="partner"
+                  onPress={partner && (() => router.push(`/partners/${partner.id}`))}
+                />
+              );
+            })}
+          </Card>
+        </Section>
+      ) : null}
+      {rounds.length > 0 ? <RoundsSection rounds={rounds} /> : null}
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { CombatLoggerScreen as default } from '@/screens/combat/combat-logger-screen';
