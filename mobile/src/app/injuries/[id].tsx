@@ -1,0 +1,1 @@
+export { InjuryScreen as default } from '@/screens/injuries/injury-screen';

@@ -1,0 +1,1 @@
+export { InjuryFormScreen as default } from '@/screens/injuries/injury-form-screen';

@@ -1,0 +1,1 @@
+export { InjuriesScreen as default } from '@/screens/injuries/injuries-screen';

@@ -1,0 +1,1 @@
+export { AbsenceFormScreen as default } from '@/screens/time-away/absence-form-screen';

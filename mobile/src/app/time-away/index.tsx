@@ -1,0 +1,1 @@
+export { TimeAwayScreen as default } from '@/screens/time-away/time-away-screen';

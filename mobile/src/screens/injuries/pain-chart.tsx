@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
+import { LineChart } from '@/components/charts/line-chart';
+import { DisplayText } from '@/components/text/display-text';
+import { formatDate, formatDay } from '@/domain/dates/format';
+import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
+import { INJURY_PENALTY, PENALTY_PAIN_THRESHOLD } from '@/domain/readiness/score';
+import { LIMITS } from '@/types/limits.generated';
+import type { Injury } from '@/types/records';
+
+const { min: MIN_PAIN, max: MAX_PAIN } = LIMITS.PainEntry.pain;
+
+export function PainChart({ injury, today }: { injury: Injury; today: LocalDate }): ReactElement {
+  const { painHistory, startedAt, resolvedAt } = injury;
+  const [first, latest] = [painHistory[0], painHistory[painHistory.length - 1]];
+  const endDate = resolvedAt ?? today;
+  // The latest level holds until the end of the chart, as it does for readiness.
+  const entries =
+    latest.date < endDate ? [...painHistory, { ...latest, date: endDate }] : painHistory;
+  return (
+    <ChartPanel
+      title={resolvedAt ? 'Resolved' : 'Active'}
+      titleColor={resolvedAt ? 'green' : 'amber'}
+      detail={latest.pain === first.pain ? undefined : `From ${first.pain}`}
+    >
+      <DisplayText size="large">{`Pain ${latest.pain}`}</DisplayText>
+      <LineChart
+        summary={`Pain from ${first.pain} on ${formatDay(first.date, today)} to ${latest.pain} on ${formatDay(latest.date, today)}`}
+        points={entries.map(({ date, pain }) => ({
+          x: countDaysBetween(startedAt, date),
+          y: pain,
+        }))}
+        yDomain={[MIN_PAIN, MAX_PAIN]}
+        reference={{
+          y: PENALTY_PAIN_THRESHOLD,
+          label: `-${INJURY_PENALTY} from pain ${PENALTY_PAIN_THRESHOLD}`,
+          color: 'amber',
+        }}
+      />
+      <PanelCaption
+        title={formatDate(startedAt, 'd MMM')}
+        detail={endDate === today ? 'Today' : formatDate(endDate, 'd MMM')}
+      />
+    </ChartPanel>
+  );
+}
