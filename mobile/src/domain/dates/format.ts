@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { countDaysBetween, type LocalDate, toCalendarDate } from './local-date';
+import { countDaysBetween, getLocalDate, type LocalDate, toCalendarDate } from './local-date';
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -53,4 +53,10 @@ export function formatHoursAndMinutes(durationMin: number): string {
   const minutes = Math.round(durationMin) % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "Today, 18:30" for an ISO timestamp, in the phone's time zone. */
+export function formatInstant(timestamp: string, today: LocalDate): string {
+  const instant = new Date(timestamp);
+  return `${formatRelativeDay(getLocalDate(instant), today)}, ${format(instant, 'HH:mm')}`;
 }

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/domain/dates/local-date';
+import { addDays, listDates, type LocalDate } from '@/domain/dates/local-date';
 import { getPainOn, isActiveOn, isHeadInjury } from '@/domain/injuries/pain';
 import { computeLoadSummary, type LoadSummary } from '@/domain/load/load-summary';
 import type { Absence, HealthReading, Injury, TrainingSession } from '@/types/records';
@@ -34,4 +34,9 @@ export function computeReadiness(sources: ReadinessSources, date: LocalDate): Re
     load,
     ...scoreReadiness({ health, load, activeInjuries, isHealthAccessMissing }),
   };
+}
+
+/** The 28 days to `endDate`, oldest first. */
+export function listReadinessDays(sources: ReadinessSources, endDate: LocalDate): Readiness[] {
+  return listDates(addDays(endDate, -27), endDate).map((date) => computeReadiness(sources, date));
 }

@@ -1,9 +1,12 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { compact, uniqBy } from 'es-toolkit';
 
+import { addDays, type LocalDate } from '@/domain/dates/local-date';
 import type { Discipline, TrainingSession } from '@/types/records';
 
 import { type Category, getCategory, listDisciplines } from './disciplines';
-import { buildSession } from './session';
+import { getSessionTitle } from './labels';
+import { buildSession, sliceSessions } from './session';
 import { buildSessionStart, type SessionStart } from './start-time';
 
 const START_PRECISION_MS = 5 * millisecondsInMinute;
@@ -62,4 +65,18 @@ export function proposeSession(
     discipline: disciplines.find((item) => preferredDisciplines.includes(item)) ?? disciplines[0],
     durationMin,
   });
+}
+
+/** The last session, and what was trained on this weekday a week ago if that differs. */
+export function listRepeatCandidates(
+  sessions: readonly TrainingSession[],
+  today: LocalDate,
+): TrainingSession[] {
+  const isRepeatable = (session: TrainingSession): boolean => session.competitionId === null;
+  const lastWeekDate = addDays(today, -7);
+  const candidates = [
+    sessions.findLast(isRepeatable),
+    sliceSessions(sessions, lastWeekDate, lastWeekDate).findLast(isRepeatable),
+  ];
+  return uniqBy(compact(candidates), getSessionTitle);
 }

@@ -24,3 +24,8 @@ export function useProposeSession(): (session: TrainingSession) => Promise<Href>
     return getLoggerHref(session);
   };
 }
+
+/** Opens a new session with the plan of this one. */
+export function getRepeatHref({ discipline, id }: TrainingSession): Href {
+  return `/log/${getCategory(discipline)}?repeatId=${id}`;
+}

@@ -1,0 +1,1 @@
+export { LogPickerScreen as default } from '@/screens/log-picker/log-picker-screen';

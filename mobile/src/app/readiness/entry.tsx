@@ -1,0 +1,1 @@
+export { ReadingEntryScreen as default } from '@/screens/readiness/reading-entry-screen';

@@ -1,0 +1,1 @@
+export { SessionDetailScreen as default } from '@/screens/session-detail/session-detail-screen';

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/controls/touchable';
+import { useIsCompact } from '@/components/hooks/use-is-compact';
+import { DisplayText } from '@/components/text/display-text';
+import { formatDate } from '@/domain/dates/format';
+import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
+import { getSessionTitle } from '@/domain/sessions/labels';
+import { useAppSelector } from '@/store/hooks';
+import { selectSessions, selectToday } from '@/store/selectors';
+import { colors, spacing } from '@/theme';
+
+const SESSION_COUNT = 3;
+
+function formatShortDay(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'Today';
+  return formatDate(date, countDaysBetween(date, today) < 7 ? 'EEE' : 'd MMM');
+}
+
+export function RecentSessions(): ReactElement {
+  const sessions = useAppSelector(selectSessions).slice(-SESSION_COUNT).reverse();
+  const today = useAppSelector(selectToday);
+  const height = useIsCompact() ? 32 : 42;
+  return (
+    <View style={styles.list}>
+      {sessions.map((session, index) => (
+        <Touchable
+          key={session.id}
+          onPress={() => router.navigate(`/sessions/${session.id}`)}
+          style={[styles.row, { height }, index > 0 && styles.divided]}
+        >
+          <DisplayText size="row" numberOfLines={1} style={styles.title}>
+            {getSessionTitle(session)}
+          </DisplayText>
+          <DisplayText size="label" color="displayDim">
+            {formatShortDay(session.localDate, today)}
+          </DisplayText>
+          <DisplayText size="label" color="displayDim" align="right" style={styles.duration}>
+            {`${session.durationMin} min`}
+          </DisplayText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  divided: { borderTopWidth: 1, borderTopColor: colors.displayUnlit },
+  title: { flex: 1 },
+  duration: { minWidth: 60 },
+});
