@@ -1,11 +1,65 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { renderApp } from '../../../testing/render-app';
+import { getDatabaseName } from '@/account/account';
+import { buildUpsert } from '@/domain/records/changes';
+
+import { buildTestSession, CREDENTIALS, TODAY } from '../../../testing/builders';
+import { renderApp, renderAppWith } from '../../../testing/render-app';
+
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const typeText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 test('a double tap on Save stores one session', async () => {
-  const { store } = await renderApp('/log/mobility');
+  const { store, accountManager } = await renderApp('/log/mobility');
+  const writeChanges = jest.spyOn(accountManager.getState().account.repository, 'writeChanges');
   const saveButton = screen.getByRole('button', { name: 'Save' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await waitFor(() => expect(store.getState().records.session).toHaveLength(1));
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+  expect(writeChanges).toHaveBeenCalledTimes(1);
+  expect(store.getState().records.session).toHaveLength(1);
+});
+
+test('an unsaved draft survives a restart', async () => {
+  const { services } = await renderApp('/log/team');
+  await typeText('Notes', 'Scored twice');
+  screen.unmount();
+  await renderAppWith(services, '/log/team');
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Scored twice');
+});
+
+test('a failed save is shown and keeps the form', async () => {
+  const { services } = await renderApp('/log/mobility');
+  const database = await services.databaseFiles.open(getDatabaseName(CREDENTIALS.userId));
+  await database.execAsync('PRAGMA query_only = ON');
+  await typeText('Notes', 'Hips');
+  await pressButton('Save');
+  expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Hips');
+});
+
+test('a tag that was typed but not added is saved', async () => {
+  const { store } = await renderApp('/log/mobility');
+  await typeText('New tag', 'Hot');
+  await typeText('New tag', 'Hotel');
+  await pressButton('Save');
+  expect(store.getState().records.session[0].tags).toEqual(['Hotel']);
+});
+
+test('an edit keeps the fields that the logger does not show', async () => {
+  const session = buildTestSession(TODAY, {
+    discipline: 'mobility',
+    source: 'watch',
+    avgHr: 101,
+    intensity: 2,
+  });
+  const { store } = await renderApp(`/log/mobility?id=${session.id}`, {
+    changes: [buildUpsert('session', session)],
+  });
+  await pressButton('Increase duration');
+  await pressButton('Save');
+  expect(store.getState().records.session).toEqual([{ ...session, durationMin: 65, load: 130 }]);
 });
