@@ -66,7 +66,7 @@ test.each([
   ['a repeated 500', new ApiError(500, {})],
 ])('a write that causes %s stays pending and does not block the queue', async (_name, error) => {
   const engine = createFailingEngine(() => error);
-  for (const _ of range(15)) await expect(engine.run()).rejects.toBe(error);
+  for (let attempt = 0; attempt < 15; attempt++) await expect(engine.run()).rejects.toBe(error);
   expect(await repository.readQueue()).toEqual([{ type: 'partner', id: '2', error: null }]);
 });
 

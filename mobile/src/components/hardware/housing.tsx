@@ -26,7 +26,7 @@ export function Housing({ children, isDimmed }: HousingProps): ReactElement {
     <LinearGradient colors={[colors.housingTop, colors.housingBottom]} style={styles.housing}>
       <Texture kind="grain" />
       <View
-        testID={isDimmed ? undefined : 'active-screen'}
+        testID={children && !isDimmed ? 'active-screen' : undefined}
         style={[styles.content, padding, { gap }]}
       >
         {children}
