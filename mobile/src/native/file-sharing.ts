@@ -11,7 +11,13 @@ export const fileSharing: FileSharing = {
   async shareFile(userId, { name, mimeType, typeIdentifier, writeContent }) {
     const file = new File(getExportDirectory(userId), name);
     file.create({ intermediates: true, overwrite: true });
-    await writeContent((text) => file.write(text, { append: true }));
+    try {
+      await writeContent((text) => file.write(text, { append: true }));
+    } catch (error) {
+      // A partial file would keep the space whose lack may have caused the failure.
+      if (file.exists) file.delete();
+      throw error;
+    }
     await shareAsync(file.uri, { mimeType, UTI: typeIdentifier, dialogTitle: name });
   },
 
