@@ -3,7 +3,7 @@ import type { ApiError } from '@/api/api-error';
 import { describeApiError } from '@/api/describe-error';
 import { getLocalDate } from '@/domain/dates/local-date';
 import type { Services } from '@/services/services';
-import { KeyValueStore } from '@/storage/key-value-store';
+import { type KeyValueBackend, KeyValueStore } from '@/storage/key-value-store';
 import { RecordRepository } from '@/storage/record-repository';
 import type { AccountContext } from '@/store/account-context';
 import { applyCommit } from '@/store/records';
@@ -55,6 +55,16 @@ async function runSync(engine: SyncEngine, store: AppStore, services: Services):
   }
 }
 
+/** Drops writes once `isClosed`, so work still in flight cannot recreate an erased key. */
+function guardBackend(backend: KeyValueBackend, isClosed: () => boolean): KeyValueBackend {
+  return {
+    getAllKeys: () => backend.getAllKeys(),
+    multiGet: (keys) => backend.multiGet(keys),
+    multiRemove: (keys) => backend.multiRemove(keys),
+    setItem: async (key, value) => (isClosed() ? undefined : backend.setItem(key, value)),
+  };
+}
+
 export async function openAccount(
   services: Services,
   credentials: Credentials,
@@ -67,12 +77,14 @@ export async function openAccount(
   const api = createApiClient({ baseUrl, fetch, token, onUnauthorized });
   const engine = new SyncEngine(repository, createSyncTransport(api));
   const scheduler = new SyncScheduler(() => runSync(engine, store, services));
+  let isClosed = false;
+  const keyValueBackend = guardBackend(services.keyValueBackend, () => isClosed);
   const context: AccountContext = {
     credentials,
     services,
     api,
     repository,
-    keyValueStore: new KeyValueStore(services.keyValueBackend, userId),
+    keyValueStore: new KeyValueStore(keyValueBackend, userId),
     requestSync: () => scheduler.requestRun(),
   };
   const store = createAccountStore(context, await readInitialState(context));
@@ -85,7 +97,7 @@ export async function openAccount(
     store,
     close() {
       scheduler.stop();
-      return repository.close();
+      return repository.close().finally(() => (isClosed = true));
     },
   };
 }

@@ -6,6 +6,9 @@ import { Housing } from '@/components/hardware/housing';
 import { ErrorScreen } from '@/screens/shell/error-screen';
 import { SignInFlow } from '@/screens/sign-in/sign-in-flow';
 
+import { AccountDeletedScreen } from './account-deleted-screen';
+import { DeletedCopyPrompt } from './deleted-copy-prompt';
+
 /** Renders `children` with the signed-in account's store, and otherwise the way to sign in. */
 export function AccountGate({ children }: { children: ReactNode }): ReactElement {
   const manager = useAccountManager();
@@ -24,11 +27,19 @@ export function AccountGate({ children }: { children: ReactNode }): ReactElement
         />
       );
     case 'signedOut':
-      return <SignInFlow expiredEmail={state.expiredEmail} />;
+      return (
+        <>
+          <SignInFlow expiredEmail={state.expiredEmail} />
+          <DeletedCopyPrompt identity={state.deletedCopy} />
+        </>
+      );
+    case 'deleted':
+      return <AccountDeletedScreen erasure={state.erasure} />;
     case 'signedIn':
       return (
         <Provider key={state.account.credentials.userId} store={state.account.store}>
           {children}
+          <DeletedCopyPrompt identity={state.deletedCopy} />
         </Provider>
       );
   }
