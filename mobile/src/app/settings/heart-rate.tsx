@@ -1,0 +1,1 @@
+export { HeartRateScreen as default } from '@/screens/settings/heart-rate-screen';
