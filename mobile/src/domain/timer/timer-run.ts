@@ -1,10 +1,15 @@
 // A run holds only timestamps and durations, so its state is correct after a suspension or restart.
 import { clamp, range } from 'es-toolkit';
 
+import type { SparringNote } from '@/types/records';
+
 import type { TimerSettings } from './settings';
 
 /** A round that is skipped or ended sooner than this is not logged. */
 const MIN_ROUND_MS = 10_000;
+
+/** `partnerId` is null for a name that the logger has yet to save as a partner. */
+export type RoundPartner = Pick<SparringNote, 'partnerId' | 'partnerName'>;
 
 export interface TimerRun {
   settings: TimerSettings;
@@ -15,7 +20,7 @@ export interface TimerRun {
   /** The durations of the first phases, which a skip or a change of settings has fixed. */
   fixedDurationsMs: number[];
   /** Keyed by round index. */
-  partnerIds: Partial<Record<number, string>>;
+  partners: Partial<Record<number, RoundPartner>>;
 }
 
 /** Offsets are in running time, which excludes pauses. */
@@ -43,7 +48,7 @@ export function startRun(settings: TimerSettings, nowMs: number): TimerRun {
     pausedAtMs: null,
     pausedDurationMs: 0,
     fixedDurationsMs: [],
-    partnerIds: {},
+    partners: {},
   };
 }
 
@@ -69,12 +74,16 @@ export function getRunningTimeMs(run: TimerRun, nowMs: number): number {
   return (run.pausedAtMs ?? nowMs) - run.startedAtMs - run.pausedDurationMs;
 }
 
-export function getPosition(run: TimerRun, nowMs: number): TimerPosition {
+export function getPositionAtOffset(run: TimerRun, runningTimeMs: number): TimerPosition {
   const phases = listPhases(run);
   const lastPhase = phases[phases.length - 1];
-  const elapsedMs = clamp(getRunningTimeMs(run, nowMs), 0, lastPhase.endMs);
+  const elapsedMs = clamp(runningTimeMs, 0, lastPhase.endMs);
   const phase = phases.find(({ endMs }) => elapsedMs < endMs);
   return { phase: phase ?? lastPhase, elapsedMs, isFinished: phase === undefined };
+}
+
+export function getPosition(run: TimerRun, nowMs: number): TimerPosition {
+  return getPositionAtOffset(run, getRunningTimeMs(run, nowMs));
 }
 
 export function getRemainingSec({ phase, elapsedMs }: TimerPosition): number {
@@ -134,7 +143,15 @@ export function changeSettings(run: TimerRun, settings: TimerSettings, nowMs: nu
   };
 }
 
-/** An undefined `partnerId` removes the round's partner. */
-export function setRoundPartner(run: TimerRun, roundIndex: number, partnerId?: string): TimerRun {
-  return { ...run, partnerIds: { ...run.partnerIds, [roundIndex]: partnerId } };
+/** An undefined `partner` removes the round's partner. */
+export function setRoundPartner(
+  run: TimerRun,
+  roundIndex: number,
+  partner?: RoundPartner,
+): TimerRun {
+  return { ...run, partners: { ...run.partners, [roundIndex]: partner } };
+}
+
+export function getPartnerKey({ partnerId, partnerName }: RoundPartner): string {
+  return partnerId ?? partnerName;
 }
