@@ -1,3 +1,0 @@
-import type { RouteMapComponent } from '@/services/route-map';
-
-export const RouteMap: RouteMapComponent = () => null;
