@@ -7,10 +7,16 @@ import {
   type IngestionPlan,
   planIngestion,
 } from '@/domain/duplicates/plan-ingestion';
-import { buildUpsert } from '@/domain/records/changes';
+import { buildUpsert, type RecordChange } from '@/domain/records/changes';
 
 import { loadRecord, saveRecords } from './records';
 import type { AppThunk } from './state';
+
+interface SaveOptions extends IngestionOptions {
+  /** Stored in the same transaction as the plan. */
+  extraChanges?: RecordChange[];
+  onProgress?: (fraction: number) => void;
+}
 
 // A plan is valid only for the log that it was made from.
 const ingestionMutex = new Mutex();
@@ -40,7 +46,7 @@ export function previewIngestion(
 /** Stores all of the plan or none. Rejects when the account's first pull cannot complete. */
 export function ingestSessions(
   incoming: readonly IncomingSession[],
-  options: IngestionOptions & { onProgress?: (fraction: number) => void } = {},
+  options: SaveOptions = {},
 ): AppThunk<Promise<IngestionPlan>> {
   return async (dispatch, getState, { requestSync }) => {
     if (!getState().sync.hasCompletedPull) await requestSync();
@@ -50,7 +56,7 @@ export function ingestSessions(
     await ingestionMutex.acquire();
     try {
       const plan = await dispatch(previewIngestion(incoming, options));
-      const changes = [...plan.changes];
+      const changes = [...plan.changes, ...(options.extraChanges ?? [])];
       for (const { sourceId, targetId, timestampMs } of plan.routeCopies) {
         const route = await dispatch(loadRecord('route', sourceId));
         if (route) changes.push(buildUpsert('route', { ...route, id: targetId }, timestampMs));

@@ -16,3 +16,9 @@ export function getMaxHr(
 export function getZoneLowerBounds(maxHr: number): number[] {
   return ZONE_LOWER_PERCENTAGES.map((percentage) => (maxHr * percentage) / 100);
 }
+
+/** The whole beats per minute of zones 1 to 5, such as "96–115". */
+export function formatZoneRanges(maxHr: number): string[] {
+  const bounds = getZoneLowerBounds(maxHr).map(Math.ceil);
+  return bounds.map((bound, index) => `${bound}–${(bounds.at(index + 1) ?? maxHr + 1) - 1}`);
+}
