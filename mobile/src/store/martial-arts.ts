@@ -11,6 +11,7 @@ import type { Belt, Competition } from '@/types/records';
 
 import { selectProfile, selectSessions, selectToday } from './selectors';
 import type { RootState } from './state';
+import { selectTechniqueIndex } from './techniques';
 
 const selectBelts = (state: RootState): readonly Belt[] => state.records.belt;
 const selectCompetitions = (state: RootState): readonly Competition[] => state.records.competition;
@@ -55,6 +56,6 @@ export const selectArtMatchStats = createSelector([selectArtCompetitions], (comp
 export const selectOpponents = createSelector([selectArtCompetitions], listOpponents);
 
 export const selectBreakdown = createSelector(
-  [selectArtCompetitions, selectPromotions],
+  [selectArtCompetitions, selectPromotions, selectTechniqueIndex],
   computeBreakdown,
 );

@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
 import { findRankHeld } from '@/domain/ranks/promotions';
+import type { TechniqueIndex } from '@/domain/techniques/technique-index';
 import { normalizeText } from '@/domain/text/search';
 import type { Belt, Competition } from '@/types/records';
 
@@ -83,12 +84,14 @@ export function findOpponent(
 export function computeBreakdown(
   competitions: readonly Competition[],
   promotions: readonly Belt[],
+  techniqueIndex: TechniqueIndex,
 ): Breakdown {
   const results = listResults(competitions);
   const wins = results.filter(({ match }) => match.outcome === 'win');
   const losses = results.filter(({ match }) => match.outcome === 'loss');
   const getMethod = ({ match }: MatchResult): string => match.method ?? 'Not recorded';
-  const getTechnique = ({ match }: MatchResult): string | null => match.technique;
+  const getTechnique = ({ match }: MatchResult): string | null =>
+    match.technique && techniqueIndex.resolveTechnique(match.technique).name;
   return {
     winMethods: sortByFrequency(groupResults(wins, getMethod)),
     lossMethods: sortByFrequency(groupResults(losses, getMethod)),

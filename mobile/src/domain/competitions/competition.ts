@@ -71,13 +71,21 @@ export function removeMatch(competition: Competition, matchId: string): Competit
   return { ...competition, entries };
 }
 
-/** Moves `match` out of any other entry. An unknown `entryId` adds an entry without a division. */
+/** Falls back to the last entry, since a draft can name one that was deleted. */
+export function findTargetEntry(
+  { entries }: Competition,
+  entryId: string | null,
+): CompetitionEntry | undefined {
+  return entries.find(({ id }) => id === entryId) ?? entries.at(-1);
+}
+
+/** Moves `match` out of any other entry. A competition without entries gets one. */
 export function upsertMatch(
   competition: Competition,
   entryId: string | null,
   match: CompetitionMatch,
 ): Competition {
-  const entry = competition.entries.find(({ id }) => id === entryId) ?? buildEntry();
+  const entry = findTargetEntry(competition, entryId) ?? buildEntry();
   const matches = upsertById(entry.matches, match);
   return upsertEntry(removeMatch(competition, match.id), { ...entry, matches });
 }

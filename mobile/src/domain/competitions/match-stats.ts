@@ -1,7 +1,7 @@
 import type { CompetitionEntry, CompetitionMatch, MatchOutcome } from './competition';
 import { isFinishMethod } from './rulesets';
 
-const MEDALS = ['gold', 'silver', 'bronze'] as const;
+export const MEDALS = ['gold', 'silver', 'bronze'] as const;
 
 export type Medal = (typeof MEDALS)[number];
 

@@ -19,6 +19,7 @@ export interface Ruleset {
   roundLabel: 'Round' | 'Period' | null;
   /** false for a fight card, where an athlete has one bout. */
   hasBracket: boolean;
+  hasNegativeScores?: boolean;
 }
 
 /** Methods that end a match early by the winner's action. */
@@ -103,6 +104,7 @@ export const RULESETS_BY_ART = new Map<string, Ruleset[]>([
       {
         ...TOURNAMENT,
         name: 'ADCC',
+        hasNegativeScores: true,
         methods: ['Submission', 'Points', 'Referee decision', 'Disqualification'],
         ageGroups: ['Youth', 'Adult', 'Masters'],
         weightTables: ADCC_WEIGHTS,

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { round, uniq } from 'es-toolkit';
 
 import { normalizeText } from '@/domain/text/search';
 import type { Competition } from '@/types/records';
@@ -58,6 +58,11 @@ export function listWeightClasses(
   return table?.classes ?? [];
 }
 
+/** A limit that was saved in pounds differs from its preset by rounding. */
+function isSameLimit(firstKg: number | null, secondKg: number | null): boolean {
+  return round(firstKg ?? 0, 1) === round(secondKg ?? 0, 1);
+}
+
 /** The group is not stored: it follows from the last of `entries` whose class is in one table. */
 export function inferWeightGroup(
   ruleset: Ruleset,
@@ -65,7 +70,9 @@ export function inferWeightGroup(
 ): WeightTable['group'] {
   for (const { weightClass, weightLimitKg } of [...entries].reverse()) {
     const tables = ruleset.weightTables.filter(({ classes }) =>
-      classes.some(({ name, limitKg }) => name === weightClass && limitKg === weightLimitKg),
+      classes.some(
+        ({ name, limitKg }) => name === weightClass && isSameLimit(limitKg, weightLimitKg),
+      ),
     );
     if (tables.length === 1) return tables[0].group;
   }

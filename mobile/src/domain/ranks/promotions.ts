@@ -7,6 +7,7 @@ import type { Belt } from '@/types/records';
 import type { Rank } from './rank-catalog';
 import {
   CUSTOM_RANK_SYSTEM,
+  DEFAULT_CUSTOM_COLOR,
   formatStripeCount,
   listRanks,
   listRankSystems,
@@ -61,7 +62,7 @@ export function proposePromotion(
     art,
     rankSystem,
     rank: nextRank?.key ?? '',
-    customColor: null,
+    customColor: nextRank ? null : DEFAULT_CUSTOM_COLOR,
     stripeCount: nextRank?.minStripeCount ?? 0,
     instructor: current?.instructor ?? '',
     academy: current?.academy ?? '',

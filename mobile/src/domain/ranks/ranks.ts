@@ -11,6 +11,7 @@ import {
 } from './rank-catalog';
 
 export const CUSTOM_RANK_SYSTEM = 'custom';
+export const DEFAULT_CUSTOM_COLOR = 'white';
 const CUSTOM_MAX_STRIPE_COUNT = 4;
 
 /** Empty for an art without ranks. The first one is the default. */
@@ -30,7 +31,7 @@ export function findRank(rankSystem: string | null, rankKey: string | null): Ran
 export function resolveRank(belt: Pick<Belt, 'rankSystem' | 'rank' | 'customColor'>): Rank {
   return (
     findRank(belt.rankSystem, belt.rank) ??
-    buildRank(BELT_COLOR_NAMES.find((name) => name === belt.customColor) ?? 'grey', {
+    buildRank(BELT_COLOR_NAMES.find((name) => name === belt.customColor) ?? DEFAULT_CUSTOM_COLOR, {
       key: belt.rank,
       name: belt.rank,
       title: belt.rank,
@@ -50,4 +51,9 @@ export function formatStripeCount({ stripeKind }: Rank, stripeCount: number): st
 /** "Blue belt, 3 stripes". */
 export function describeRank(rank: Rank, stripeCount: number): string {
   return [rank.title, formatStripeCount(rank, stripeCount)].filter(Boolean).join(', ');
+}
+
+/** For use inside a sentence. A custom name keeps its capitals. */
+export function formatRankInline(rank: Rank): string {
+  return rank.name === rank.title ? rank.name : rank.name.toLowerCase();
 }

@@ -1,0 +1,1 @@
+export { PromotionFormScreen as default } from '@/screens/belts/promotion-form-screen';

@@ -1,0 +1,1 @@
+export { BeltsScreen as default } from '@/screens/belts/belts-screen';

@@ -1,0 +1,1 @@
+export { MatchFormScreen as default } from '@/screens/competitions/match-form-screen';

@@ -1,0 +1,1 @@
+export { CompetitionFormScreen as default } from '@/screens/competitions/competition-form-screen';

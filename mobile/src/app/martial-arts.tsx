@@ -1,0 +1,1 @@
+export { MartialArtsScreen as default } from '@/screens/martial-arts/martial-arts-screen';

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BeltGraphic } from '@/components/belt/belt-graphic';
+import { AchievementCard } from '@/components/layout/achievement-card';
+import { Card } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { Text } from '@/components/text/text';
+import { joinLabels } from '@/domain/competitions/labels';
+import { formatDate } from '@/domain/dates/format';
+import { formatAward } from '@/domain/ranks/promotions';
+import type { RankPeriod } from '@/domain/ranks/rank-history';
+import { describeRank, formatRankInline } from '@/domain/ranks/ranks';
+import { formatHours } from '@/domain/ranks/training-totals';
+import { spacing } from '@/theme';
+import type { Belt } from '@/types/records';
+
+function editPromotion({ id }: Belt): void {
+  router.push(`/belts/edit?id=${id}`);
+}
+
+function formatDetails({ instructor, academy, note }: Belt): string {
+  return [joinLabels([instructor, academy]), note].filter(Boolean).join('\n');
+}
+
+interface RankAwardsProps {
+  period: RankPeriod;
+  previousPeriod: RankPeriod | undefined;
+}
+
+/** The stripes of one rank, newest first, above the ticket for the rank itself. */
+function RankAwards({ period, previousPeriod }: RankAwardsProps): ReactElement {
+  const { rank, firstBelt, stripes } = period;
+  const details = formatDetails(firstBelt);
+  // A rank from before the log has no hours, so its ticket shows the year.
+  const figure = previousPeriod?.training.sessionCount
+    ? {
+        value: formatHours(previousPeriod.training),
+        valueLabel: `Hours at ${formatRankInline(previousPeriod.rank)}`,
+      }
+    : { value: formatDate(firstBelt.awardedAt, 'yyyy'), valueLabel: 'Awarded' };
+  return (
+    <>
+      {stripes.length > 0 ? (
+        <Card>
+          {[...stripes].reverse().map(({ belt, training }) => (
+            <Row
+              key={belt.id}
+              leading={<BeltGraphic rank={rank} stripeCount={belt.stripeCount} size="small" />}
+              title={formatAward(belt)}
+              subtitle={[formatDate(belt.awardedAt), belt.note].filter(Boolean).join('\n')}
+              value={training.sessionCount > 0 ? `${formatHours(training)} h` : undefined}
+              onPress={() => editPromotion(belt)}
+            />
+          ))}
+        </Card>
+      ) : null}
+      <AchievementCard
+        heading={previousPeriod || rank.key !== 'white' ? 'Promoted' : 'Started'}
+        title={describeRank(rank, firstBelt.stripeCount)}
+        subtitle={formatDate(firstBelt.awardedAt)}
+        {...figure}
+        onPress={() => editPromotion(firstBelt)}
+      />
+      {details ? (
+        <Text variant="caption" color="muted" numberOfLines={4} style={styles.details}>
+          {details}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+export function PromotionTimeline({ periods }: { periods: RankPeriod[] }): ReactElement[] {
+  return periods
+    .map((period, index) => (
+      <RankAwards key={period.firstBelt.id} period={period} previousPeriod={periods[index - 1]} />
+    ))
+    .reverse();
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+});

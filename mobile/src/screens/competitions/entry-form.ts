@@ -1,0 +1,68 @@
+import { omit, pick } from 'es-toolkit';
+import { z } from 'zod';
+
+import { buildNullableNumberSchema, buildTextSchema } from '@/components/form/field-schemas';
+import type { CompetitionEntry } from '@/domain/competitions/competition';
+import type { WeightTable } from '@/domain/competitions/weight-class-catalog';
+import { convertFromKg, convertToKg, type WeightUnit } from '@/domain/units/weight';
+import { LIMITS } from '@/types/limits.generated';
+
+import { RESULT_SHAPE } from './result-fields';
+
+const ENTRY_LIMITS = LIMITS.CompetitionEntry;
+
+type EntryFields = Omit<CompetitionEntry, 'id' | 'matches'>;
+
+/** Weights are text in the athlete's unit. `weightGroup` only chooses the presets. */
+export interface EntryValues extends Omit<
+  EntryFields,
+  'weightLimitKg' | 'weighInKg' | 'placement'
+> {
+  weightGroup: WeightTable['group'];
+  weightLimit: string;
+  weighIn: string;
+  placement: string;
+}
+
+export function formatWeightInput(weightKg: number | null, unit: WeightUnit): string {
+  return weightKg === null ? '' : String(convertFromKg(weightKg, unit));
+}
+
+export function buildEntrySchema(unit: WeightUnit): z.ZodType<EntryFields, EntryValues> {
+  const weightSchema = buildNullableNumberSchema({
+    min: Math.ceil(convertFromKg(ENTRY_LIMITS.weighInKg.min, unit)),
+    max: Math.floor(convertFromKg(ENTRY_LIMITS.weighInKg.max, unit)),
+    unit,
+  }).transform((weight) => weight && convertToKg(weight, unit));
+  return z
+    .object({
+      attire: z.enum(['gi', 'no_gi']).nullable(),
+      ageGroup: buildTextSchema(ENTRY_LIMITS.ageGroup),
+      rank: buildTextSchema(ENTRY_LIMITS.rank),
+      weightGroup: z.enum(['Men', 'Women']).nullable(),
+      weightClass: buildTextSchema(ENTRY_LIMITS.weightClass),
+      weightLimit: weightSchema,
+      weighIn: weightSchema,
+      division: buildTextSchema(ENTRY_LIMITS.division),
+      ...RESULT_SHAPE,
+    })
+    .transform(({ weightLimit, weighIn, ...fields }) => ({
+      ...omit(fields, ['weightGroup']),
+      weightLimitKg: weightLimit,
+      weighInKg: weighIn,
+    }));
+}
+
+export function buildEntryValues(
+  entry: CompetitionEntry,
+  weightGroup: WeightTable['group'],
+  unit: WeightUnit,
+): EntryValues {
+  return {
+    ...pick(entry, ['attire', 'ageGroup', 'rank', 'weightClass', 'division', 'result']),
+    weightGroup,
+    weightLimit: formatWeightInput(entry.weightLimitKg, unit),
+    weighIn: formatWeightInput(entry.weighInKg, unit),
+    placement: String(entry.placement ?? ''),
+  };
+}
