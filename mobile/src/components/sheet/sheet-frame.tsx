@@ -45,7 +45,10 @@ export function SheetFrame({
       <Animated.View testID={testID} style={[styles.sheet, layout !== 'fit' && styles.full, style]}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false}>
-            <SheetHeader {...header} />
+            <SheetHeader
+              {...header}
+              isReversed={layout === 'fit' && header.dismissIcon === 'close'}
+            />
           </View>
         </GestureDetector>
         <SheetBody layout={layout} footer={footer}>

@@ -23,10 +23,11 @@ export function SheetHeader({
   dismissIcon = 'back',
   onDismiss,
   action,
-}: SheetHeaderProps): ReactElement {
+  isReversed,
+}: SheetHeaderProps & { isReversed: boolean }): ReactElement {
   const isBack = dismissIcon === 'back';
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isReversed && styles.reversed]}>
       <View style={styles.side}>
         {onDismiss ? (
           <IconButton
@@ -52,6 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  reversed: { flexDirection: 'row-reverse' },
   side: { minWidth: sizes.touchTarget },
   title: { flex: 1 },
 });

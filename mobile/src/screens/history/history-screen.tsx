@@ -46,7 +46,7 @@ export function HistoryScreen(): ReactElement {
       <Sheet title="History">
         <EmptyState
           icon={History}
-          title="Your sessions appear here, week by week"
+          title="No sessions yet"
           action={{ label: 'Log a session', onPress: () => router.replace('/log') }}
         />
       </Sheet>

@@ -81,12 +81,7 @@ export function HealthStep({ title, onContinue, onBack }: HealthStepProps): Reac
           title="Resting heart rate"
           subtitle="20% of readiness"
         />
-        <Row
-          icon={Watch}
-          iconColor="gold"
-          title="Workouts"
-          subtitle="Added to your log, with routes and zones"
-        />
+        <Row icon={Watch} iconColor="gold" title="Workouts" subtitle="With routes and zones" />
       </Card>
       <Notice
         tone="info"

@@ -39,7 +39,7 @@ export function ReadinessScreen(): ReactElement {
       {day.score === null ? (
         <Notice
           tone="info"
-          title="A score needs two of the four below"
+          title="A score needs two inputs"
           message="Log a session, connect health data in Settings, or enter readings by hand."
           action={entryAction}
         />
