@@ -6,6 +6,7 @@ import type { Fake } from './fake';
 interface FakeTimerAlerts extends Fake<TimerAlerts> {
   playedCues: CueKind[];
   scheduledNotifications: TimerNotification[];
+  restNotificationMs: number | null;
   isScreenAwake: boolean;
   isPermissionGranted: boolean;
 }
@@ -15,6 +16,7 @@ export function createFakeTimerAlerts(): FakeTimerAlerts {
   const fake: FakeTimerAlerts = {
     playedCues: [],
     scheduledNotifications: [],
+    restNotificationMs: null,
     isScreenAwake: false,
     isPermissionGranted: true,
     playCue: async (kind) => void fake.playedCues.push(kind),
@@ -23,7 +25,10 @@ export function createFakeTimerAlerts(): FakeTimerAlerts {
     async scheduleNotifications(notifications) {
       fake.scheduledNotifications = fake.isPermissionGranted ? notifications : [];
     },
-    cancelAll: () => fake.scheduleNotifications([]),
+    setRestNotification: async (timestampMs) => void (fake.restNotificationMs = timestampMs),
+    async cancelAll() {
+      await Promise.all([fake.scheduleNotifications([]), fake.setRestNotification(null)]);
+    },
     panelActions: [
       { label: 'Timer: deny notifications', run: () => void (fake.isPermissionGranted = false) },
     ],

@@ -8,8 +8,22 @@ import { TIMER_PATH } from '@/domain/shortcuts/links';
 import type { CueKind, TimerNotification } from '@/domain/timer/cues';
 import type { TimerAlerts } from '@/services/timer-alerts';
 
-/** Prefixes the notification and channel identifiers, and tags the keep-awake lock. */
+/** Prefixes the channel identifiers, and tags the keep-awake lock. */
 const TIMER_TAG = 'round-timer';
+
+/** `idPrefix` keeps one timer's notifications apart from the other's. A tap opens `path`. */
+interface NotificationGroup {
+  idPrefix: string;
+  path: string;
+}
+
+const ROUND_GROUP: NotificationGroup = { idPrefix: 'round-timer', path: TIMER_PATH };
+const REST_GROUP: NotificationGroup = { idPrefix: 'rest-timer', path: '/log/strength' };
+const REST_CONTENT = {
+  kind: 'start',
+  title: 'Rest is over',
+  body: 'Time for your next set.',
+} as const;
 
 // Android reads a pattern as alternating pauses and pulses, and iOS as pauses between fixed pulses.
 const CUES = {
@@ -55,35 +69,33 @@ async function createChannels(): Promise<void> {
   }
 }
 
-async function removeNotifications(): Promise<void> {
+async function removeNotifications({ idPrefix }: NotificationGroup): Promise<void> {
   const scheduled = await Notifications.getAllScheduledNotificationsAsync();
   const delivered = (await Notifications.getPresentedNotificationsAsync()).map(
     ({ request }) => request,
   );
   const listTimerIds = (requests: Notifications.NotificationRequest[]): string[] =>
-    requests.map(({ identifier }) => identifier).filter((id) => id.startsWith(TIMER_TAG));
+    requests.map(({ identifier }) => identifier).filter((id) => id.startsWith(idPrefix));
   await Promise.all([
     ...listTimerIds(scheduled).map((id) => Notifications.cancelScheduledNotificationAsync(id)),
     ...listTimerIds(delivered).map((id) => Notifications.dismissNotificationAsync(id)),
   ]);
 }
 
-async function addNotification({
-  kind,
-  timestampMs,
-  title,
-  body,
-}: TimerNotification): Promise<void> {
+async function addNotification(
+  { idPrefix, path }: NotificationGroup,
+  { kind, timestampMs, title, body }: TimerNotification,
+): Promise<void> {
   // iOS rejects a trigger that has passed while the earlier ones were being scheduled.
   if (timestampMs < Date.now() + 1000) return;
   await Notifications.scheduleNotificationAsync({
-    identifier: `${TIMER_TAG}-${timestampMs}`,
+    identifier: `${idPrefix}-${timestampMs}`,
     content: {
       title,
       body,
       sound: getSoundFileName(kind),
       interruptionLevel: 'timeSensitive',
-      data: { path: TIMER_PATH },
+      data: { path },
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -94,13 +106,16 @@ async function addNotification({
 }
 
 // Without a notification handler, expo-notifications presents nothing in the foreground.
-async function scheduleNotifications(notifications: TimerNotification[]): Promise<void> {
+async function replaceNotifications(
+  group: NotificationGroup,
+  notifications: TimerNotification[],
+): Promise<void> {
   await scheduleMutex.acquire();
   try {
-    await removeNotifications();
+    await removeNotifications(group);
     if (notifications.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
     await createChannels();
-    for (const notification of notifications) await addNotification(notification);
+    for (const notification of notifications) await addNotification(group, notification);
   } finally {
     scheduleMutex.release();
   }
@@ -125,6 +140,13 @@ export const timerAlerts: TimerAlerts = {
     const options = { ios: { allowAlert: true, allowSound: true } };
     return (await Notifications.requestPermissionsAsync(options)).granted;
   },
-  scheduleNotifications,
-  cancelAll: () => scheduleNotifications([]),
+  scheduleNotifications: (notifications) => replaceNotifications(ROUND_GROUP, notifications),
+  setRestNotification: (timestampMs) =>
+    replaceNotifications(
+      REST_GROUP,
+      timestampMs === null ? [] : [{ ...REST_CONTENT, timestampMs }],
+    ),
+  async cancelAll() {
+    await Promise.all([ROUND_GROUP, REST_GROUP].map((group) => replaceNotifications(group, [])));
+  },
 };

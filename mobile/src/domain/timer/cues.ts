@@ -3,8 +3,8 @@ import { formatClock } from '@/domain/dates/format';
 import { getRunningTimeMs, listPhases, type TimerPhase, type TimerRun } from './timer-run';
 
 export const WARNING_SEC = 10;
-/** iOS drops scheduled notifications beyond this count. */
-const MAX_NOTIFICATION_COUNT = 64;
+/** iOS keeps 64 scheduled notifications, and the strength logger's rest timer may hold one. */
+const MAX_NOTIFICATION_COUNT = 63;
 
 export type CueKind = 'start' | 'warning' | 'end';
 
