@@ -36,12 +36,12 @@ export function groupByExercise(
   return histories;
 }
 
-/** The last time that the exercise was done before `session` started. */
+/** The last time that the exercise was done outside session `id`, by `startAt` if it is given. */
 export function findPreviousEntry(
   history: ExerciseHistory | undefined,
-  { id, startAt }: Pick<TrainingSession, 'id' | 'startAt'>,
+  { id, startAt }: { id: string; startAt: string | null },
 ): HistoryEntry | undefined {
-  const startMs = Date.parse(startAt);
+  const startMs = startAt === null ? Infinity : Date.parse(startAt);
   return history?.entries.findLast(
     ({ session }) => session.id !== id && Date.parse(session.startAt) <= startMs,
   );

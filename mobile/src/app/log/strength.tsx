@@ -1,0 +1,1 @@
+export { StrengthLoggerScreen as default } from '@/screens/strength/logger/strength-logger-screen';

@@ -1,0 +1,1 @@
+export { TemplateListScreen as default } from '@/screens/strength/templates/template-list-screen';

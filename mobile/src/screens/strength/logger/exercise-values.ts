@@ -1,0 +1,105 @@
+// An exercise as it is typed, and the edits that the logger makes to it.
+import { createId } from '@/domain/records/ids';
+import { buildStrengthSet } from '@/domain/strength/sets';
+import { sanitizeText } from '@/domain/text/sanitize';
+import type { SessionExercise, UnitSystem } from '@/types/records';
+
+import {
+  buildSetValues,
+  isSetIncluded,
+  isSetUnconfirmed,
+  parseSetValues,
+  type SetStatus,
+  type SetValues,
+} from './set-values';
+
+export interface ExerciseValues extends Omit<SessionExercise, 'sets'> {
+  key: string;
+  sets: SetValues[];
+}
+
+export function buildExerciseValues(
+  exercise: SessionExercise,
+  status: SetStatus,
+  unitSystem: UnitSystem,
+): ExerciseValues {
+  const format = { kind: exercise.kind, unitSystem };
+  const sets = exercise.sets.map((set) => buildSetValues(set, status, format));
+  return { ...exercise, key: createId(), sets };
+}
+
+/** The exercise with its ticked and typed sets that are valid. */
+export function parseExerciseValues(
+  values: ExerciseValues,
+  unitSystem: UnitSystem,
+): SessionExercise {
+  const { exerciseId, name, kind } = values;
+  const sets = values.sets
+    .filter(isSetIncluded)
+    .flatMap((set) => parseSetValues(set, { kind, unitSystem }).set ?? []);
+  return { exerciseId, name, kind, notes: sanitizeText(values.notes), sets };
+}
+
+export function patchSet(
+  exercise: ExerciseValues,
+  key: string,
+  patch: Partial<SetValues>,
+): ExerciseValues {
+  const sets = exercise.sets.map((set) => (set.key === key ? { ...set, ...patch } : set));
+  return { ...exercise, sets };
+}
+
+/** Proposes a working set like the last set. */
+export function appendSet(exercise: ExerciseValues, unitSystem: UnitSystem): ExerciseValues {
+  const format = { kind: exercise.kind, unitSystem };
+  const lastValues = exercise.sets.at(-1);
+  const lastSet = lastValues && (parseSetValues(lastValues, format).set ?? lastValues.source);
+  const set = buildSetValues(buildStrengthSet({ ...lastSet, isWarmup: false }), 'proposed', format);
+  return { ...exercise, sets: [...exercise.sets, set] };
+}
+
+/** Ticks a set. Later proposals that shared its former weight take its new one. */
+export function completeSet(
+  exercise: ExerciseValues,
+  key: string,
+  unitSystem: UnitSystem,
+): ExerciseValues {
+  const format = { kind: exercise.kind, unitSystem };
+  const index = exercise.sets.findIndex((set) => set.key === key);
+  const completed = exercise.sets[index];
+  const { set: completedSet } = parseSetValues(completed, format);
+  if (!completedSet) return exercise;
+  const sets = exercise.sets.map((set, setIndex): SetValues => {
+    if (setIndex === index) return { ...set, status: 'done' };
+    const isFollower =
+      setIndex > index &&
+      set.status === 'proposed' &&
+      set.isWarmup === completed.isWarmup &&
+      set.source.weightKg === completed.source.weightKg;
+    if (!isFollower) return set;
+    const { weightKg, isWarmup } = completedSet;
+    const proposal = set.amount === '' ? completedSet : { ...set.source, weightKg, isWarmup };
+    return { ...buildSetValues(proposal, 'proposed', format), key: set.key };
+  });
+  return { ...exercise, sets };
+}
+
+export function confirmProposedSets(exercise: ExerciseValues): ExerciseValues {
+  const sets = exercise.sets.map((set): SetValues =>
+    isSetUnconfirmed(set) ? { ...set, status: 'done' } : set,
+  );
+  return { ...exercise, sets };
+}
+
+/** The exercise with every row, ticked or not, for a template. */
+export function getPlannedExercise(
+  values: ExerciseValues,
+  unitSystem: UnitSystem,
+): SessionExercise {
+  const { exerciseId, name, kind } = values;
+  const sets = values.sets.map(
+    (set) =>
+      parseSetValues(set, { kind, unitSystem }).set ?? buildStrengthSet({ isWarmup: set.isWarmup }),
+  );
+  return { exerciseId, name, kind, notes: '', sets };
+}
