@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { union } from 'es-toolkit';
+import { memoize, union } from 'es-toolkit';
 
+import { listSkillItems } from '@/domain/skills/skill-list';
 import { computeTechniqueStats } from '@/domain/skills/technique-stats';
 import { buildTechniqueIndex } from '@/domain/techniques/technique-index';
 
 import { selectSessions } from './selectors';
 import type { RootState } from './state';
 
-// Each selector takes the art as its second argument.
+// A selector's second argument is the art.
 
 export const selectTechniqueIndex = createSelector(
   [(_state: RootState, art: string) => art, (state: RootState) => state.records.skill],
@@ -23,4 +24,15 @@ export const selectTechniqueStats = createSelector(
 export const selectKnownTechniques = createSelector(
   [selectTechniqueIndex, selectTechniqueStats],
   (index, stats) => union(index.techniques, [...stats.keys()]),
+);
+
+export const selectSkillItems = createSelector(
+  [selectTechniqueIndex, selectTechniqueStats],
+  listSkillItems,
+);
+
+/** For lists that mix arts. Takes no art. */
+export const selectTechniqueIndexGetter = createSelector(
+  [(state: RootState) => state.records.skill],
+  (skills) => memoize((art: string) => buildTechniqueIndex(art, skills)),
 );

@@ -51,13 +51,23 @@ export function removeLevelChange(skill: Skill, date: LocalDate): Skill {
   return { ...skill, levelHistory: skill.levelHistory.filter((change) => change.date !== date) };
 }
 
-/** A date holds one level, so correcting a wrong tap leaves no trace in the history. */
-export function setSkillLevel(skill: Skill, level: number, date: LocalDate): Skill {
-  const otherChanges = removeLevelChange(skill, date).levelHistory;
-  const previousLevel = otherChanges.findLast((change) => change.date < date)?.level;
-  const changes = level === previousLevel ? otherChanges : [...otherChanges, { date, level }];
+/** Replaces the change on `date`, if there is one, with `change`. */
+export function moveLevelChange(
+  skill: Skill,
+  date: LocalDate,
+  change: Skill['levelHistory'][number],
+): Skill {
+  const changes = [...removeLevelChange(skill, date).levelHistory, change];
   const levelHistory = sortBy(changes, ['date']).slice(-LIMITS.Skill.levelHistory.maxItems);
   return { ...skill, levelHistory };
+}
+
+/** A date holds one level, so correcting a wrong tap leaves no trace in the history. */
+export function setSkillLevel(skill: Skill, level: number, date: LocalDate): Skill {
+  const previousLevel = skill.levelHistory.findLast((change) => change.date < date)?.level;
+  return level === previousLevel
+    ? removeLevelChange(skill, date)
+    : moveLevelChange(skill, date, { date, level });
 }
 
 /** The old name becomes an alias, so sessions and matches that hold it still count. */

@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit';
 
+import { findRank } from '@/domain/ranks/ranks';
 import { buildDeletion, buildUpsert, type RecordChange } from '@/domain/records/changes';
 import { createId } from '@/domain/records/ids';
 import { normalizeText } from '@/domain/text/search';
@@ -85,4 +86,9 @@ export function buildMergeChanges(source: Partner, target: Partner): RecordChang
     buildUpsert('partner', combinePartners(source, target)),
     buildDeletion('partner', source.id),
   ];
+}
+
+/** "Purple belt", the text of a custom rank, or null. */
+export function getRankTitle({ rankSystem, rank }: Partner): string | null {
+  return findRank(rankSystem, rank)?.title ?? rank;
 }

@@ -1,0 +1,1 @@
+export { PartnerEditorScreen as default } from '@/screens/sparring/partner-editor-screen';

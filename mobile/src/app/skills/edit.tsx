@@ -1,0 +1,1 @@
+export { SkillEditorScreen as default } from '@/screens/skills/skill-editor-screen';

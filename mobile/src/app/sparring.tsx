@@ -1,0 +1,1 @@
+export { SparringScreen as default } from '@/screens/sparring/sparring-screen';

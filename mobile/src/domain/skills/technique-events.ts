@@ -1,0 +1,49 @@
+import { orderBy, sumBy } from 'es-toolkit';
+
+import type { LocalDate } from '@/domain/dates/local-date';
+import type { NoteSide } from '@/domain/sparring/notes';
+import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
+import type { Competition, TrainingSession } from '@/types/records';
+
+import { listFinishes, type Tally } from './technique-stats';
+
+/** A session or a competition in which a technique came up. */
+export type TechniqueEvent = Tally & { date: LocalDate; isDrilled: boolean } & (
+    { kind: 'session'; record: TrainingSession } | { kind: 'competition'; record: Competition }
+  );
+
+/** Newest first. `sessions` must be in date order. */
+export function listTechniqueEvents(
+  index: TechniqueIndex,
+  technique: Technique,
+  sessions: readonly TrainingSession[],
+  competitions: readonly Competition[],
+): TechniqueEvent[] {
+  const isTechnique = (name: string): boolean => index.resolveTechnique(name) === technique;
+
+  function buildSessionEvent(record: TrainingSession): TechniqueEvent {
+    const countSide = (side: NoteSide): number =>
+      sumBy(record.sparringNotes, (note) => note[side].filter(isTechnique).length);
+    return {
+      kind: 'session',
+      record,
+      date: record.localDate,
+      isDrilled: record.techniques.some(isTechnique),
+      landed: countSide('landed'),
+      conceded: countSide('conceded'),
+    };
+  }
+
+  function buildCompetitionEvent(record: Competition): TechniqueEvent {
+    const finishes = listFinishes(record).filter(({ name }) => isTechnique(name));
+    const landed = finishes.filter(({ side }) => side === 'landed').length;
+    const conceded = finishes.length - landed;
+    return { kind: 'competition', record, date: record.date, isDrilled: false, landed, conceded };
+  }
+
+  const events = [
+    ...sessions.filter(({ discipline }) => discipline === index.art).map(buildSessionEvent),
+    ...competitions.filter(({ art }) => art === index.art).map(buildCompetitionEvent),
+  ].filter(({ isDrilled, landed, conceded }) => isDrilled || landed + conceded > 0);
+  return orderBy(events.reverse(), ['date'], ['desc']);
+}

@@ -1,0 +1,120 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '@/components/controls/button';
+import { ChipSelect } from '@/components/controls/chip-select';
+import {
+  buildNullableTextSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+} from '@/components/form/field-schemas';
+import { FormChipSelect, FormTextField } from '@/components/form/form-fields';
+import { Section } from '@/components/layout/section';
+import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
+import { closeSheet, Sheet } from '@/components/sheet/sheet';
+import { RANK_SYSTEMS } from '@/domain/ranks/rank-catalog';
+import { CUSTOM_RANK_SYSTEM, listRanks } from '@/domain/ranks/ranks';
+import { buildUpsert } from '@/domain/records/changes';
+import { buildPartner } from '@/domain/sparring/partners';
+import { useDraftForm } from '@/screens/shared/use-draft-form';
+import { useRecord } from '@/screens/shared/use-record';
+import { useRecordWriter } from '@/screens/shared/use-record-writer';
+import { useAppSelector } from '@/store/hooks';
+import { selectPartnerIndex } from '@/store/sparring';
+import { LIMITS } from '@/types/limits.generated';
+import type { Partner } from '@/types/records';
+
+const SYSTEM_OPTIONS = [
+  ...RANK_SYSTEMS.map(({ key, label }) => ({ value: key, label })),
+  { value: CUSTOM_RANK_SYSTEM, label: 'Custom' },
+];
+
+function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
+  const writer = useRecordWriter();
+  const partnerIndex = useAppSelector(selectPartnerIndex);
+  const isNameFree = (name: string): boolean =>
+    name === partner?.name || [undefined, partner].includes(partnerIndex.findByName(name));
+  const { form, submit } = useDraftForm(`partner:${partner?.id ?? 'new'}`, {
+    schema: z.object({
+      name: buildRequiredTextSchema(LIMITS.Partner.name, 'Enter a name.').refine(
+        isNameFree,
+        'Another partner has this name. Add an initial, or merge the two.',
+      ),
+      rankSystem: z.string().nullable(),
+      rank: buildNullableTextSchema(LIMITS.Partner.rank),
+      note: buildTextSchema(LIMITS.Partner.note),
+    }),
+    initialValues: {
+      name: partner?.name ?? '',
+      rankSystem: partner?.rankSystem ?? SYSTEM_OPTIONS[0].value,
+      rank: partner?.rank ?? null,
+      note: partner?.note ?? '',
+    },
+    onSubmit: async (values) => {
+      const rankSystem = values.rank === null ? null : values.rankSystem;
+      const changed = buildPartner({ ...partner, ...values, rankSystem });
+      const isSaved = await writer.save([buildUpsert('partner', changed)]);
+      if (isSaved) closeSheet();
+      return isSaved;
+    },
+  });
+  const rankSystem = useWatch({ control: form.control, name: 'rankSystem' });
+  const rankOptions = listRanks(rankSystem).map(({ key, name }) => ({ value: key, label: name }));
+
+  function changeRankSystem(value: string): void {
+    form.setValue('rankSystem', value);
+    form.setValue('rank', null);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Sheet
+        title={partner ? 'Edit partner' : 'New partner'}
+        dismissIcon="close"
+        footer={<Button label="Save" onPress={submit} />}
+      >
+        <FormTextField
+          name="name"
+          label="Name"
+          maxLength={LIMITS.Partner.name.maxLength}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <Section title="Rank system">
+          <ChipSelect
+            label="Rank system"
+            options={SYSTEM_OPTIONS}
+            value={rankSystem}
+            onChange={changeRankSystem}
+          />
+        </Section>
+        <Section title="Rank" detail="Optional">
+          {rankOptions.length > 0 ? (
+            <FormChipSelect name="rank" label="Rank" options={rankOptions} isOptional />
+          ) : (
+            <FormTextField name="rank" label="Rank" isLabelHidden placeholder="Amateur, 6 fights" />
+          )}
+        </Section>
+        <FormTextField
+          name="note"
+          label="Note"
+          multiline
+          placeholder="Their game, stance or injuries"
+        />
+      </Sheet>
+    </FormProvider>
+  );
+}
+
+/** The route's `id` edits a partner. Without it, a new one is added. */
+export function PartnerEditorScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const partner = useRecord('partner', id);
+  return id && !partner ? (
+    <MissingRecordSheet name="Partner" />
+  ) : (
+    <PartnerEditor partner={partner} />
+  );
+}

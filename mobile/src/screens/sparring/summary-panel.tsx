@@ -1,0 +1,60 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { BarList } from '@/components/charts/bar-list';
+import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
+import { Text } from '@/components/text/text';
+import { getSideLabel } from '@/domain/sparring/notes';
+import type { RankedName, SparringSummary } from '@/domain/sparring/summary';
+
+interface SummaryPanelProps {
+  summary: SparringSummary;
+  /** Sets the vocabulary. */
+  art: string;
+  /** Such as "30 days". */
+  periodLabel: string;
+}
+
+function formatRankedCount({ count, previousCount }: RankedName): string {
+  const difference = count - previousCount;
+  return `${count} (${difference < 0 ? '' : '+'}${difference})`;
+}
+
+/** What the athlete lands, concedes and struggles with most. */
+export function SummaryPanel({
+  summary,
+  art,
+  periodLabel,
+}: SummaryPanelProps): ReactElement | null {
+  const groups = (
+    [
+      { title: getSideLabel(art, 'landed'), names: summary.landed, color: 'green' },
+      { title: getSideLabel(art, 'conceded'), names: summary.conceded, color: 'amber' },
+      { title: 'Trouble', names: summary.positions, color: 'muted' },
+    ] as const
+  ).filter(({ names }) => names.length > 0);
+  if (groups.length === 0) return null;
+  const maxValue = Math.max(...groups.map(({ names }) => names[0].count));
+  return (
+    <ChartPanel>
+      {groups.map(({ title, names, color }, index) => (
+        <Fragment key={title}>
+          <PanelCaption title={title} detail={index === 0 ? periodLabel : ''} />
+          <BarList
+            maxValue={maxValue}
+            bars={names.map((item) => ({
+              label: item.name,
+              value: item.count,
+              valueLabel: summary.hasPreviousNotes ? formatRankedCount(item) : String(item.count),
+              color,
+            }))}
+          />
+        </Fragment>
+      ))}
+      {summary.hasPreviousNotes ? (
+        <Text variant="caption" color="muted">
+          In brackets: change from the {periodLabel} before.
+        </Text>
+      ) : null}
+    </ChartPanel>
+  );
+}

@@ -1,0 +1,67 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
+import { ColumnChart } from '@/components/charts/column-chart';
+import { Text } from '@/components/text/text';
+import { formatDate } from '@/domain/dates/format';
+import { getSideLabel } from '@/domain/sparring/notes';
+import type { MonthTotals } from '@/domain/sparring/partner-stats';
+
+const CHART_HEIGHT = 70;
+const COMPARED_MONTH_COUNT = 3;
+
+function formatScore(months: MonthTotals[]): string {
+  const landedCount = sumBy(months, (month) => month.landedCount);
+  return `${landedCount} – ${sumBy(months, (month) => month.concededCount)}`;
+}
+
+function formatMonth({ date }: MonthTotals): string {
+  return formatDate(date, 'MMM yyyy');
+}
+
+/** Landed and conceded techniques by month. `months` is oldest first. */
+export function TrendPanel({
+  art,
+  months,
+}: {
+  art: string;
+  months: MonthTotals[];
+}): ReactElement | null {
+  const activeMonths = months.filter((month) => month.landedCount + month.concededCount > 0);
+  if (activeMonths.length === 0) return null;
+  const describeMonth = (month: MonthTotals): string =>
+    `${formatMonth(month)}: ${formatScore([month])}`;
+  const recentScore = formatScore(months.slice(-COMPARED_MONTH_COUNT));
+  const previousScore = formatScore(months.slice(-2 * COMPARED_MONTH_COUNT, -COMPARED_MONTH_COUNT));
+  return (
+    <ChartPanel title="Trend" detail="By month">
+      <ColumnChart
+        summary={`Trend. ${activeMonths.map(describeMonth).join(', ')}`}
+        height={CHART_HEIGHT}
+        columns={months.map((month) => ({
+          key: month.date,
+          label: describeMonth(month),
+          parts: [
+            { value: month.landedCount, color: 'green' },
+            { value: month.concededCount, color: 'amber' },
+          ],
+        }))}
+      />
+      <PanelCaption
+        title={formatMonth(months[0])}
+        detail={formatMonth(months[months.length - 1])}
+      />
+      <Text variant="caption" color="muted">
+        <Text variant="captionBold" color="green">
+          {getSideLabel(art, 'landed')}
+        </Text>
+        {' – '}
+        <Text variant="captionBold" color="amber">
+          {getSideLabel(art, 'conceded').toLowerCase()}
+        </Text>
+        {`: ${recentScore} in the last ${COMPARED_MONTH_COUNT} months, ${previousScore} in the ${COMPARED_MONTH_COUNT} before.`}
+      </Text>
+    </ChartPanel>
+  );
+}
