@@ -8,7 +8,7 @@ import {
   planLateDetails,
   type WorkoutDetails,
 } from '@/domain/health/workouts';
-import { getCategory } from '@/domain/sessions/disciplines';
+import { canHaveRoute } from '@/domain/routes/route';
 
 import { selectMaxHr } from './heart-rate';
 import { ingestSessions } from './ingestion';
@@ -40,8 +40,7 @@ function filterIncompleteWorkouts(workouts: HealthWorkout[]): AppThunk<Promise<H
       const session = knownSessions.get(sessionId);
       if (!session) return !deletedIds.has(sessionId);
       const lacksRoute =
-        getCategory(session.discipline) === 'endurance' &&
-        !selectRecordById(getState(), 'route', session.id);
+        canHaveRoute(session.discipline) && !selectRecordById(getState(), 'route', session.id);
       return lacksRoute || session.hrZoneSec === null;
     });
   };

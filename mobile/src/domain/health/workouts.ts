@@ -4,8 +4,7 @@ import type { IncomingSession } from '@/domain/duplicates/plan-ingestion';
 import { type HeartRateSample, summarizeHeartRate } from '@/domain/heart-rate/samples';
 import { buildUpsert, type RecordChange } from '@/domain/records/changes';
 import { deriveId } from '@/domain/records/ids';
-import { buildRoute, type TrackPoint } from '@/domain/routes/route';
-import { getCategory } from '@/domain/sessions/disciplines';
+import { buildRoute, canHaveRoute, type TrackPoint } from '@/domain/routes/route';
 import { buildSession } from '@/domain/sessions/session';
 import { buildSessionStart } from '@/domain/sessions/start-time';
 import { sanitizeText } from '@/domain/text/sanitize';
@@ -59,9 +58,7 @@ export function buildWorkoutSession(
   const distanceM = Math.round(details.distanceM ?? 0);
   // Steps on the mat or in the gym are also reported as distance.
   const hasDistance =
-    ['endurance', 'team'].includes(getCategory(activity.discipline)) &&
-    distanceM > 0 &&
-    distanceM <= limits.distanceM.max;
+    canHaveRoute(activity.discipline) && distanceM > 0 && distanceM <= limits.distanceM.max;
   const session = buildSession({
     ...buildSessionStart(new Date(workout.startMs), workout.utcOffsetMin),
     ...activity,

@@ -4,8 +4,6 @@ import type { RoutePoint } from './route';
 const EARTH_RADIUS_M = 6_371_008.8;
 /** Slower than this is standing still. */
 const MIN_MOVING_SPEED_MPS = 0.25;
-/** Smaller changes of elevation are GPS noise. */
-const ELEVATION_THRESHOLD_M = 3;
 /** A shorter remainder after the last full split has no meaningful pace. */
 const MIN_SPLIT_FRACTION = 0.05;
 
@@ -72,15 +70,4 @@ export function computeSplits(points: readonly MeasuredPoint[], splitLengthM: nu
     splits.push({ distanceM: remainderM, durationSec: end.movingSec - splitStartSec });
   }
   return splits.every(({ durationSec }) => durationSec > 0) ? splits : [];
-}
-
-export function computeElevationGainM(elevationsM: readonly number[]): number {
-  let gainM = 0;
-  let referenceM = elevationsM[0];
-  for (const elevationM of elevationsM) {
-    if (Math.abs(elevationM - referenceM) < ELEVATION_THRESHOLD_M) continue;
-    gainM += Math.max(0, elevationM - referenceM);
-    referenceM = elevationM;
-  }
-  return gainM;
 }

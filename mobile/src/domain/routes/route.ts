@@ -1,7 +1,8 @@
 import { minBy, round } from 'es-toolkit';
 
+import { getCategory } from '@/domain/sessions/disciplines';
 import { LIMITS } from '@/types/limits.generated';
-import type { Route, TrainingSession } from '@/types/records';
+import type { Discipline, Route, TrainingSession } from '@/types/records';
 
 const MAX_POINT_COUNT = LIMITS.Route.points.maxItems;
 // The server's bounds for the items of a point, which LIMITS does not list.
@@ -18,6 +19,11 @@ export interface TrackPoint {
   longitude: number;
   elevationM: number | null;
   timestampMs: number | null;
+}
+
+/** Whether sessions of `discipline` cover ground, and so can have a distance and a route. */
+export function canHaveRoute(discipline: Discipline): boolean {
+  return ['endurance', 'team'].includes(getCategory(discipline));
 }
 
 /** At most `maxCount` evenly spaced items, including the first and the last. */

@@ -1,0 +1,1 @@
+export { EnduranceLoggerScreen as default } from '@/screens/endurance/endurance-logger-screen';

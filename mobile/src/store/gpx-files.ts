@@ -1,0 +1,33 @@
+import { GpxError, parseGpx } from '@/domain/routes/parse-gpx';
+import { getGpxFileName, writeGpx } from '@/domain/routes/write-gpx';
+import type { Route, TrainingSession } from '@/types/records';
+
+import { loadRecord } from './records';
+import type { AppThunk } from './state';
+
+const MAX_FILE_SIZE_MB = 20;
+
+/** Resolves to null when the athlete cancels. Rejects with GpxError for an unusable file. */
+export function pickGpxRoute(session: TrainingSession): AppThunk<Promise<Route | null>> {
+  return async (_dispatch, _getState, { services }) => {
+    const file = (await services.filePicker.pickFiles({ allowsMultiple: false })).at(0);
+    if (!file) return null;
+    if (file.sizeBytes > MAX_FILE_SIZE_MB * 1024 * 1024) {
+      throw new GpxError(`This file is over ${MAX_FILE_SIZE_MB} MB. Choose a smaller one.`);
+    }
+    return parseGpx(new TextDecoder().decode(await file.readBytes()), session);
+  };
+}
+
+export function exportGpx(session: TrainingSession): AppThunk {
+  return async (dispatch, _getState, { services, credentials }) => {
+    const route = await dispatch(loadRecord('route', session.id));
+    if (!route) throw new Error(`exportGpx requires a route with id ${session.id}`);
+    await services.fileSharing.shareFile(credentials.userId, {
+      name: getGpxFileName(session),
+      mimeType: 'application/gpx+xml',
+      typeIdentifier: 'com.topografix.gpx',
+      writeContent: (append) => writeGpx(session, route, append),
+    });
+  };
+}
