@@ -44,7 +44,7 @@ export function getLastElapsedDate({ eventDate }: Camp, today: LocalDate): Local
 }
 
 /** "23 days", or "Today" on the event date. */
-export function formatCountdown({ eventDate }: Camp, today: LocalDate): string {
+export function formatDaysLeft({ eventDate }: Camp, today: LocalDate): string {
   const dayCount = countDaysBetween(today, eventDate);
   return dayCount === 0 ? 'Today' : formatCount(dayCount, 'day');
 }

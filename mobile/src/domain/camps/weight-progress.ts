@@ -2,6 +2,7 @@ import { round } from 'es-toolkit';
 
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
 import { deriveId } from '@/domain/records/ids';
+import { formatWeight, type WeightUnit } from '@/domain/units/weight';
 import type { Camp, WeighIn } from '@/types/records';
 
 export const MAX_WEEKLY_LOSS_PERCENT = 1.5;
@@ -45,4 +46,9 @@ export function computeWeightProgress(
     weeklyRate: { weightKg, percent },
     isUnsafe: percent > MAX_WEEKLY_LOSS_PERCENT,
   };
+}
+
+/** One decimal, or two for a gap that would otherwise read as 0. */
+export function formatWeightGap(gapKg: number, unit: WeightUnit): string {
+  return formatWeight(gapKg, unit, gapKg < 0.1 ? 2 : 1);
 }

@@ -1,0 +1,1 @@
+export { CampScreen as default } from '@/screens/camps/camp-screen';

@@ -1,0 +1,1 @@
+export { CampFormScreen as default } from '@/screens/camps/camp-form-screen';

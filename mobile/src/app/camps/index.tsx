@@ -1,0 +1,1 @@
+export { CampsScreen as default } from '@/screens/camps/camps-screen';

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
+import { SegmentMeter } from '@/components/charts/segment-meter';
+import { DisplayText } from '@/components/text/display-text';
+import { Text } from '@/components/text/text';
+import { formatCampLength, formatDaysLeft, getCampPhase } from '@/domain/camps/camp';
+import { getWeekIndex } from '@/domain/camps/camp-weeks';
+import { computeWeightProgress, formatWeightGap } from '@/domain/camps/weight-progress';
+import { formatDate, formatDay } from '@/domain/dates/format';
+import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
+import { formatWeight } from '@/domain/units/weight';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import { spacing } from '@/theme';
+import type { Camp } from '@/types/records';
+
+import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+import { WeightChart } from './weight-chart';
+
+const PROGRESS_SEGMENT_COUNT = 28;
+
+function describePhase(camp: Camp, today: LocalDate): string {
+  switch (getCampPhase(camp, today)) {
+    case 'upcoming':
+      return `Starts ${formatDate(camp.startDate, 'd MMM')}`;
+    case 'training':
+      return `Week ${getWeekIndex(camp, today) + 1} of ${getWeekIndex(camp, camp.eventDate) + 1}`;
+    case 'fightWeek':
+      return today === camp.eventDate ? 'Event day' : 'Fight week';
+    case 'finished':
+      return 'Finished';
+  }
+}
+
+function LatestWeight({ camp, today }: { camp: Camp; today: LocalDate }): ReactElement | null {
+  const unit = useWeightUnit();
+  const latest = useCampWeighIns(camp).at(-1);
+  const progress = computeWeightProgress(camp, latest, today);
+  const weightKg = latest?.weightKg ?? camp.targetWeightKg;
+  if (weightKg === null) return null;
+
+  function describeWeight(): string {
+    if (!latest) return 'Target';
+    if (!progress) return formatDay(latest.date, today);
+    if (progress.remainingKg === 0) return 'On weight';
+    const gap = formatWeightGap(progress.remainingKg, unit);
+    return progress.weeklyRate ? `${gap} to go` : `${gap} over`;
+  }
+
+  return (
+    <View>
+      <Text variant="stat" align="right">
+        {formatWeight(weightKg, unit, 2)}
+      </Text>
+      <Text variant="caption" align="right" color={progress?.remainingKg === 0 ? 'green' : 'muted'}>
+        {describeWeight()}
+      </Text>
+    </View>
+  );
+}
+
+/** The countdown, over the weigh-in chart or, without weigh-ins, the share of the camp done. */
+export function CampPanel({ camp }: { camp: Camp }): ReactElement {
+  const today = useAppSelector(selectToday);
+  const weighIns = useCampWeighIns(camp);
+  const isFinished = getCampPhase(camp, today) === 'finished';
+  const headline = isFinished ? formatCampLength(camp) : formatDaysLeft(camp, today);
+  const elapsedFraction =
+    countDaysBetween(camp.startDate, today) / countDaysBetween(camp.startDate, camp.eventDate);
+  return (
+    <ChartPanel>
+      <View style={styles.header}>
+        <View style={styles.countdown}>
+          <DisplayText size="label" color={isFinished ? 'green' : 'amber'}>
+            {describePhase(camp, today)}
+          </DisplayText>
+          <DisplayText
+            size={headline.length > 7 ? 'value' : 'large'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {headline}
+          </DisplayText>
+        </View>
+        <LatestWeight camp={camp} today={today} />
+      </View>
+      {weighIns.length > 0 ? (
+        <WeightChart camp={camp} weighIns={weighIns} />
+      ) : (
+        <>
+          <SegmentMeter
+            label={`Camp progress: ${describePhase(camp, today)}`}
+            litCount={Math.floor(elapsedFraction * PROGRESS_SEGMENT_COUNT)}
+            segmentCount={PROGRESS_SEGMENT_COUNT}
+            segmentHeight={spacing.xl}
+            color={isFinished ? 'green' : 'amber'}
+          />
+          <PanelCaption
+            title={formatDate(camp.startDate, 'd MMM')}
+            detail={formatDate(camp.eventDate, 'd MMM')}
+          />
+        </>
+      )}
+    </ChartPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  countdown: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Tent from 'lucide-react-native/icons/tent';
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/layout/row';
+import { formatCampLength, formatDaysLeft, getCampPhase } from '@/domain/camps/camp';
+import { formatDateRange } from '@/domain/dates/format';
+import { formatWeight } from '@/domain/units/weight';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import type { Camp } from '@/types/records';
+
+import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+
+export function CampRow({ camp, title = camp.name }: { camp: Camp; title?: string }): ReactElement {
+  const today = useAppSelector(selectToday);
+  const unit = useWeightUnit();
+  const lastWeighIn = useCampWeighIns(camp).at(-1);
+  const phase = getCampPhase(camp, today);
+  const isActive = phase === 'training' || phase === 'fightWeek';
+  const subtitle =
+    phase === 'finished' && lastWeighIn
+      ? `${formatCampLength(camp)}, weighed in at ${formatWeight(lastWeighIn.weightKg, unit)}`
+      : formatDateRange(camp.startDate, camp.eventDate, today);
+  return (
+    <Row
+      icon={Tent}
+      iconColor={isActive ? 'amber' : 'text'}
+      title={title}
+      subtitle={subtitle}
+      detail={isActive ? formatDaysLeft(camp, today) : undefined}
+      onPress={() => router.push(`/camps/${camp.id}`)}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Card } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { toggleChecklistItem } from '@/domain/camps/checklist';
+import { buildUpsert } from '@/domain/records/changes';
+import { useRecordWriter } from '@/screens/shared/use-record-writer';
+import { colors, radii, sizes } from '@/theme';
+import type { Camp } from '@/types/records';
+
+import { ChecklistSheet } from './checklist-sheet';
+
+const CHECKBOX_SIZE = 28;
+
+export function ChecklistSection({ camp, title }: { camp: Camp; title: string }): ReactElement {
+  const writer = useRecordWriter();
+  const [isEditing, setIsEditing] = useState(false);
+  const { checklist } = camp;
+  const doneCount = checklist.filter(({ isDone }) => isDone).length;
+  return (
+    <Section
+      title={title}
+      detail={checklist.length > 0 ? `${doneCount} of ${checklist.length}` : undefined}
+      detailColor={doneCount === checklist.length ? 'green' : 'displayDim'}
+    >
+      <Card>
+        {checklist.map(({ id, text, isDone }) => (
+          <Touchable
+            key={id}
+            role="checkbox"
+            aria-label={text}
+            aria-checked={isDone}
+            haptic="selection"
+            onPress={() => writer.save([buildUpsert('camp', toggleChecklistItem(camp, id))])}
+          >
+            <Row
+              title={text}
+              titleColor={isDone ? 'muted' : 'text'}
+              leading={
+                <View style={[styles.checkbox, isDone && styles.checked]}>
+                  {isDone ? <Icon icon={Check} color="onLight" size={sizes.iconSmall} /> : null}
+                </View>
+              }
+            />
+          </Touchable>
+        ))}
+        <Row
+          title="Edit checklist"
+          titleColor="accent"
+          hasChevron={false}
+          onPress={() => setIsEditing(true)}
+        />
+      </Card>
+      {isEditing ? <ChecklistSheet camp={camp} onDismiss={() => setIsEditing(false)} /> : null}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.lampOff,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  checked: { borderColor: colors.green, backgroundColor: colors.green },
+});

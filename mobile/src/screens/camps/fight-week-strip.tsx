@@ -1,0 +1,90 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Text } from '@/components/text/text';
+import { getFightWeekStart } from '@/domain/camps/camp';
+import { formatDate, formatDay } from '@/domain/dates/format';
+import { listDates, type LocalDate } from '@/domain/dates/local-date';
+import { convertFromKg, formatWeight } from '@/domain/units/weight';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import { colors, MAX_DISPLAY_FONT_SCALE, radii, sizes, spacing } from '@/theme';
+import type { Camp } from '@/types/records';
+
+import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+
+interface FightWeekStripProps {
+  camp: Camp;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** The weigh-in of each day of fight week. */
+export function FightWeekStrip({ camp, onSelect }: FightWeekStripProps): ReactElement {
+  const today = useAppSelector(selectToday);
+  const weighIns = useCampWeighIns(camp);
+  const unit = useWeightUnit();
+
+  function renderDay(date: LocalDate): ReactElement {
+    const weightKg = weighIns.find((weighIn) => weighIn.date === date)?.weightKg;
+    const isEventDate = date === camp.eventDate;
+    const weightLabel = weightKg ? formatWeight(weightKg, unit) : 'no weigh-in';
+    const label = `${formatDay(date, today)}${isEventDate ? ', event' : ''}: ${weightLabel}`;
+    const style = [styles.day, date === today && styles.today];
+    const content = (
+      <>
+        <Text
+          variant="caption"
+          color={isEventDate && weightKg ? 'amber' : 'muted'}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >
+          {formatDate(date, 'EEE')}
+        </Text>
+        {isEventDate && !weightKg ? (
+          <Icon icon={Flag} color="amber" />
+        ) : (
+          <Text
+            variant={unit === 'lb' ? 'captionBold' : 'chip'}
+            color={weightKg ? 'text' : 'muted'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {weightKg ? convertFromKg(weightKg, unit).toFixed(1) : '–'}
+          </Text>
+        )}
+      </>
+    );
+    return date > today ? (
+      <View key={date} accessible role="group" aria-label={label} style={style}>
+        {content}
+      </View>
+    ) : (
+      <Touchable key={date} aria-label={label} onPress={() => onSelect(date)} style={style}>
+        {content}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.strip}>
+      {listDates(getFightWeekStart(camp), camp.eventDate).map(renderDay)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: spacing.xs },
+  day: {
+    flex: 1,
+    minHeight: sizes.row + spacing.xs,
+    borderRadius: radii.tile,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { borderColor: colors.accent },
+});

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+
+import { Card } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { formatRelativeDay } from '@/domain/dates/format';
+import type { LocalDate } from '@/domain/dates/local-date';
+import { formatChange } from '@/domain/text/numbers';
+import { convertFromKg, formatWeight } from '@/domain/units/weight';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import type { Camp } from '@/types/records';
+
+import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_ROW_COUNT = 20;
+
+interface WeighInsSectionProps {
+  camp: Camp;
+  onSelect: (date: LocalDate) => void;
+}
+
+export function WeighInsSection({ camp, onSelect }: WeighInsSectionProps): ReactElement | null {
+  const today = useAppSelector(selectToday);
+  const unit = useWeightUnit();
+  const weighIns = [...useCampWeighIns(camp)].reverse();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  if (weighIns.length === 0) return null;
+  return (
+    <Section title="Weigh-ins" detail={String(weighIns.length)}>
+      <Card>
+        {weighIns.slice(0, rowCount).map(({ id, date, weightKg }, index) => {
+          const differenceKg = weightKg - (weighIns.at(index + 1)?.weightKg ?? weightKg);
+          return (
+            <Row
+              key={id}
+              title={formatRelativeDay(date, today)}
+              detail={formatChange(convertFromKg(differenceKg, unit), 1) ?? undefined}
+              value={formatWeight(weightKg, unit, 2)}
+              onPress={() => onSelect(date)}
+            />
+          );
+        })}
+        {weighIns.length > rowCount ? (
+          <Row
+            title="Show earlier weigh-ins"
+            titleColor="accent"
+            hasChevron={false}
+            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          />
+        ) : null}
+      </Card>
+    </Section>
+  );
+}
