@@ -43,12 +43,6 @@ export function getLastElapsedDate({ eventDate }: Camp, today: LocalDate): Local
   return today < eventDate ? today : eventDate;
 }
 
-/** "23 days", or "Today" on the event date. */
-export function formatDaysLeft({ eventDate }: Camp, today: LocalDate): string {
-  const dayCount = countDaysBetween(today, eventDate);
-  return dayCount === 0 ? 'Today' : formatCount(dayCount, 'day');
-}
-
 /** "8 weeks", or "10 days" under two weeks. */
 export function formatCampLength({
   startDate,

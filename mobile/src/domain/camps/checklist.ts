@@ -6,7 +6,11 @@ import type { Camp, Schemas } from '@/types/records';
 export type ChecklistItem = Schemas['ChecklistItem'];
 
 const ITEMS_BY_ART: Partial<Record<string, string[]>> = {
-  bjj: ['Check kit against the rules', 'Weigh yourself in your kit', 'Pack ID, tape and mouthguard'],
+  bjj: [
+    'Check kit against the rules',
+    'Weigh yourself in your kit',
+    'Pack ID, tape and mouthguard',
+  ],
   mma: ['Send in medicals and licence', 'Confirm your corner', 'Pack mouthguard, cup and shorts'],
   muay_thai: ['Send in medicals', 'Confirm your corner', 'Pack mouthguard, cup and mongkhon'],
   boxing: ['Check your medical card', 'Confirm your corner', 'Pack wraps, boots and mouthguard'],

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { useIsCompact } from '@/components/hooks/use-is-compact';
 import { DisplayText } from '@/components/text/display-text';
-import { formatDaysLeft, getCampPhase } from '@/domain/camps/camp';
+import { getCampPhase } from '@/domain/camps/camp';
+import { formatCountdown } from '@/domain/competitions/labels';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { colors, radii, sizes, spacing } from '@/theme';
@@ -23,7 +24,7 @@ export function CampCountdown(): ReactElement | null {
   if (!camp) return null;
 
   const isFightWeek = getCampPhase(camp, today) === 'fightWeek';
-  const daysLeft = formatDaysLeft(camp, today);
+  const daysLeft = formatCountdown(camp.eventDate, today);
   return (
     <Touchable
       aria-label={`${camp.name}, ${isFightWeek ? 'fight week, ' : ''}${daysLeft}`}

@@ -29,9 +29,12 @@ export function buildCampSchema(
       path: ['eventDate'],
       message: 'Choose a date after the start.',
     })
-    .refine(({ startDate, eventDate }) => countDaysBetween(startDate, eventDate) <= MAX_CAMP_DAY_COUNT, {
-      path: ['eventDate'],
-      message: 'Choose a date within a year of the start.',
-    })
+    .refine(
+      ({ startDate, eventDate }) => countDaysBetween(startDate, eventDate) <= MAX_CAMP_DAY_COUNT,
+      {
+        path: ['eventDate'],
+        message: 'Choose a date within a year of the start.',
+      },
+    )
     .transform(({ targetWeight, ...fields }) => ({ ...fields, targetWeightKg: targetWeight }));
 }

@@ -5,9 +5,10 @@ import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
 import { SegmentMeter } from '@/components/charts/segment-meter';
 import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
-import { formatCampLength, formatDaysLeft, getCampPhase } from '@/domain/camps/camp';
+import { formatCampLength, getCampPhase } from '@/domain/camps/camp';
 import { getWeekIndex } from '@/domain/camps/camp-weeks';
 import { computeWeightProgress, formatWeightGap } from '@/domain/camps/weight-progress';
+import { formatCountdown } from '@/domain/competitions/labels';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
 import { formatWeight } from '@/domain/units/weight';
@@ -66,7 +67,7 @@ export function CampPanel({ camp }: { camp: Camp }): ReactElement {
   const today = useAppSelector(selectToday);
   const weighIns = useCampWeighIns(camp);
   const isFinished = getCampPhase(camp, today) === 'finished';
-  const headline = isFinished ? formatCampLength(camp) : formatDaysLeft(camp, today);
+  const headline = isFinished ? formatCampLength(camp) : formatCountdown(camp.eventDate, today);
   const elapsedFraction =
     countDaysBetween(camp.startDate, today) / countDaysBetween(camp.startDate, camp.eventDate);
   return (

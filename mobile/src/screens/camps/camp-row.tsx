@@ -3,7 +3,8 @@ import Tent from 'lucide-react-native/icons/tent';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/layout/row';
-import { formatCampLength, formatDaysLeft, getCampPhase } from '@/domain/camps/camp';
+import { formatCampLength, getCampPhase } from '@/domain/camps/camp';
+import { formatCountdown } from '@/domain/competitions/labels';
 import { formatDateRange } from '@/domain/dates/format';
 import { formatWeight } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
@@ -28,7 +29,7 @@ export function CampRow({ camp, title = camp.name }: { camp: Camp; title?: strin
       iconColor={isActive ? 'amber' : 'text'}
       title={title}
       subtitle={subtitle}
-      detail={isActive ? formatDaysLeft(camp, today) : undefined}
+      detail={isActive ? formatCountdown(camp.eventDate, today) : undefined}
       onPress={() => router.push(`/camps/${camp.id}`)}
     />
   );

@@ -81,7 +81,11 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
       ) : null}
       {competition ? <LinkedCompetitionCard camp={camp} competition={competition} /> : null}
       {weighInDate ? (
-        <WeighInSheet camp={camp} initialDate={weighInDate} onDismiss={() => setWeighInDate(null)} />
+        <WeighInSheet
+          camp={camp}
+          initialDate={weighInDate}
+          onDismiss={() => setWeighInDate(null)}
+        />
       ) : null}
     </Sheet>
   );

@@ -3,15 +3,20 @@ import Tent from 'lucide-react-native/icons/tent';
 import type { ReactElement } from 'react';
 
 import { Tile } from '@/components/layout/tile';
-import { findActiveCamp, formatDaysLeft } from '@/domain/camps/camp';
+import { findActiveCamp } from '@/domain/camps/camp';
+import { formatCountdown } from '@/domain/competitions/labels';
 import { formatDate } from '@/domain/dates/format';
+import { countDaysBetween } from '@/domain/dates/local-date';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/state';
 
 function selectSubtitle({ records, today }: RootState): string {
   const activeCamp = findActiveCamp(records.camp, today);
-  if (activeCamp?.eventDate === today) return 'Event today';
-  if (activeCamp) return `${formatDaysLeft(activeCamp, today)} to go`;
+  if (activeCamp) {
+    const countdown = formatCountdown(activeCamp.eventDate, today);
+    const isWithinOneDay = countDaysBetween(today, activeCamp.eventDate) <= 1;
+    return isWithinOneDay ? `Event ${countdown.toLowerCase()}` : `${countdown} to go`;
+  }
   const nextCamp = records.camp.find(({ startDate }) => startDate > today);
   return nextCamp ? `Starts ${formatDate(nextCamp.startDate, 'd MMM')}` : 'No active camp';
 }

@@ -85,7 +85,9 @@ export function ChecklistSheet({ camp, onDismiss }: ChecklistSheetProps): ReactE
           icon={Plus}
           variant="secondary"
           isDisabled={fields.length >= LIMITS.Camp.checklist.maxItems}
-          onPress={() => append(buildChecklistItem(''), { focusName: `items.${fields.length}.text` })}
+          onPress={() =>
+            append(buildChecklistItem(''), { focusName: `items.${fields.length}.text` })
+          }
         />
       </ModalSheet>
     </FormProvider>

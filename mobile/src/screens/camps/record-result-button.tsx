@@ -13,7 +13,9 @@ interface RecordResultButtonProps {
 }
 
 function hasResult({ entries }: Competition): boolean {
-  return entries.some(({ matches, placement, result }) => matches.length > 0 || placement || result);
+  return entries.some(
+    ({ matches, placement, result }) => matches.length > 0 || placement || result,
+  );
 }
 
 /** Opens the camp's competition, first creating and linking one when it has none. */
@@ -36,7 +38,9 @@ export function RecordResultButton({ camp, competition }: RecordResultButtonProp
     <Button
       label={competition && hasResult(competition) ? 'View result' : 'Record result'}
       isBusy={isSaving}
-      onPress={competition ? () => router.push(`/competitions/${competition.id}`) : createCompetition}
+      onPress={
+        competition ? () => router.push(`/competitions/${competition.id}`) : createCompetition
+      }
     />
   );
 }

@@ -66,7 +66,11 @@ export function WeighInSheet({ camp, initialDate, onDismiss }: WeighInSheetProps
         onDismiss={onDismiss}
         action={
           saved ? (
-            <IconButton icon={Trash} label="Delete weigh-in" onPress={() => deleteWeighIn(saved.id)} />
+            <IconButton
+              icon={Trash}
+              label="Delete weigh-in"
+              onPress={() => deleteWeighIn(saved.id)}
+            />
           ) : null
         }
         footer={<Button label="Save weigh-in" onPress={submit} />}

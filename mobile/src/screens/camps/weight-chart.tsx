@@ -41,7 +41,9 @@ export function WeightChart({ camp, weighIns }: { camp: Camp; weighIns: WeighIn[
   const summary = [
     `Weight from ${formatWeight(first.weightKg, unit)} to ${formatWeight(latest.weightKg, unit)}`,
     ...(reference ? [reference.label] : []),
-    ...absenceRanges.map((range) => `Away ${formatDateRange(range.startDate, range.endDate, today)}`),
+    ...absenceRanges.map(
+      (range) => `Away ${formatDateRange(range.startDate, range.endDate, today)}`,
+    ),
   ].join('. ');
 
   return (

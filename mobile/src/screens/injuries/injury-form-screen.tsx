@@ -27,7 +27,10 @@ import { PainField } from './pain-field';
 const INITIAL_PAIN = 3;
 
 const baseSchema = z.object({
-  bodyPart: buildRequiredTextSchema(LIMITS.Injury.bodyPart, 'Tap the body map or type a body part.'),
+  bodyPart: buildRequiredTextSchema(
+    LIMITS.Injury.bodyPart,
+    'Tap the body map or type a body part.',
+  ),
   region: z.string().nullable(),
   side: z.enum(['left', 'right', 'both']).nullable(),
   pain: z.number(),

@@ -58,7 +58,9 @@ export function PainSheet({ injury, entryDate, onDismiss }: PainSheetProps): Rea
         title={entryDate ? formatRelativeDay(entryDate, today) : additionTitle}
         onDismiss={onDismiss}
         action={
-          isDeletable ? <IconButton icon={Trash} label="Delete entry" onPress={deleteEntry} /> : null
+          isDeletable ? (
+            <IconButton icon={Trash} label="Delete entry" onPress={deleteEntry} />
+          ) : null
         }
         footer={
           <Button

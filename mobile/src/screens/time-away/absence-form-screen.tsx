@@ -104,7 +104,11 @@ function AbsenceForm({ absence }: { absence?: Absence }): ReactElement {
           </>
         }
       >
-        <FormChipSelect name="reason" label="Reason" options={buildOptions(ABSENCE_REASON_LABELS)} />
+        <FormChipSelect
+          name="reason"
+          label="Reason"
+          options={buildOptions(ABSENCE_REASON_LABELS)}
+        />
         <Section {...describeSelection(range, today)}>
           <MonthCalendar
             {...range}
@@ -121,5 +125,9 @@ function AbsenceForm({ absence }: { absence?: Absence }): ReactElement {
 export function AbsenceFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const absence = useRecord('absence', id);
-  return id && !absence ? <MissingRecordSheet name="Time away" /> : <AbsenceForm absence={absence} />;
+  return id && !absence ? (
+    <MissingRecordSheet name="Time away" />
+  ) : (
+    <AbsenceForm absence={absence} />
+  );
 }

@@ -39,7 +39,9 @@ export function TimeAwayScreen(): ReactElement {
     );
   }
 
-  const current = absences.filter(({ startDate, endDate }) => startDate <= today && today <= endDate);
+  const current = absences.filter(
+    ({ startDate, endDate }) => startDate <= today && today <= endDate,
+  );
   return (
     <Sheet
       title="Time away"
