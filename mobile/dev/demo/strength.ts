@@ -15,8 +15,8 @@ import type { Random } from '../random';
 import type { DemoContext } from './demo-context';
 
 const PLATE_STEP_KG = 2.5;
-/** A four-week block, as a share of the block's top weight. */
-const BLOCK_FACTORS = [0.92, 0.95, 0.975, 1];
+const DELOAD_INTERVAL_WEEKS = 14;
+const DELOAD_FACTOR = 0.92;
 const NOTES = ['Belt on the last set.', 'Pause at the bottom next time.', 'Moved fast today.'];
 
 const BAND_UCHIKOMI = buildCustomExercise('Band uchikomi', {
@@ -44,17 +44,17 @@ const ROUTINES: { name: string; weekday: 'Tue' | 'Fri'; lifts: Lift[] }[] = [
         exerciseId: 'back-squat',
         setCount: 3,
         amounts: [5, 5],
-        weightsKg: [85, 110],
+        weightsKg: [77.5, 110],
         hasWarmup: true,
       },
-      { exerciseId: 'romanian-deadlift', setCount: 3, amounts: [8, 8], weightsKg: [75, 92.5] },
+      { exerciseId: 'romanian-deadlift', setCount: 3, amounts: [8, 8], weightsKg: [65, 94] },
       {
         exerciseId: 'bulgarian-split-squat',
         setCount: 2,
         amounts: [8, 8],
-        weightsKg: [17.5, 22.5],
+        weightsKg: [12.5, 23],
       },
-      { exerciseId: 'farmers-carry', setCount: 2, amounts: [40, 40], weightsKg: [30, 37.5] },
+      { exerciseId: 'farmers-carry', setCount: 2, amounts: [40, 40], weightsKg: [25, 38.5] },
       { exerciseId: 'plank', setCount: 2, amounts: [45, 90] },
     ],
   },
@@ -66,11 +66,11 @@ const ROUTINES: { name: string; weekday: 'Tue' | 'Fri'; lifts: Lift[] }[] = [
         exerciseId: 'bench-press',
         setCount: 3,
         amounts: [5, 5],
-        weightsKg: [67.5, 85],
+        weightsKg: [62.5, 85],
         hasWarmup: true,
       },
-      { exerciseId: 'barbell-row', setCount: 3, amounts: [8, 8], weightsKg: [60, 72.5] },
-      { exerciseId: 'overhead-press', setCount: 3, amounts: [6, 6], weightsKg: [42.5, 50] },
+      { exerciseId: 'barbell-row', setCount: 3, amounts: [8, 8], weightsKg: [52.5, 74] },
+      { exerciseId: 'overhead-press', setCount: 3, amounts: [6, 6], weightsKg: [37.5, 51] },
       { exerciseId: 'gi-pull-up', setCount: 3, amounts: [4, 9] },
       { exerciseId: BAND_UCHIKOMI.id, setCount: 2, amounts: [20, 20] },
     ],
@@ -83,8 +83,8 @@ function getExercise({ exerciseId }: Lift): Exercise {
   return exercise;
 }
 
-function roundToPlates(weightKg: number): number {
-  return Math.round(weightKg / PLATE_STEP_KG) * PLATE_STEP_KG;
+function roundDownToPlates(weightKg: number): number {
+  return Math.floor(weightKg / PLATE_STEP_KG) * PLATE_STEP_KG;
 }
 
 /** `progress` runs from 0 to 1 over the 18 months. */
@@ -97,7 +97,7 @@ function buildExercise(
   const { id, name, kind } = getExercise(lift);
   const interpolate = ([first, last]: [number, number]): number =>
     first + (last - first) * progress;
-  const weightKg = roundToPlates(interpolate(lift.weightsKg ?? [0, 0]) * factor);
+  const weightKg = roundDownToPlates(interpolate(lift.weightsKg ?? [0, 0]) * factor);
   const amount = Math.round(interpolate(lift.amounts) * (lift.weightsKg ? 1 : factor));
   const sets = range(lift.setCount).map((index) =>
     buildStrengthSet({
@@ -110,7 +110,7 @@ function buildExercise(
   );
   if (!lift.hasWarmup) return { exerciseId: id, name, kind, notes: '', sets };
   const warmup = buildStrengthSet({
-    weightKg: roundToPlates(weightKg * 0.55),
+    weightKg: roundDownToPlates(weightKg * 0.55),
     reps: 8,
     isWarmup: true,
   });
@@ -126,8 +126,9 @@ function buildSessions(
   return context.listTrainingDates(routine.weekday).flatMap((date) => {
     const weeksAgo = Math.floor((countDaysBetween(date, today) - 1) / 7);
     if (weeksAgo > 1 && random.getBoolean(1 / 7)) return [];
-    const progress = countDaysBetween(firstDate, date) / countDaysBetween(firstDate, today);
-    const factor = BLOCK_FACTORS[BLOCK_FACTORS.length - 1 - (weeksAgo % BLOCK_FACTORS.length)];
+    const progress = 1 - (weeksAgo * 7) / countDaysBetween(firstDate, today);
+    const isDeload = (weeksAgo + 1) % DELOAD_INTERVAL_WEEKS === 0;
+    const factor = isDeload ? DELOAD_FACTOR : 1;
     return buildSession({
       ...buildLocalStart(date, 7 * 60),
       discipline: 'strength',

@@ -37,7 +37,8 @@ export function tokenizeName(name: string): string[] {
     .flatMap((word) => (WORD_EXPANSIONS.get(word) ?? word).split(' '));
 }
 
-function buildNameKey(name: string): string {
+/** Equal for two names with the same words. */
+export function buildNameKey(name: string): string {
   const words = uniq(tokenizeName(name));
   // Word order matters only in a direction, such as "high to low".
   return (words.includes('to') ? words : words.sort()).join(' ');

@@ -3,12 +3,13 @@ import type { Exercise } from '@/types/records';
 
 import { describeExercise } from './attributes';
 import { EXERCISE_CATALOG } from './catalog';
-import { tokenizeName } from './match-exercise';
+import { buildNameKey, tokenizeName } from './match-exercise';
 
 interface SearchEntry {
   exercise: Exercise;
   /** The name and each alias. */
   names: string[];
+  nameKeys: string[];
   fullText: string;
 }
 
@@ -29,7 +30,12 @@ export function buildSearchIndex(customExercises: readonly Exercise[]): SearchEn
       // The last part lets a partly typed "pullu" or "skullc" match.
       const joinedName = normalizeText(exercise.name).replaceAll(' ', '');
       const fullText = `${normalizeName(text)} ${normalizeText(text)} ${joinedName}`;
-      return { exercise, names: variants.map(normalizeName), fullText };
+      return {
+        exercise,
+        names: variants.map(normalizeName),
+        nameKeys: variants.map(buildNameKey),
+        fullText,
+      };
     })
     .sort((first, second) => (first.names[0] < second.names[0] ? -1 : 1));
 }
@@ -38,8 +44,9 @@ export function buildSearchIndex(customExercises: readonly Exercise[]): SearchEn
 export function searchExercises(index: readonly SearchEntry[], query: string): Exercise[] {
   const normalizedQuery = normalizeName(query);
   const isMatch = createSearchMatcher(normalizedQuery);
-  function getRank({ names }: SearchEntry): number {
-    if (names.includes(normalizedQuery)) return 0;
+  const queryKey = buildNameKey(query);
+  function getRank({ names, nameKeys }: SearchEntry): number {
+    if (nameKeys.includes(queryKey)) return 0;
     if (names[0].startsWith(normalizedQuery)) return 1;
     return names.some(isMatch) ? 2 : 3;
   }

@@ -1,28 +1,26 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/controls/button';
 import { buildOptions, ChipSelect } from '@/components/controls/chip-select';
 import { IconButton } from '@/components/controls/icon-button';
 import { SearchField } from '@/components/controls/search-field';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { CardSegment } from '@/components/layout/card';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
-import { SheetList } from '@/components/sheet/sheet-list';
 import { searchExercises } from '@/domain/exercises/search-exercises';
 import { sortByRecency } from '@/domain/strength/exercise-history';
-import { createSearchMatcher, normalizeText } from '@/domain/text/search';
 import { useAppSelector } from '@/store/hooks';
 import { selectExerciseHistories } from '@/store/personal-records';
-import { selectExerciseSearchIndex, selectTemplates } from '@/store/strength';
+import { selectExerciseSearchIndex } from '@/store/strength';
 import type { Exercise, Template } from '@/types/records';
 
-import { TemplateRow } from '../templates/template-row';
-import { CustomExerciseSheet } from './custom-exercise-sheet';
+import { TemplateResults } from '../templates/template-results';
+import { CustomExerciseFields } from './custom-exercise-sheet';
 import { ExerciseDetail } from './exercise-detail';
 import { ExerciseList } from './exercise-list';
+import { useCustomExerciseForm } from './use-custom-exercise-form';
 
 const TAB_LABELS = { all: 'All', recent: 'Recent', templates: 'Templates' };
 
@@ -34,39 +32,6 @@ interface ExercisePickerSheetProps {
   /** Without it there is no Templates tab. */
   onSelectTemplate?: (template: Template) => void;
   onDismiss: () => void;
-}
-
-function TemplateResults({
-  query,
-  onSelect,
-}: {
-  query: string;
-  onSelect: (template: Template) => void;
-}): ReactElement {
-  const isMatch = createSearchMatcher(query);
-  const templates = useAppSelector(selectTemplates).filter(({ name }) =>
-    isMatch(normalizeText(name)),
-  );
-  if (templates.length === 0) {
-    return (
-      <EmptyState
-        icon={ClipboardList}
-        title={query ? 'No template matches' : 'No templates yet'}
-        message="Choose Save as template in a workout's menu to make one."
-      />
-    );
-  }
-  return (
-    <SheetList
-      data={templates}
-      keyExtractor={(template) => template.id}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === templates.length - 1}>
-          <TemplateRow template={item} onPress={onSelect} />
-        </CardSegment>
-      )}
-    />
-  );
 }
 
 export function ExercisePickerSheet({
@@ -84,6 +49,13 @@ export function ExercisePickerSheet({
   const tabs = buildOptions(TAB_LABELS).filter(
     ({ value }) => value !== 'templates' || onSelectTemplate,
   );
+
+  const { form, submit } = useCustomExerciseForm({ onSaved: selectExercise });
+
+  function startCreating(): void {
+    if (query.trim()) form.setValue('name', query.trim());
+    setIsCreating(true);
+  }
 
   function listRecentMatches(): Exercise[] {
     const matchesById = new Map(matches.map((exercise) => [exercise.id, exercise]));
@@ -118,16 +90,45 @@ export function ExercisePickerSheet({
         query={query}
         onSelect={selectExercise}
         onShowInfo={setInfoExercise}
-        onCreate={() => setIsCreating(true)}
+        onCreate={startCreating}
       />
     );
   }
 
+  // Every step returns the same ModalSheet: iOS cannot dismiss two stacked modals at once.
+  if (infoExercise) {
+    return (
+      <ModalSheet
+        title="Exercise"
+        layout="fill"
+        dismissIcon="back"
+        footer={<Button label="Add exercise" onPress={() => selectExercise(infoExercise)} />}
+        onDismiss={() => setInfoExercise(null)}
+      >
+        <ExerciseDetail exercise={infoExercise} />
+      </ModalSheet>
+    );
+  }
+  if (isCreating) {
+    return (
+      <ModalSheet
+        title="New exercise"
+        layout="scroll"
+        dismissIcon="back"
+        footer={<Button label="Save exercise" onPress={submit} />}
+        onDismiss={() => setIsCreating(false)}
+      >
+        <FormProvider {...form}>
+          <CustomExerciseFields />
+        </FormProvider>
+      </ModalSheet>
+    );
+  }
   return (
     <ModalSheet
       title="Add exercise"
       layout="fill"
-      action={<IconButton icon={Plus} label="New exercise" onPress={() => setIsCreating(true)} />}
+      action={<IconButton icon={Plus} label="New exercise" onPress={startCreating} />}
       onDismiss={onDismiss}
     >
       <SearchField
@@ -138,24 +139,6 @@ export function ExercisePickerSheet({
       />
       <ChipSelect label="Show" options={tabs} value={tab} onChange={setTab} />
       {renderResults()}
-      {infoExercise ? (
-        <ModalSheet
-          title="Exercise"
-          layout="fill"
-          dismissIcon="back"
-          footer={<Button label="Add exercise" onPress={() => selectExercise(infoExercise)} />}
-          onDismiss={() => setInfoExercise(null)}
-        >
-          <ExerciseDetail exercise={infoExercise} />
-        </ModalSheet>
-      ) : null}
-      {isCreating ? (
-        <CustomExerciseSheet
-          initialName={query}
-          onSaved={selectExercise}
-          onDismiss={() => setIsCreating(false)}
-        />
-      ) : null}
     </ModalSheet>
   );
 }

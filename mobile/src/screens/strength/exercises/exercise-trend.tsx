@@ -22,12 +22,14 @@ import { selectToday, selectUnitSystem } from '@/store/selectors';
 import { RangeSelect } from '../progress/range-select';
 import { TrendChart } from '../progress/trend-chart';
 
+const MAX_METRIC_COUNT = 3;
+
 export function ExerciseTrend({ history }: { history: ExerciseHistory }): ReactElement | null {
   const today = useAppSelector(selectToday);
   const unitSystem = useAppSelector(selectUnitSystem);
   const [selectedMetric, setSelectedMetric] = useState<Metric | null>(null);
   const [selectedRange, setSelectedRange] = useState<TrendRange | null>(null);
-  const metrics = listMetrics(history);
+  const metrics = listMetrics(history).slice(0, MAX_METRIC_COUNT);
   const metric = metrics.find((item) => item === selectedMetric) ?? metrics.at(0);
   if (!metric) return null;
 
@@ -46,7 +48,6 @@ export function ExerciseTrend({ history }: { history: ExerciseHistory }): ReactE
           options={metrics.map((value) => ({ value, label: METRICS[value].label }))}
           value={metric}
           onChange={setSelectedMetric}
-          isScrollable
         />
       ) : null}
       <ChartPanel title={label} detail={formatTrendChange(points, metric, unitSystem) ?? undefined}>

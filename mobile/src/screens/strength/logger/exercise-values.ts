@@ -71,14 +71,16 @@ export function completeSet(
   if (!completedSet) return exercise;
   const sets = exercise.sets.map((set, setIndex): SetValues => {
     if (setIndex === index) return { ...set, status: 'done' };
+    const proposedSet = parseSetValues(set, format).set ?? set.source;
     const isFollower =
       setIndex > index &&
       set.status === 'proposed' &&
+      set.rpe === '' &&
       set.isWarmup === completed.isWarmup &&
-      set.source.weightKg === completed.source.weightKg;
+      proposedSet.weightKg === completed.source.weightKg;
     if (!isFollower) return set;
-    const { weightKg, isWarmup } = completedSet;
-    const proposal = set.amount === '' ? completedSet : { ...set.source, weightKg, isWarmup };
+    const proposal =
+      set.amount === '' ? completedSet : { ...proposedSet, weightKg: completedSet.weightKg };
     return { ...buildSetValues(proposal, 'proposed', format), key: set.key };
   });
   return { ...exercise, sets };

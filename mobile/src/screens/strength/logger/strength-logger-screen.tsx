@@ -33,14 +33,24 @@ export function StrengthLoggerScreen(): ReactElement {
       .getValues('exercises')
       .some(({ sets }) => sets.some(isSetUnconfirmed));
     if (hasUnconfirmedSets && (await form.trigger())) setOpenSheet('unconfirmed');
-    else await logger.submit();
+    else await submitWorkout();
+  }
+
+  function submitWorkout(): Promise<void> {
+    actions.setRest(null);
+    return logger.submit();
+  }
+
+  function discardWorkout(): void {
+    actions.setRest(null);
+    logger.discardDraft?.();
   }
 
   function saveWorkout({ shouldConfirm }: { shouldConfirm: boolean }): void {
     if (shouldConfirm)
       form.setValue('exercises', form.getValues('exercises').map(confirmProposedSets));
     setOpenSheet(null);
-    void logger.submit();
+    void submitWorkout();
   }
 
   function saveAsTemplate(): void {
@@ -55,7 +65,11 @@ export function StrengthLoggerScreen(): ReactElement {
     <>
       <LoggerSheet
         title={routineName?.trim() || 'Strength'}
-        logger={{ ...logger, submit: requestSave }}
+        logger={{
+          ...logger,
+          submit: requestSave,
+          discardDraft: logger.discardDraft && discardWorkout,
+        }}
         actions={[
           { label: 'Rest timer', icon: Timer, onPress: () => setOpenSheet('rest') },
           { label: 'Save as template', icon: BookmarkPlus, onPress: saveAsTemplate },
@@ -63,7 +77,7 @@ export function StrengthLoggerScreen(): ReactElement {
         secondaryButton={
           <Button label="Add exercise" variant="secondary" onPress={() => setPickerTab('all')} />
         }
-        footerContent={<WorkoutFooter />}
+        footerContent={<WorkoutFooter onChangeRest={actions.setRest} />}
       >
         <WorkoutFields
           session={session}

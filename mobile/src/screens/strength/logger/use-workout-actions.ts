@@ -17,7 +17,7 @@ import { LIMITS } from '@/types/limits.generated';
 import type { Exercise, SessionExercise, Template, TrainingSession } from '@/types/records';
 
 import { buildExerciseValues, completeSet, type ExerciseValues } from './exercise-values';
-import { getComparisonStart, type WorkoutValues } from './workout-form';
+import { getComparisonStart, type RestPeriod, type WorkoutValues } from './workout-form';
 
 const MAX_EXERCISE_COUNT = LIMITS.TrainingSession.exercises.maxItems;
 
@@ -29,6 +29,8 @@ export interface WorkoutActions {
   removeExercise(index: number): void;
   tickSet(exerciseKey: string, setKey: string): void;
   removeSet(exerciseKey: string, setKey: string): void;
+  /** null ends the rest. */
+  setRest(rest: RestPeriod | null): void;
 }
 
 interface Dependencies {
@@ -36,7 +38,7 @@ interface Dependencies {
   session: TrainingSession;
   isEdit: boolean;
   store: AppStore;
-  clock: Services['clock'];
+  services: Services;
   showToast: (toast: Toast) => void;
 }
 
@@ -44,10 +46,22 @@ function insertAt<Item>(items: Item[], index: number, item: Item): Item[] {
   return [...items.slice(0, index), item, ...items.slice(index)];
 }
 
+/** The notification outlives the screen, so the athlete may lock the phone or leave the logger. */
+function setRest({ form, services, showToast }: Dependencies, rest: RestPeriod | null): void {
+  if (rest === null && form.getValues('rest') === null) return;
+  form.setValue('rest', rest);
+  const { timerAlerts } = services;
+  // The permission prompt may outlast the rest, so the form is read again after it.
+  (rest ? timerAlerts.requestPermission() : Promise.resolve())
+    .then(() => timerAlerts.setRestNotification(form.getValues('rest')?.endMs ?? null))
+    .catch(() => showToast({ message: "Couldn't update the rest alert.", isError: true }));
+}
+
 /** Starts or extends the workout clock and starts the rest, unless the workout is in the past. */
-function recordSetTime({ form, session, isEdit, store, clock }: Dependencies): void {
+function recordSetTime(dependencies: Dependencies): void {
+  const { form, session, isEdit, store, services } = dependencies;
   const values = form.getValues();
-  const nowMs = clock.now().getTime();
+  const nowMs = services.clock.now().getTime();
   const isTimingProposed =
     values.start.startAt === session.startAt && values.durationMin === session.durationMin;
   const isLive = values.clock !== null || (values.canStartClock && isTimingProposed);
@@ -56,7 +70,7 @@ function recordSetTime({ form, session, isEdit, store, clock }: Dependencies): v
   const isToday = !isEdit && values.start.localDate === selectToday(store.getState());
   const durationSec = restDurationSec.select(store.getState());
   if ((isLive || isToday) && durationSec > 0) {
-    form.setValue('rest', { endMs: nowMs + durationSec * 1000, durationSec });
+    setRest(dependencies, { endMs: nowMs + durationSec * 1000, durationSec });
   }
 }
 
@@ -87,6 +101,7 @@ function createWorkoutActions(dependencies: Dependencies): WorkoutActions {
 
   return {
     updateExercise,
+    setRest: (rest) => setRest(dependencies, rest),
     addExercise({ id, name, kind }) {
       const history = selectExerciseHistories(store.getState()).get(id);
       const startAt = getComparisonStart(form.getValues('start').startAt, dependencies);
@@ -151,10 +166,10 @@ export function useWorkoutActions({
   isEdit,
 }: Pick<Dependencies, 'form' | 'session' | 'isEdit'>): WorkoutActions {
   const store = useAppStore();
-  const { clock } = useServices();
+  const services = useServices();
   const showToast = useShowToast();
   return useMemo(
-    () => createWorkoutActions({ form, session, isEdit, store, clock, showToast }),
-    [form, session, isEdit, store, clock, showToast],
+    () => createWorkoutActions({ form, session, isEdit, store, services, showToast }),
+    [form, session, isEdit, store, services, showToast],
   );
 }

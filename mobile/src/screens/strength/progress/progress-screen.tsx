@@ -65,7 +65,7 @@ export function ProgressScreen(): ReactElement {
           <EmptyState
             icon={Trophy}
             title="No records yet"
-            message="Your first working set sets one."
+            message="Log a working set to get your first."
           />
         }
         renderItem={({ item, index }) => (

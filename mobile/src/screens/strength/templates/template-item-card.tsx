@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Stepper } from '@/components/controls/stepper';
+import { CATEGORY_ICONS } from '@/components/icons/discipline-icons';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { ActionMenu, type MenuAction } from '@/components/sheet/action-menu';
@@ -49,7 +50,7 @@ export function TemplateItemCard({
           />
         }
       >
-        <Row title={name} titleColor="gold" />
+        <Row title={name} icon={CATEGORY_ICONS.strength} />
       </SplitRow>
       <Stepper
         label="Sets"
