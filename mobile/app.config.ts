@@ -24,6 +24,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The log holds health data, and the server already has a copy.
     allowBackup: false,
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: '#0F0F10' },
   },
   plugins: [

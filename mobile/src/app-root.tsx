@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -14,7 +15,7 @@ export function AppRoot({
 }: {
   accountManager: AccountManager;
 }): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
   if (!areFontsLoaded && !fontError) return null;
   return (
     <AppProviders accountManager={accountManager}>

@@ -4,6 +4,7 @@ import { startDuplicateMatching } from './tasks/duplicate-matching';
 import { startGymUpdates } from './tasks/gym-updates';
 import { startHealthSync } from './tasks/health-sync';
 import { startSyncTriggers } from './tasks/sync-triggers';
+import { startTimerCues } from './tasks/timer-cues';
 import { startWatchSync } from './tasks/watch-sync';
 
 const ACCOUNT_TASKS: AccountTask[] = [
@@ -12,6 +13,7 @@ const ACCOUNT_TASKS: AccountTask[] = [
   startDuplicateMatching,
   startHealthSync,
   startWatchSync,
+  startTimerCues,
   startGymUpdates,
 ];
 

@@ -3,6 +3,8 @@ export interface PickedFile {
   /** Known before reading, so an oversized file is refused at once. */
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Deletes the copy that the picker made, where it made one. Reading also deletes it. */
+  discard?(): void;
 }
 
 export interface FilePicker {

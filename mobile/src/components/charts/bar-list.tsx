@@ -13,7 +13,7 @@ const SEGMENT_WIDTH = 4;
 const SEGMENT_PITCH = 6;
 // Doto is monospaced, so a column's width follows from its longest text.
 const CHARACTER_WIDTH = 9.8;
-const MAX_LABEL_LENGTH = 14;
+const MAX_LABEL_LENGTH = 16;
 
 export interface Bar {
   label: string;

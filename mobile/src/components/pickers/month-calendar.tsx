@@ -64,6 +64,8 @@ interface MonthCalendarProps {
   endDate?: LocalDate | null;
   minDate?: LocalDate;
   maxDate?: LocalDate;
+  /** Draws a dot under the day. */
+  isMarked?: (date: LocalDate) => boolean;
   onSelect: (date: LocalDate) => void;
 }
 
@@ -72,6 +74,7 @@ export function MonthCalendar({
   endDate,
   minDate,
   maxDate,
+  isMarked,
   onSelect,
 }: MonthCalendarProps): ReactElement {
   const today = getLocalDate(useServices().clock.now());
@@ -100,6 +103,7 @@ export function MonthCalendar({
         <Text variant="chip" color={isEndpoint ? 'onAccent' : textColor}>
           {day}
         </Text>
+        {isMarked?.(date) ? <View style={styles.dot} /> : null}
       </Touchable>
     );
   }
@@ -129,6 +133,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  dot: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.blue,
   },
   today: { backgroundColor: colors.inactive },
   inRange: { backgroundColor: colors.accentDim },

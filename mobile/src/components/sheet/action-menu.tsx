@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { IconButton } from '../controls/icon-button';
 import type { IconComponent } from '../icons/icon';
@@ -27,6 +27,9 @@ export function ActionMenu({
   label = 'More actions',
 }: ActionMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const [selection, setSelection] = useState<{ run: () => void }>();
+  // Runs once the modal is gone: iOS does not show a picker or share sheet over a closing modal.
+  useEffect(() => void selection?.run(), [selection]);
   return (
     <>
       <IconButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} />
@@ -43,7 +46,7 @@ export function ActionMenu({
                 hasChevron={false}
                 onPress={() => {
                   setIsOpen(false);
-                  action.onPress();
+                  setSelection({ run: action.onPress });
                 }}
               />
             ))}

@@ -1,7 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
@@ -12,13 +16,16 @@ import { colors, spacing } from '@/theme';
  */
 export type SheetLayout = 'scroll' | 'fill' | 'fit';
 
+export type SheetScrollRef = Ref<KeyboardAwareScrollViewRef>;
+
 interface SheetBodyProps {
+  scrollRef?: SheetScrollRef;
   layout: SheetLayout;
   children: ReactNode;
   footer?: ReactNode;
 }
 
-export function SheetBody({ layout, children, footer }: SheetBodyProps): ReactElement {
+export function SheetBody({ layout, children, footer, scrollRef }: SheetBodyProps): ReactElement {
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollProps: Omit<ScrollViewProps, 'children'> = {
@@ -31,7 +38,11 @@ export function SheetBody({ layout, children, footer }: SheetBodyProps): ReactEl
   return (
     <>
       {layout === 'scroll' ? (
-        <KeyboardAwareScrollView bottomOffset={footerHeight + spacing.lg} {...scrollProps}>
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={footerHeight + spacing.lg}
+          {...scrollProps}
+        >
           {children}
         </KeyboardAwareScrollView>
       ) : null}

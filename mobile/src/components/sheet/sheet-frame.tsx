@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
 
-import { SheetBody, type SheetLayout } from './sheet-body';
+import { SheetBody, type SheetLayout, type SheetScrollRef } from './sheet-body';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { useSheetMotion } from './use-sheet-motion';
 
@@ -16,6 +16,8 @@ export interface SheetFrameProps extends SheetHeaderProps {
   /** Pinned above the keyboard and the home indicator. */
   footer?: ReactNode;
   layout?: SheetLayout;
+  /** For the `scroll` layout. */
+  scrollRef?: SheetScrollRef;
   testID?: string;
 }
 
@@ -24,6 +26,7 @@ export function SheetFrame({
   children,
   footer,
   layout = 'scroll',
+  scrollRef,
   testID,
   ...header
 }: SheetFrameProps): ReactElement {
@@ -51,7 +54,7 @@ export function SheetFrame({
             />
           </View>
         </GestureDetector>
-        <SheetBody layout={layout} footer={footer}>
+        <SheetBody layout={layout} footer={footer} scrollRef={scrollRef}>
           {children}
         </SheetBody>
       </Animated.View>

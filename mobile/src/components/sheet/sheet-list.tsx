@@ -1,11 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
 /** A virtualized list for a sheet with `layout="fill"`. */
-export function SheetList<Item>(props: FlashListProps<Item>): ReactElement {
+export function SheetList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <FlashList

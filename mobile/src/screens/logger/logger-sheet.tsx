@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/controls/button-row';
 import { IconButton } from '@/components/controls/icon-button';
 import { ActionMenu, type MenuAction } from '@/components/sheet/action-menu';
 import { Sheet } from '@/components/sheet/sheet';
+import type { SheetScrollRef } from '@/components/sheet/sheet-body';
 
 import type { SessionFormValues } from './session-form';
 import type { SessionLogger } from './use-session-logger';
@@ -21,6 +22,7 @@ interface LoggerSheetProps<Input extends SessionFormValues, Output> {
   secondaryButton?: ReactNode;
   /** Pinned above the buttons. */
   footerContent?: ReactNode;
+  scrollRef?: SheetScrollRef;
 }
 
 export function LoggerSheet<Input extends SessionFormValues, Output>({
@@ -30,6 +32,7 @@ export function LoggerSheet<Input extends SessionFormValues, Output>({
   actions,
   secondaryButton,
   footerContent,
+  scrollRef,
 }: LoggerSheetProps<Input, Output>): ReactElement {
   const discardAction = discardDraft && {
     label: 'Discard draft',
@@ -48,6 +51,7 @@ export function LoggerSheet<Input extends SessionFormValues, Output>({
         title={title}
         dismissIcon="close"
         action={headerAction}
+        scrollRef={scrollRef}
         footer={
           <>
             {footerContent}

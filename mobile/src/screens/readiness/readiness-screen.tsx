@@ -32,7 +32,11 @@ export function ReadinessScreen(): ReactElement {
       <ScorePanel days={days} selectedDay={day} today={today} onSelectDate={setSelectedDate} />
       {day.cautions.length > 0 ? (
         <Notice
-          title="Keep training light"
+          title={
+            day.cautions.includes('headInjury')
+              ? 'Do not train until a doctor has assessed you'
+              : 'Keep training light'
+          }
           message={`${day.cautions.map((caution) => CAUTION_LABELS[caution]).join('. ')}.`}
         />
       ) : null}
