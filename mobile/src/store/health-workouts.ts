@@ -30,7 +30,7 @@ export const routeConsentWorkoutIds = defineLocalValue<Record<string, string>>(
   {},
 );
 
-/** The workouts that are new, or whose session still lacks zones or a route. */
+/** The workouts that are new, or whose session still lacks heart rate data or a route. */
 function filterIncompleteWorkouts(workouts: HealthWorkout[]): AppThunk<Promise<HealthWorkout[]>> {
   return async (_dispatch, getState, { repository }) => {
     const deletedIds = new Set(await repository.readDeletedIds('session'));
@@ -41,7 +41,8 @@ function filterIncompleteWorkouts(workouts: HealthWorkout[]): AppThunk<Promise<H
       if (!session) return !deletedIds.has(sessionId);
       const lacksRoute =
         canHaveRoute(session.discipline) && !selectRecordById(getState(), 'route', session.id);
-      return lacksRoute || session.hrZoneSec === null;
+      const lacksZones = session.hrZoneSec === null && selectMaxHr(getState()) !== null;
+      return lacksRoute || lacksZones || session.avgHr === null;
     });
   };
 }

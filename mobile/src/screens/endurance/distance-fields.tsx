@@ -57,7 +57,7 @@ export function DistanceFields({
 
   return (
     <Section
-      title="Distance"
+      title={convention.kind === 'pace' ? 'Pace' : 'Speed'}
       detail={speedMps ? `${formatPace(speedMps, convention)} ${convention.unit}` : undefined}
     >
       <View style={styles.row}>

@@ -40,6 +40,7 @@ function ZoneFields(): ReactElement {
               isLabelHidden
               placeholder="0"
               inputMode="decimal"
+              textAlign="center"
               maxLength={MAX_MINUTES_LENGTH}
               value={minutes}
               onChangeText={(text) => field.onChange(field.value.with(index, text))}

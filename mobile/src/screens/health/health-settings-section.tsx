@@ -8,9 +8,7 @@ import { useShowToast } from '@/components/feedback/toast-context';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { formatRelativeDay, formatTimeOfDay } from '@/domain/dates/format';
-import type { LocalDate } from '@/domain/dates/local-date';
-import { buildSessionStart, getStartMinuteOfDay } from '@/domain/sessions/start-time';
+import { formatInstant } from '@/domain/dates/format';
 import { useServices } from '@/services/services-context';
 import { healthAccess } from '@/store/health-access';
 import {
@@ -21,13 +19,6 @@ import {
 } from '@/store/health-sync';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-import type { SyncStatus } from '@/types/records';
-
-function formatLastRun(status: SyncStatus | undefined, today: LocalDate): string {
-  if (!status) return 'Not yet';
-  const start = buildSessionStart(new Date(status.lastRunAt));
-  return `${formatRelativeDay(start.localDate, today)}, ${formatTimeOfDay(getStartMinuteOfDay(start))}`;
-}
 
 export function HealthSettingsSection(): ReactElement {
   const { healthStore } = useServices();
@@ -88,7 +79,10 @@ export function HealthSettingsSection(): ReactElement {
           detail="Manage"
           onPress={openHealthSettings}
         />
-        <Row title="Last run" detail={formatLastRun(status, today)} />
+        <Row
+          title="Last run"
+          detail={status ? formatInstant(status.lastRunAt, today) : 'Not yet'}
+        />
       </Card>
       {status?.lastError ? <Notice title="Health sync failed" message={status.lastError} /> : null}
       <ButtonRow>
