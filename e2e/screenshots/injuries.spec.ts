@@ -42,4 +42,8 @@ test('a first injury, offline', async ({ openPhone }) => {
   await phone.tap('Save injury');
   await phone.expectText('Resolve');
   await captureScreen(phone, 'injuries-concussion');
+  await phone.setOffline(false);
+  await phone.open('/readiness');
+  await phone.expectText('Active injuries');
+  await captureScrolled(phone, 'injuries-readiness');
 });

@@ -52,3 +52,8 @@ export function computeWeightProgress(
 export function formatWeightGap(gapKg: number, unit: WeightUnit): string {
   return formatWeight(gapKg, unit, gapKg < 0.1 ? 2 : 1);
 }
+
+/** Scales read to 0.05 kg or 0.1 lb. */
+export function formatBodyWeight(weightKg: number, unit: WeightUnit): string {
+  return formatWeight(weightKg, unit, unit === 'kg' ? 2 : 1);
+}

@@ -7,11 +7,14 @@ import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
 import { formatCampLength, getCampPhase } from '@/domain/camps/camp';
 import { getWeekIndex } from '@/domain/camps/camp-weeks';
-import { computeWeightProgress, formatWeightGap } from '@/domain/camps/weight-progress';
+import {
+  computeWeightProgress,
+  formatBodyWeight,
+  formatWeightGap,
+} from '@/domain/camps/weight-progress';
 import { formatCountdown } from '@/domain/competitions/labels';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
-import { formatWeight } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { spacing } from '@/theme';
@@ -27,7 +30,7 @@ function describePhase(camp: Camp, today: LocalDate): string {
     case 'upcoming':
       return `Starts ${formatDate(camp.startDate, 'd MMM')}`;
     case 'training':
-      return `Week ${getWeekIndex(camp, today) + 1} of ${getWeekIndex(camp, camp.eventDate) + 1}`;
+      return `Camp week ${getWeekIndex(camp, today) + 1}`;
     case 'fightWeek':
       return today === camp.eventDate ? 'Event day' : 'Fight week';
     case 'finished':
@@ -53,7 +56,7 @@ function LatestWeight({ camp, today }: { camp: Camp; today: LocalDate }): ReactE
   return (
     <View>
       <Text variant="stat" align="right">
-        {formatWeight(weightKg, unit, 2)}
+        {formatBodyWeight(weightKg, unit)}
       </Text>
       <Text variant="caption" align="right" color={progress?.remainingKg === 0 ? 'green' : 'muted'}>
         {describeWeight()}

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/layout/row';
 import { formatCampLength, getCampPhase } from '@/domain/camps/camp';
+import { formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatCountdown } from '@/domain/competitions/labels';
 import { formatDateRange } from '@/domain/dates/format';
-import { formatWeight } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { Camp } from '@/types/records';
@@ -21,7 +21,7 @@ export function CampRow({ camp, title = camp.name }: { camp: Camp; title?: strin
   const isActive = phase === 'training' || phase === 'fightWeek';
   const subtitle =
     phase === 'finished' && lastWeighIn
-      ? `${formatCampLength(camp)}, weighed in at ${formatWeight(lastWeighIn.weightKg, unit)}`
+      ? `${formatCampLength(camp)}, weighed in at ${formatBodyWeight(lastWeighIn.weightKg, unit)}`
       : formatDateRange(camp.startDate, camp.eventDate, today);
   return (
     <Row

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
@@ -48,7 +47,6 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
 
   const actions = [
     { label: 'Edit camp', icon: Pencil, onPress: () => router.push(`/camps/edit?id=${camp.id}`) },
-    ...(phase === 'finished' ? [{ label: 'Add weigh-in', icon: Scale, onPress: addWeighIn }] : []),
     { label: 'Delete camp', icon: Trash, onPress: deleteCamp, isDestructive: true },
   ];
   const hasEventStarted = today >= camp.eventDate;
@@ -75,7 +73,7 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
       {phase === 'fightWeek' ? <ChecklistSection camp={camp} title="Checklist" /> : null}
       {phase === 'upcoming' ? null : <TrainingSection camp={camp} />}
       {phase === 'finished' ? null : <FocusSkillsSection art={camp.art} />}
-      <WeighInsSection camp={camp} onSelect={setWeighInDate} />
+      <WeighInsSection camp={camp} onAdd={addWeighIn} onSelect={setWeighInDate} />
       {phase === 'upcoming' || phase === 'training' ? (
         <ChecklistSection camp={camp} title="For fight week" />
       ) : null}

@@ -6,9 +6,10 @@ import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icons/icon';
 import { Text } from '@/components/text/text';
 import { getFightWeekStart } from '@/domain/camps/camp';
+import { formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { listDates, type LocalDate } from '@/domain/dates/local-date';
-import { convertFromKg, formatWeight } from '@/domain/units/weight';
+import { convertFromKg } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { colors, MAX_DISPLAY_FONT_SCALE, radii, sizes, spacing } from '@/theme';
@@ -30,7 +31,7 @@ export function FightWeekStrip({ camp, onSelect }: FightWeekStripProps): ReactEl
   function renderDay(date: LocalDate): ReactElement {
     const weightKg = weighIns.find((weighIn) => weighIn.date === date)?.weightKg;
     const isEventDate = date === camp.eventDate;
-    const weightLabel = weightKg ? formatWeight(weightKg, unit) : 'no weigh-in';
+    const weightLabel = weightKg ? formatBodyWeight(weightKg, unit) : 'no weigh-in';
     const label = `${formatDay(date, today)}${isEventDate ? ', event' : ''}: ${weightLabel}`;
     const style = [styles.day, date === today && styles.today];
     const content = (

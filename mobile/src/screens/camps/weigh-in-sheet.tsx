@@ -12,11 +12,10 @@ import { Row } from '@/components/layout/row';
 import { DateRow } from '@/components/pickers/date-row';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { getLastElapsedDate } from '@/domain/camps/camp';
-import { buildWeighIn } from '@/domain/camps/weight-progress';
+import { buildWeighIn, formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatRelativeDay } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
-import { formatWeight } from '@/domain/units/weight';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
@@ -94,7 +93,7 @@ export function WeighInSheet({ camp, initialDate, onDismiss }: WeighInSheetProps
           {previous ? (
             <Row
               title="Previous"
-              detail={`${formatRelativeDay(previous.date, today)}, ${formatWeight(previous.weightKg, unit, 2)}`}
+              detail={`${formatRelativeDay(previous.date, today)}, ${formatBodyWeight(previous.weightKg, unit)}`}
             />
           ) : null}
         </Card>

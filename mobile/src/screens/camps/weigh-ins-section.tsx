@@ -3,10 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatRelativeDay } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { formatChange } from '@/domain/text/numbers';
-import { convertFromKg, formatWeight } from '@/domain/units/weight';
+import { convertFromKg } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { Camp } from '@/types/records';
@@ -18,17 +19,22 @@ const PAGE_ROW_COUNT = 20;
 
 interface WeighInsSectionProps {
   camp: Camp;
+  onAdd: () => void;
   onSelect: (date: LocalDate) => void;
 }
 
-export function WeighInsSection({ camp, onSelect }: WeighInsSectionProps): ReactElement | null {
+export function WeighInsSection({
+  camp,
+  onAdd,
+  onSelect,
+}: WeighInsSectionProps): ReactElement | null {
   const today = useAppSelector(selectToday);
   const unit = useWeightUnit();
   const weighIns = [...useCampWeighIns(camp)].reverse();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (weighIns.length === 0) return null;
   return (
-    <Section title="Weigh-ins" detail={String(weighIns.length)}>
+    <Section title="Weigh-ins" detail="Add" onPressDetail={onAdd}>
       <Card>
         {weighIns.slice(0, rowCount).map(({ id, date, weightKg }, index) => {
           const differenceKg = weightKg - (weighIns.at(index + 1)?.weightKg ?? weightKg);
@@ -37,7 +43,7 @@ export function WeighInsSection({ camp, onSelect }: WeighInsSectionProps): React
               key={id}
               title={formatRelativeDay(date, today)}
               detail={formatChange(convertFromKg(differenceKg, unit), 1) ?? undefined}
-              value={formatWeight(weightKg, unit, 2)}
+              value={formatBodyWeight(weightKg, unit)}
               onPress={() => onSelect(date)}
             />
           );

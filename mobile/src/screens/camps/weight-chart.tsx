@@ -6,9 +6,9 @@ import { LineChart } from '@/components/charts/line-chart';
 import { DisplayText } from '@/components/text/display-text';
 import { countRangeDays, mergeAbsences } from '@/domain/absences/absence';
 import { getLastElapsedDate } from '@/domain/camps/camp';
+import { formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatDate, formatDateRange } from '@/domain/dates/format';
 import { countDaysBetween } from '@/domain/dates/local-date';
-import { formatWeight } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { colors, radii, spacing } from '@/theme';
@@ -35,11 +35,11 @@ export function WeightChart({ camp, weighIns }: { camp: Camp; weighIns: WeighIn[
       ? undefined
       : {
           y: camp.targetWeightKg,
-          label: `Target ${formatWeight(camp.targetWeightKg, unit, 2)}`,
+          label: `Target ${formatBodyWeight(camp.targetWeightKg, unit)}`,
           color: 'green' as const,
         };
   const summary = [
-    `Weight from ${formatWeight(first.weightKg, unit)} to ${formatWeight(latest.weightKg, unit)}`,
+    `Weight from ${formatBodyWeight(first.weightKg, unit)} to ${formatBodyWeight(latest.weightKg, unit)}`,
     ...(reference ? [reference.label] : []),
     ...absenceRanges.map(
       (range) => `Away ${formatDateRange(range.startDate, range.endDate, today)}`,

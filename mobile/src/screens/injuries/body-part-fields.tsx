@@ -40,12 +40,12 @@ export function BodyPartFields(): ReactElement {
           placeholder="Tap the body map or type it"
           maxLength={LIMITS.Injury.bodyPart.maxLength}
         />
-        {isHeadInjury({ region, bodyPart }) ? <ConcussionGuidance /> : null}
         <BodyMap region={region} side={side} onSelect={selectArea} />
       </Section>
       <Section title="Side">
         <FormChipSelect name="side" label="Side" options={buildOptions(SIDE_LABELS)} isOptional />
       </Section>
+      {isHeadInjury({ region, bodyPart }) ? <ConcussionGuidance /> : null}
     </>
   );
 }

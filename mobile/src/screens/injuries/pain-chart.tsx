@@ -5,7 +5,7 @@ import { LineChart } from '@/components/charts/line-chart';
 import { DisplayText } from '@/components/text/display-text';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
-import { INJURY_PENALTY, PENALTY_PAIN_THRESHOLD } from '@/domain/readiness/score';
+import { PENALTY_PAIN_THRESHOLD } from '@/domain/readiness/score';
 import { LIMITS } from '@/types/limits.generated';
 import type { Injury } from '@/types/records';
 
@@ -22,7 +22,7 @@ export function PainChart({ injury, today }: { injury: Injury; today: LocalDate 
     <ChartPanel
       title={resolvedAt ? 'Resolved' : 'Active'}
       titleColor={resolvedAt ? 'green' : 'amber'}
-      detail={latest.pain === first.pain ? undefined : `From ${first.pain}`}
+      detail={latest.pain === first.pain ? undefined : `Started at ${first.pain}`}
     >
       <DisplayText size="large">{`Pain ${latest.pain}`}</DisplayText>
       <LineChart
@@ -34,7 +34,7 @@ export function PainChart({ injury, today }: { injury: Injury; today: LocalDate 
         yDomain={[MIN_PAIN, MAX_PAIN]}
         reference={{
           y: PENALTY_PAIN_THRESHOLD,
-          label: `-${INJURY_PENALTY} from pain ${PENALTY_PAIN_THRESHOLD}`,
+          label: 'Lowers readiness',
           color: 'amber',
         }}
       />

@@ -25,15 +25,14 @@ export function TimeAwayScreen(): ReactElement {
   const absences = useAppSelector((state) => state.records.absence);
 
   function renderAbsence(absence: Absence): ReactElement {
-    const reason = ABSENCE_REASON_LABELS[absence.reason];
+    const summary = `${ABSENCE_REASON_LABELS[absence.reason]}, ${formatCount(countRangeDays(absence), 'day')}`;
     const hasConflict = findConflict(absences, absence) !== undefined;
     return (
       <Row
         icon={REASON_ICONS[absence.reason]}
         iconColor={absence.endDate < today ? 'muted' : 'blue'}
         title={formatDateRange(absence.startDate, absence.endDate, today)}
-        subtitle={hasConflict ? `${reason}. Overlapping days count once.` : reason}
-        detail={formatCount(countRangeDays(absence), 'day')}
+        subtitle={hasConflict ? `${summary}. Overlapping days count once.` : summary}
         onPress={() => router.push(`/time-away/edit?id=${absence.id}`)}
       />
     );
