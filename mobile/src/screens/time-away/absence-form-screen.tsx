@@ -112,6 +112,10 @@ function AbsenceForm({ absence }: { absence?: Absence }): ReactElement {
         <Section {...describeSelection(range, today)}>
           <MonthCalendar
             {...range}
+            isMarked={(date) =>
+              findConflict(absences, { id: absence?.id, startDate: date, endDate: date }) !==
+              undefined
+            }
             onSelect={(date) =>
               form.setValue('range', selectRangeDate(range, date), { shouldValidate: true })
             }
