@@ -11,12 +11,13 @@ import { ROOT_DIRECTORY } from './paths';
 import { runExpo } from './processes';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
+// The headless shell comes first because it starts each test with less work.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 export function getChromiumOptions(): { executablePath: string; args: string[] } {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    which.sync('chromium', { nothrow: true }) ??
-    which.sync('chromium-browser', { nothrow: true });
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!executablePath)
     throw new Error('Chromium is required: add it to PATH or set CHROMIUM_PATH.');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };

@@ -17,6 +17,7 @@ import { haptics } from '@/native/haptics';
 import { sqliteFiles } from '@/storage/sqlite-files';
 
 import { getDevApiUrl } from './api-url';
+import { simulateBackButton } from './browser/back-button';
 import { browserServices } from './browser/browser-services';
 import { PhoneFrame } from './browser/phone-frame';
 import { simulateSafeArea } from './browser/safe-area';
@@ -42,7 +43,10 @@ function registerApp(): void {
     ...(isBrowser ? browserServices : { connectivity, filePicker, fileSharing, haptics }),
     ...fakes,
   });
-  if (isBrowser) simulateSafeArea();
+  if (isBrowser) {
+    simulateSafeArea();
+    simulateBackButton();
+  }
   // The end-to-end tests drive the fakes through this.
   Object.assign(globalThis, { fakes });
 

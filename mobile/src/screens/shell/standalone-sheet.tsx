@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Housing } from '@/components/hardware/housing';
 import { SheetFrame, type SheetFrameProps } from '@/components/sheet/sheet-frame';
@@ -8,7 +8,7 @@ import { SheetFrame, type SheetFrameProps } from '@/components/sheet/sheet-frame
 export function StandaloneSheet(props: SheetFrameProps): ReactElement {
   const { onDismiss } = props;
   useEffect(() => {
-    if (!onDismiss || Platform.OS !== 'android') return;
+    if (!onDismiss) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;
