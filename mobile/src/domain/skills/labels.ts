@@ -26,7 +26,10 @@ export function describeLastDrilled(stats: TechniqueStats, today: LocalDate): st
 /** "Drilled 31 times, landed 14". */
 export function describeUsage(art: string, stats: TechniqueStats): string {
   const landedCount = stats.sparring.landed + stats.competition.landed;
-  const drilled = `Drilled ${formatCount(stats.drilledCount, 'time')}`;
+  const drilled =
+    stats.drilledCount === 1
+      ? 'Drilled once'
+      : `Drilled ${formatCount(stats.drilledCount, 'time')}`;
   return landedCount === 0
     ? drilled
     : `${drilled}, ${getSideLabel(art, 'landed').toLowerCase()} ${landedCount}`;

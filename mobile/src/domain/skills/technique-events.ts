@@ -1,5 +1,3 @@
-import { orderBy, sumBy } from 'es-toolkit';
-
 import type { LocalDate } from '@/domain/dates/local-date';
 import type { NoteSide } from '@/domain/sparring/notes';
 import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
@@ -21,16 +19,22 @@ export function listTechniqueEvents(
 ): TechniqueEvent[] {
   const isTechnique = (name: string): boolean => index.resolveTechnique(name) === technique;
 
+  function countSide({ sparringNotes }: TrainingSession, side: NoteSide): number {
+    let count = 0;
+    for (const note of sparringNotes) {
+      for (const name of note[side]) if (isTechnique(name)) count++;
+    }
+    return count;
+  }
+
   function buildSessionEvent(record: TrainingSession): TechniqueEvent {
-    const countSide = (side: NoteSide): number =>
-      sumBy(record.sparringNotes, (note) => note[side].filter(isTechnique).length);
     return {
       kind: 'session',
       record,
       date: record.localDate,
       isDrilled: record.techniques.some(isTechnique),
-      landed: countSide('landed'),
-      conceded: countSide('conceded'),
+      landed: countSide(record, 'landed'),
+      conceded: countSide(record, 'conceded'),
     };
   }
 
@@ -45,5 +49,7 @@ export function listTechniqueEvents(
     ...sessions.filter(({ discipline }) => discipline === index.art).map(buildSessionEvent),
     ...competitions.filter(({ art }) => art === index.art).map(buildCompetitionEvent),
   ].filter(({ isDrilled, landed, conceded }) => isDrilled || landed + conceded > 0);
-  return orderBy(events.reverse(), ['date'], ['desc']);
+  return events
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date))
+    .reverse();
 }

@@ -53,11 +53,12 @@ export function computeTechniqueStats(
 
   for (const session of sessions) {
     if (session.discipline !== index.art) continue;
-    // The set counts a technique once when a session lists it under two names.
-    for (const stats of new Set(session.techniques.map(getStats))) {
-      stats.drilledCount++;
+    const drilledStats = session.techniques.map(getStats);
+    drilledStats.forEach((stats, statsIndex) => {
+      // A session can list one technique under two names.
+      if (drilledStats.indexOf(stats) === statsIndex) stats.drilledCount++;
       stats.lastDrilledDate = session.localDate;
-    }
+    });
     for (const note of session.sparringNotes) {
       for (const name of note.landed) getStats(name).sparring.landed++;
       for (const name of note.conceded) getStats(name).sparring.conceded++;

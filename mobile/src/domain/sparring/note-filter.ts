@@ -30,10 +30,16 @@ export const EMPTY_NOTE_FILTER: NoteFilter = {
   period: null,
 };
 
-function hasTechnique({ note }: NoteEntry, name: string, index: TechniqueIndex): boolean {
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+function createTechniqueMatcher(name: string, index: TechniqueIndex): (stored: string) => boolean {
   const technique = index.resolveTechnique(name);
-  const isTechnique = (item: string): boolean => index.resolveTechnique(item) === technique;
-  return note.landed.some(isTechnique) || note.conceded.some(isTechnique);
+  return (storedName) => index.resolveTechnique(storedName) === technique;
+}
+
+/** Full normalization would dominate a search, and ASCII text needs only its case removed. */
+function normalizeNoteText(text: string): string {
+  return NON_ASCII_PATTERN.test(text) ? normalizeText(text) : text.toLowerCase();
 }
 
 /** The query matches the text, the partner, the positions, and the techniques with their aliases. */
@@ -52,7 +58,7 @@ function searchNotes(
   );
   return entries.filter(({ note, session, partner }) => {
     const normalizeTechnique = getTechniqueNormalizer(session.discipline);
-    let text = `${normalizeText(note.text)} ${normalizeName(partner?.name ?? note.partnerName)}`;
+    let text = `${normalizeNoteText(note.text)} ${normalizeName(partner?.name ?? note.partnerName)}`;
     for (const position of note.troublePositions) text += ` ${normalizeName(position)}`;
     for (const name of note.landed) text += ` ${normalizeTechnique(name)}`;
     for (const name of note.conceded) text += ` ${normalizeTechnique(name)}`;
@@ -65,14 +71,20 @@ export function filterNotes(
   { query, art, partnerId, technique, period }: NoteFilter,
   getIndex: GetTechniqueIndex,
 ): NoteEntry[] {
-  const matches = entries.filter((entry) => {
-    const { discipline, localDate } = entry.session;
-    return (
+  let matches = entries.filter(
+    ({ partner, session: { discipline, localDate } }) =>
       (art === null || discipline === art) &&
-      (partnerId === null || entry.partner?.id === partnerId) &&
-      (period === null || (localDate >= period.startDate && localDate <= period.endDate)) &&
-      (technique === null || hasTechnique(entry, technique, getIndex(discipline)))
+      (partnerId === null || partner?.id === partnerId) &&
+      (period === null || (localDate >= period.startDate && localDate <= period.endDate)),
+  );
+  if (technique !== null) {
+    const getMatcher = memoize((noteArt: string) =>
+      createTechniqueMatcher(technique, getIndex(noteArt)),
     );
-  });
+    matches = matches.filter(({ note, session }) => {
+      const isTechnique = getMatcher(session.discipline);
+      return note.landed.some(isTechnique) || note.conceded.some(isTechnique);
+    });
+  }
   return query.trim() === '' ? matches : searchNotes(matches, query, getIndex);
 }

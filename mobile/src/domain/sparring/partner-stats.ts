@@ -8,7 +8,7 @@ import type { Partner } from '@/types/records';
 
 import type { NoteEntry } from './notes';
 
-export const TREND_MONTH_COUNT = 12;
+const TREND_MONTH_COUNT = 12;
 
 export interface NoteTotals {
   roundCount: number;

@@ -64,18 +64,18 @@ function SkillEditor({ index, technique, skill }: RouteSkill): ReactElement {
           </>
         ) : null}
         <FormTextField
-          name="notes"
-          label="Notes"
-          multiline
-          placeholder="Grips, steps and common mistakes"
-        />
-        <FormTextField
           name="videoUrl"
           label="Video link"
           placeholder="https://"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
+        />
+        <FormTextField
+          name="notes"
+          label="Notes"
+          multiline
+          placeholder="Grips, steps and common mistakes"
         />
       </Sheet>
     </FormProvider>

@@ -25,8 +25,6 @@ interface TechniquePickerSheetProps {
   title?: string;
   /** Marked with a tick. */
   selectedNames?: readonly string[];
-  /** Set to false to offer only techniques that exist. */
-  canCreate?: boolean;
   onSelect: (name: string) => void;
   /** Also called after `onSelect`. */
   onDismiss: () => void;
@@ -42,7 +40,6 @@ export function TechniquePickerSheet({
   art,
   title = 'Techniques',
   selectedNames = [],
-  canCreate = true,
   onSelect,
   onDismiss,
 }: TechniquePickerSheetProps): ReactElement {
@@ -59,7 +56,7 @@ export function TechniquePickerSheet({
   const categoryOptions = listCategories(art)
     .filter(({ key }) => techniques.some((technique) => technique.category === key))
     .map(({ key, label }) => ({ value: key, label }));
-  const isNewName = canCreate && typedName !== '' && !exactMatch;
+  const isNewName = typedName !== '' && !exactMatch;
 
   function selectName(name: string): void {
     onSelect(name);
@@ -107,10 +104,7 @@ export function TechniquePickerSheet({
         )}
         ListEmptyComponent={
           isNewName ? null : (
-            <EmptyState
-              title="No techniques found"
-              message={canCreate ? 'Type a name to add your own.' : 'Try another name.'}
-            />
+            <EmptyState title="No techniques yet" message="Type a name to add your own." />
           )
         }
         ListFooterComponent={

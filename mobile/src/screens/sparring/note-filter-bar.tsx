@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 
@@ -63,7 +62,7 @@ export function NoteFilterBar({ entries, filter, onChange }: NoteFilterBarProps)
 
   return (
     <>
-      <ChipList isScrollable>
+      <ChipList>
         {(Object.keys(FILTER_LABELS) as FilterKey[]).map((key) =>
           valueLabels[key] ? (
             <Chip
@@ -77,7 +76,7 @@ export function NoteFilterBar({ entries, filter, onChange }: NoteFilterBarProps)
             <Chip
               key={key}
               label={FILTER_LABELS[key]}
-              icon={ChevronDown}
+
               onPress={() => setOpenKey(key)}
             />
           ),

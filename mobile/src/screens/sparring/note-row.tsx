@@ -45,7 +45,11 @@ export function NoteRow({ entry, heading, textLineCount, onPress }: NoteRowProps
           <Text variant="caption" color="muted" style={styles.date}>
             {heading === 'partner' ? '' : formatRelativeDay(session.localDate, today)}
           </Text>
-          {score ? <Text variant="label">{score}</Text> : null}
+          {score ? (
+            <Text variant="label" style={styles.score}>
+              {score}
+            </Text>
+          ) : null}
         </View>
         {note.text ? <Text numberOfLines={textLineCount}>{note.text}</Text> : null}
         {details || !note.text ? (
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xxs },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },
-  date: { flexGrow: 1 },
+  date: { flexGrow: 1, flexShrink: 0 },
+  score: { flexShrink: 0 },
 });

@@ -88,6 +88,7 @@ function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
             options={SYSTEM_OPTIONS}
             value={rankSystem}
             onChange={changeRankSystem}
+            isScrollable
           />
         </Section>
         <Section title="Rank" detail="Optional">

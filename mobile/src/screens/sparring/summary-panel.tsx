@@ -16,7 +16,8 @@ interface SummaryPanelProps {
 
 function formatRankedCount({ count, previousCount }: RankedName): string {
   const difference = count - previousCount;
-  return `${count} (${difference < 0 ? '' : '+'}${difference})`;
+  if (difference === 0) return `${count} (=)`;
+  return `${count} (${difference > 0 ? '+' : ''}${difference})`;
 }
 
 /** What the athlete lands, concedes and struggles with most. */
@@ -33,14 +34,12 @@ export function SummaryPanel({
     ] as const
   ).filter(({ names }) => names.length > 0);
   if (groups.length === 0) return null;
-  const maxValue = Math.max(...groups.map(({ names }) => names[0].count));
   return (
     <ChartPanel>
       {groups.map(({ title, names, color }, index) => (
         <Fragment key={title}>
           <PanelCaption title={title} detail={index === 0 ? periodLabel : ''} />
           <BarList
-            maxValue={maxValue}
             bars={names.map((item) => ({
               label: item.name,
               value: item.count,
