@@ -75,7 +75,8 @@ export function BeltsScreen(): ReactElement {
     </ButtonRow>
   );
   return (
-    <Sheet title={title} footer={footer}>
+    // The key scrolls back to the top after a new rank, where its ticket is.
+    <Sheet key={current.firstBelt.id} title={title} footer={footer}>
       <CurrentRankSummary period={current} />
       <Section title="Promotions">
         <PromotionTimeline periods={periods} />

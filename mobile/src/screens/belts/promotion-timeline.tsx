@@ -24,6 +24,13 @@ function formatDetails({ instructor, academy, note }: Belt): string {
   return [joinLabels([instructor, academy]), note].filter(Boolean).join('\n');
 }
 
+/** Omits the instructor and academy where they repeat those under the rank's ticket. */
+function formatStripeDetails(belt: Belt, firstBelt: Belt): string {
+  const isRepeated = belt.instructor === firstBelt.instructor && belt.academy === firstBelt.academy;
+  const details = isRepeated ? belt.note : formatDetails(belt);
+  return [formatDate(belt.awardedAt), details].filter(Boolean).join('\n');
+}
+
 interface RankAwardsProps {
   period: RankPeriod;
   previousPeriod: RankPeriod | undefined;
@@ -39,7 +46,7 @@ function RankAwards({ period, previousPeriod }: RankAwardsProps): ReactElement {
         value: formatHours(previousPeriod.training),
         valueLabel: `Hours at ${formatRankInline(previousPeriod.rank)}`,
       }
-    : { value: formatDate(firstBelt.awardedAt, 'yyyy'), valueLabel: 'Awarded' };
+    : { value: formatDate(firstBelt.awardedAt, 'yyyy'), valueLabel: 'Year' };
   return (
     <>
       {stripes.length > 0 ? (
@@ -49,7 +56,8 @@ function RankAwards({ period, previousPeriod }: RankAwardsProps): ReactElement {
               key={belt.id}
               leading={<BeltGraphic rank={rank} stripeCount={belt.stripeCount} size="small" />}
               title={formatAward(belt)}
-              subtitle={[formatDate(belt.awardedAt), belt.note].filter(Boolean).join('\n')}
+              subtitle={formatStripeDetails(belt, firstBelt)}
+              subtitleLineCount={4}
               value={training.sessionCount > 0 ? `${formatHours(training)} h` : undefined}
               onPress={() => editPromotion(belt)}
             />

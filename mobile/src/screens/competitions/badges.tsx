@@ -32,6 +32,11 @@ export function MedalBadge({ medal }: { medal: Medal }): ReactElement {
   );
 }
 
+/** A medal without its numeral, for use beside a count. */
+export function MedalDot({ medal }: { medal: Medal }): ReactElement {
+  return <LinearGradient colors={MEDAL_COLORS[medal]} style={styles.dot} />;
+}
+
 export function OutcomeBadge({ outcome }: { outcome: MatchOutcome }): ReactElement {
   const isWin = outcome === 'win';
   return (
@@ -51,6 +56,7 @@ export function OutcomeBadge({ outcome }: { outcome: MatchOutcome }): ReactEleme
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },
   medal: { width: sizes.iconBadge, height: sizes.iconBadge, borderRadius: radii.pill },
+  dot: { width: sizes.icon, height: sizes.icon, borderRadius: radii.pill },
   outcome: {
     width: OUTCOME_BADGE_SIZE,
     height: OUTCOME_BADGE_SIZE,

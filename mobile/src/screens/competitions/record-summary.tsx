@@ -11,7 +11,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectArtCompetitions, selectArtMatchStats } from '@/store/martial-arts';
 import { spacing } from '@/theme';
 
-import { MedalBadge } from './badges';
+import { MedalDot } from './badges';
 
 /** Wins, losses, draws, finish rate and medals in one art. */
 export function RecordSummary({ art }: { art: string }): ReactElement {
@@ -38,7 +38,7 @@ export function RecordSummary({ art }: { art: string }): ReactElement {
         <View style={styles.medals}>
           {medals.map((medal) => (
             <View key={medal} style={styles.medal}>
-              <MedalBadge medal={medal} />
+              <MedalDot medal={medal} />
               <Text variant="captionBold">{`${medalCounts[medal]} ${medal}`}</Text>
             </View>
           ))}
@@ -52,6 +52,6 @@ export function RecordSummary({ art }: { art: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  medals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  medals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
   medal: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
 });

@@ -31,8 +31,10 @@ export function ResultsSheet({ group, onDismiss }: ResultsSheetProps): ReactElem
             <Row
               leading={<OutcomeBadge outcome={match.outcome} />}
               title={
-                joinLabels([match.opponent, match.technique ?? match.method]) ||
-                OUTCOME_LABELS[match.outcome]
+                joinLabels([
+                  match.opponent !== label && match.opponent,
+                  match.technique ?? match.method,
+                ]) || OUTCOME_LABELS[match.outcome]
               }
               subtitle={`${competition.name}, ${formatDate(competition.date)}`}
               onPress={() => {

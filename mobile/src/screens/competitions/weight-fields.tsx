@@ -83,7 +83,7 @@ export function WeightFields({ ruleset, hasAttire, unit }: WeightFieldsProps): R
       </ButtonRow>
       {classes.length > 0 ? (
         <Text variant="caption" color="muted" style={styles.hint}>
-          Presets are typical adult limits. Check your event’s rules.
+          Typical adult limits. Check your event’s rules.
         </Text>
       ) : null}
     </>

@@ -11,7 +11,7 @@ import { Row } from '@/components/layout/row';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { getArtLabel, getRankNoun } from '@/domain/ranks/arts';
 
-import { ArtPickerSheet } from './art-picker-sheet';
+import { ArtPicker } from './art-picker';
 import { getArtHref } from './use-art';
 
 /** The profile's plus button. */
@@ -24,6 +24,11 @@ export function AddMenu({ art }: { art: string }): ReactElement {
     setIsPickingArt(false);
   }
 
+  function selectArt(nextArt: string): void {
+    closeMenu();
+    router.setParams({ art: nextArt });
+  }
+
   function openRoute(href: Href): void {
     closeMenu();
     router.push(href);
@@ -33,34 +38,28 @@ export function AddMenu({ art }: { art: string }): ReactElement {
     <>
       <IconButton icon={Plus} label="Add" onPress={() => setIsOpen(true)} />
       {isOpen ? (
-        <ModalSheet title={getArtLabel(art)} onDismiss={closeMenu}>
-          <Card>
-            <Row
-              icon={Award}
-              title={`New ${getRankNoun(art)}`}
-              onPress={() => openRoute(getArtHref('/belts/edit', art))}
-            />
-            <Row
-              icon={Trophy}
-              title="New competition"
-              onPress={() => openRoute(getArtHref('/competitions/edit', art))}
-            />
-            <Row
-              icon={DISCIPLINE_ICONS.bjj}
-              title="Another art"
-              onPress={() => setIsPickingArt(true)}
-            />
-          </Card>
-          {/* Nested, because iOS cannot present a modal while a sibling is being dismissed. */}
+        <ModalSheet title={isPickingArt ? 'Another art' : getArtLabel(art)} onDismiss={closeMenu}>
           {isPickingArt ? (
-            <ArtPickerSheet
-              onSelect={(nextArt) => {
-                closeMenu();
-                router.setParams({ art: nextArt });
-              }}
-              onDismiss={() => setIsPickingArt(false)}
-            />
-          ) : null}
+            <ArtPicker onSelect={selectArt} />
+          ) : (
+            <Card>
+              <Row
+                icon={Award}
+                title={`New ${getRankNoun(art)}`}
+                onPress={() => openRoute(getArtHref('/belts/edit', art))}
+              />
+              <Row
+                icon={Trophy}
+                title="New competition"
+                onPress={() => openRoute(getArtHref('/competitions/edit', art))}
+              />
+              <Row
+                icon={DISCIPLINE_ICONS.bjj}
+                title="Another art"
+                onPress={() => setIsPickingArt(true)}
+              />
+            </Card>
+          )}
         </ModalSheet>
       ) : null}
     </>

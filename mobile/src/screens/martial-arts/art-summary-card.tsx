@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BeltGraphic } from '@/components/belt/belt-graphic';
+import { ChartPanel } from '@/components/charts/chart-panel';
 import { Touchable } from '@/components/controls/touchable';
 import { Card, PaddedCard } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { StatGroup } from '@/components/layout/stat-group';
+import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
 import { formatRecord, joinLabels } from '@/domain/competitions/labels';
+import { hasRecord } from '@/domain/competitions/match-stats';
 import { formatElapsed } from '@/domain/dates/elapsed';
-import { getHoursLabel, getRankNoun } from '@/domain/ranks/arts';
+import { getArtLabel, getHoursLabel, getRankNoun } from '@/domain/ranks/arts';
 import { formatStripeCount } from '@/domain/ranks/ranks';
 import { formatHours } from '@/domain/ranks/training-totals';
 import { formatNumber } from '@/domain/text/numbers';
@@ -25,15 +28,6 @@ function UnrankedSummary({ art }: { art: string }): ReactElement {
   const stats = useAppSelector((state) => selectArtMatchStats(state, art));
   return (
     <>
-      <PaddedCard>
-        <StatGroup
-          stats={[
-            { label: 'Record', value: formatRecord(stats) },
-            { label: getHoursLabel(art), value: formatHours(training) },
-            { label: 'Sessions', value: formatNumber(training.sessionCount) },
-          ]}
-        />
-      </PaddedCard>
       {getRankNoun(art) === 'belt' ? (
         <Card>
           <Row
@@ -43,6 +37,20 @@ function UnrankedSummary({ art }: { art: string }): ReactElement {
           />
         </Card>
       ) : null}
+      <Touchable onPress={() => router.push(getArtHref('/competitions', art))}>
+        <ChartPanel title={`${getArtLabel(art)} record`} detail={stats.draw > 0 ? 'W–L–D' : 'W–L'}>
+          <DisplayText size="score" color={hasRecord(stats) ? 'displayText' : 'displayDim'}>
+            {formatRecord(stats)}
+          </DisplayText>
+          <StatGroup
+            stats={[
+              { label: getHoursLabel(art), value: formatHours(training) },
+              { label: 'Sessions', value: formatNumber(training.sessionCount) },
+              { label: 'Finishes', value: formatNumber(stats.finishCount) },
+            ]}
+          />
+        </ChartPanel>
+      </Touchable>
     </>
   );
 }

@@ -23,7 +23,7 @@ export function CompetitionsSection({ art }: { art: string }): ReactElement {
     competitions.find(({ date }) => date >= today),
     competitions.findLast(({ date }) => date < today),
   ]);
-  const record = `${stats.win} W ${stats.loss} L${stats.draw > 0 ? ` ${stats.draw} D` : ''}`;
+  const record = `${stats.win}W ${stats.loss}L${stats.draw > 0 ? ` ${stats.draw}D` : ''}`;
   const detail = hasRecord(stats) ? record : `All ${competitions.length}`;
   return (
     <Section

@@ -5,35 +5,19 @@ import { Button } from '@/components/controls/button';
 import { Chip } from '@/components/controls/chip';
 import { ChipList } from '@/components/controls/chip-list';
 import { TextField } from '@/components/controls/text-field';
-import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { getArtLabel, PRESET_ARTS, resolveArt } from '@/domain/ranks/arts';
 import { sanitizeText } from '@/domain/text/sanitize';
 import { useAppSelector } from '@/store/hooks';
 import { selectTrainedArts } from '@/store/martial-arts';
 import { LIMITS } from '@/types/limits.generated';
 
-interface ArtPickerSheetProps {
-  onSelect: (art: string) => void;
-  onDismiss: () => void;
-}
-
 /** Offers the arts that the athlete does not train yet, and accepts any other name. */
-export function ArtPickerSheet({ onSelect, onDismiss }: ArtPickerSheetProps): ReactElement {
+export function ArtPicker({ onSelect }: { onSelect: (art: string) => void }): ReactElement {
   const trainedArts = useAppSelector(selectTrainedArts);
   const [text, setText] = useState('');
   const name = sanitizeText(text);
   return (
-    <ModalSheet
-      title="Another art"
-      onDismiss={onDismiss}
-      footer={
-        <Button
-          label="Continue"
-          isDisabled={name === ''}
-          onPress={() => onSelect(resolveArt(name, trainedArts))}
-        />
-      }
-    >
+    <>
       <ChipList>
         {difference(PRESET_ARTS, trainedArts).map((art) => (
           <Chip key={art} label={getArtLabel(art)} onPress={() => onSelect(art)} />
@@ -46,6 +30,11 @@ export function ArtPickerSheet({ onSelect, onDismiss }: ArtPickerSheetProps): Re
         value={text}
         onChangeText={setText}
       />
-    </ModalSheet>
+      <Button
+        label="Continue"
+        isDisabled={name === ''}
+        onPress={() => onSelect(resolveArt(name, trainedArts))}
+      />
+    </>
   );
 }

@@ -1,0 +1,246 @@
+import { buildUpsert } from '@/domain/records/changes';
+
+import { buildTestSession } from '../mobile/testing/builders';
+import { buildBelt, buildTournament } from '../mobile/testing/martial-arts-builders';
+import { createAccount, expect, pullEntities, test } from './support/fixtures';
+
+const CLASSES = [
+  { date: '2026-12-07', partner: 'Marcus', exchange: 'Landed: Armbar' },
+  { date: '2026-12-10', partner: 'Priya', exchange: 'Landed: Armbar' },
+  { date: '2026-12-14', partner: 'Tom', exchange: 'Caught by: Armbar' },
+  { date: '2026-12-21', partner: 'Leila', exchange: 'Landed: Kimura' },
+  { date: '2026-12-28', partner: 'Jonas', exchange: 'Caught by: Triangle' },
+];
+
+/** Moves the clock to the evening of `date` and starts the app at `path`. */
+async function openOnDate(phone, date, path) {
+  await phone.page.clock.setSystemTime(new Date(`${date}T20:00:00Z`));
+  await phone.open(path);
+}
+
+/** Saves the open form, and waits for the screen that follows it. */
+async function saveForm(phone, expectedText) {
+  await phone.tap('Save');
+  await expect(phone.screen.getByRole('button', { name: 'Save', exact: true })).toHaveCount(0);
+  await phone.expectText(expectedText);
+}
+
+async function logClass(phone, { date, partner, exchange }) {
+  await openOnDate(phone, date, '/log/combat');
+  await phone.fill('Duration', '90');
+  await phone.fill('Sparring partner', partner);
+  await phone.tap('Add partner');
+  await phone.tap(exchange);
+  await phone.tap('Done');
+  await saveForm(phone, partner);
+}
+
+async function addMatch(phone, { opponent, choices, technique = null }) {
+  await phone.tap('Add match');
+  await phone.fill('Opponent', opponent);
+  for (const choice of choices) await phone.tap(choice);
+  if (technique) {
+    await phone.tap('Technique');
+    await phone.fill('Search techniques', technique);
+    await phone.tap(technique);
+  }
+  await saveForm(phone, opponent);
+}
+
+async function logTournament(phone) {
+  await phone.tap('Add a competition');
+  await phone.fill('Name', 'New Year Open');
+  await saveForm(phone, 'New Year Open');
+
+  await phone.tap('Add division');
+  for (const choice of ['Gi', 'Middle', 'Adult', '1st']) await phone.tap(choice);
+  await phone.fill('Weigh-in', '81.6');
+  await saveForm(phone, 'Weighed in at 81.6 kg, limit 82.3 kg');
+  await addMatch(phone, { opponent: 'Silva', choices: ['Submission'], technique: 'Armbar' });
+  await addMatch(phone, { opponent: 'Novak', choices: ['Points', 'Final'] });
+
+  await phone.tap('Add division');
+  for (const choice of ['Open class', '2nd']) await phone.tap(choice);
+  await saveForm(phone, 'Gi, Adult, Blue, Open class');
+  await addMatch(phone, { opponent: 'Haddad', choices: ['Points'] });
+  await addMatch(phone, { opponent: 'Novak', choices: ['Loss', 'Advantages', 'Final'] });
+
+  await phone.tap('Log as a session');
+  await saveForm(phone, 'New Year Open');
+}
+
+async function expectLabels(phone, labels) {
+  for (const label of labels) {
+    await expect(phone.screen.getByLabel(label, { exact: true }).first()).toBeVisible();
+  }
+}
+
+async function expectMonthFigures(phone) {
+  // Five classes of 90 minutes and a competition day of 70. The stripe came before the last class.
+  await phone.open('/belts?art=bjj');
+  await phone.expectText('1 of 24 months');
+  await expectLabels(phone, ['Blue belt, 1 stripe', 'Hours at blue: 8.7', 'Sessions: 6']);
+  await expectLabels(phone, ['Hours since stripe: 2.7']);
+
+  await phone.open('/competitions/record?art=bjj');
+  await expectLabels(phone, ['Wins: 3', 'Losses: 1', 'Finish rate: 33%']);
+  await expectLabels(phone, ['Points: 2, Submission: 1', 'Advantages: 1']);
+  await phone.expectText('1 gold');
+  await phone.expectText('1 silver');
+  await expect(phone.screen.getByRole('button', { name: /^Blue/ })).toContainText('3–1');
+  await expect(phone.screen.getByRole('button', { name: /^Novak/ })).toContainText('1–1');
+
+  await phone.open('/partners');
+  for (const { partner } of CLASSES) await phone.expectText(partner);
+
+  await phone.open('/skills?art=bjj');
+  await phone.tap('Armbar');
+  await expectLabels(phone, ['Landed: 3', 'Caught by: 1']);
+  await expect(phone.screen.getByRole('radio', { name: /^Level 3/ })).toBeChecked();
+}
+
+test('a month of training shows the same figures on a second phone', async ({ openPhone }) => {
+  test.setTimeout(300_000);
+  const account = await createAccount();
+  const phone = await openPhone(account, { now: new Date('2026-12-01T20:00:00Z') });
+  await phone.tap('Add your belt');
+  await phone.tap('Add your belt');
+  await phone.tap('Blue');
+  await saveForm(phone, '0 of 24 months');
+
+  for (const trainingClass of CLASSES.slice(0, 4)) await logClass(phone, trainingClass);
+  await openOnDate(phone, '2026-12-23', '/belts');
+  await phone.tap('Add stripe');
+  await saveForm(phone, 'Stripe 1');
+  await logClass(phone, CLASSES[4]);
+
+  await openOnDate(phone, '2027-01-02', '/martial-arts');
+  await logTournament(phone);
+
+  await openOnDate(phone, '2027-01-08', '/skills?art=bjj');
+  await phone.tap('Armbar');
+  await phone.tap('Level 3');
+  await expect.poll(() => pullEntities(account, 'skill')).toHaveLength(1);
+
+  await expectMonthFigures(phone);
+  await expectMonthFigures(await openPhone(account));
+});
+
+test('editing or deleting a session corrects the hours at a belt', async ({ openPhone }) => {
+  const sessions = [buildTestSession('2027-01-04'), buildTestSession('2027-01-06')];
+  const account = await createAccount({
+    changes: [
+      buildUpsert('belt', buildBelt('2026-01-01', 'blue')),
+      ...sessions.map((session) => buildUpsert('session', session)),
+    ],
+  });
+  const phone = await openPhone(account, { path: '/belts' });
+  await expectLabels(phone, ['Hours at blue: 2', 'Sessions: 2']);
+
+  await phone.open(`/log/combat?id=${sessions[0].id}`);
+  await phone.fill('Duration', '150');
+  await phone.tap('Save');
+  await expect(phone.getField('Duration')).toHaveCount(0);
+  await phone.open(`/sessions/${sessions[1].id}`);
+  await phone.tap('More actions');
+  await phone.tap('Delete');
+  await expect.poll(() => pullEntities(account, 'session')).toHaveLength(1);
+
+  await phone.open('/belts');
+  await expectLabels(phone, ['Hours at blue: 2.5', 'Sessions: 1']);
+});
+
+test('a promotion is deleted offline and restored with Undo', async ({ openPhone }) => {
+  const belts = [buildBelt('2026-01-01', 'blue'), buildBelt('2026-06-01', 'blue', 1)];
+  const account = await createAccount({ changes: belts.map((belt) => buildUpsert('belt', belt)) });
+  const phone = await openPhone(account, { path: '/belts' });
+  await phone.setOffline(true);
+  await phone.tap(/Stripe 1/);
+  await phone.tap('Delete promotion');
+  await expectLabels(phone, ['Blue belt']);
+  await phone.tapOverlay('Undo');
+  await expectLabels(phone, ['Blue belt, 1 stripe']);
+});
+
+test('a custom art takes a custom rank', async ({ openPhone }) => {
+  const account = await createAccount();
+  const phone = await openPhone(account, { path: '/martial-arts' });
+  await phone.tap(/^Add$/);
+  await phone.tap('Another art');
+  await phone.fill('Or type its name', 'Krav Maga');
+  await phone.tap('Continue');
+  await phone.tap(/^Add$/);
+  await phone.tap('New rank');
+  await phone.fill('Rank name', 'P3');
+  await phone.tap('Orange');
+  await saveForm(phone, 'Krav Maga ranks');
+  await expect
+    .poll(() => pullEntities(account, 'belt'))
+    .toMatchObject([{ art: 'Krav Maga', rank: 'P3', customColor: 'orange' }]);
+});
+
+test('a name, division and one-line result make a competition', async ({ openPhone }) => {
+  const account = await createAccount();
+  const phone = await openPhone(account, { path: '/competitions/edit' });
+  await phone.fill('Name', 'Club day');
+  await phone.fill('Division', 'Under 80 kg');
+  await phone.fill('Result in one line', 'Won two, lost one');
+  await saveForm(phone, 'Won two, lost one');
+  await expect
+    .poll(() => pullEntities(account, 'competition'))
+    .toMatchObject([{ name: 'Club day', entries: [{ division: 'Under 80 kg', matches: [] }] }]);
+});
+
+test('a Muay Thai fight needs no division and leads the dashboard', async ({ openPhone }) => {
+  const account = await createAccount({ profile: { disciplines: ['muay_thai'] } });
+  const phone = await openPhone(account, { path: '/competitions/edit' });
+  await phone.fill('Name', 'Fight night');
+  await saveForm(phone, 'Fight night');
+  await phone.tap('Add fight');
+  await phone.tap('TKO');
+  await phone.fill('Round', '2');
+  await phone.fill('Minutes', '1');
+  await phone.fill('Seconds', '5');
+  await saveForm(phone, 'R2 1:05');
+  await phone.open('/');
+  await phone.expectText('Muay Thai, 1–0');
+});
+
+test('weights are typed and shown in pounds', async ({ openPhone }) => {
+  const competition = buildTournament('2026-10-17', []);
+  const account = await createAccount({
+    changes: [buildUpsert('competition', competition)],
+    profile: { unitSystem: 'imperial' },
+  });
+  const phone = await openPhone(account, { path: `/competitions/${competition.id}` });
+  await phone.tap('Division details');
+  await phone.tap('Middle');
+  await phone.fill('Weigh-in', '180.4');
+  await saveForm(phone, 'Weighed in at 180.4 lb, limit 181.4 lb');
+});
+
+test('a deleted match leaves the record and returns with Undo', async ({ openPhone }) => {
+  const competition = buildTournament('2026-10-17', [{ opponent: 'Silva' }, { outcome: 'loss' }]);
+  const account = await createAccount({ changes: [buildUpsert('competition', competition)] });
+  const phone = await openPhone(account, { path: `/competitions/${competition.id}` });
+  await phone.tap(/Silva/);
+  await phone.tap('Edit match');
+  await phone.tap('Delete match');
+  await phone.expectText('0–1');
+  await phone.tapOverlay('Undo');
+  await phone.expectText('1–1');
+});
+
+test('a link that is not http or https is neither opened nor saved', async ({ openPhone }) => {
+  const competition = buildTournament('2026-10-17', [{ opponent: 'Silva', videoUrl: 'tel:123' }]);
+  const account = await createAccount({ changes: [buildUpsert('competition', competition)] });
+  const phone = await openPhone(account, { path: `/competitions/${competition.id}` });
+  await phone.tap(/Silva/);
+  await phone.tap('Watch video');
+  await expect(
+    phone.page.getByText('Only http and https links can be opened.').last(),
+  ).toBeVisible();
+  await phone.tap('Edit match');
+  await phone.tap('Save');
+  await phone.expectText('Enter a link that starts with http:// or https://.');
+});
