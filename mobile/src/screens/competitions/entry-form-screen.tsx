@@ -45,7 +45,7 @@ function EntryForm({ competition, storedEntry }: EntryFormProps): ReactElement {
 
   // The unit is in the key because the draft's weights are text in that unit.
   const { form, submit } = useDraftForm(`entry:${storedEntry?.id ?? id}:${unit}`, {
-    schema: buildEntrySchema(unit),
+    schema: buildEntrySchema(entry, unit),
     initialValues: buildEntryValues(entry, inferWeightGroup(ruleset, knownEntries), unit),
     onSubmit: async (fields) => {
       const updated = upsertEntry(competition, { ...entry, ...fields });

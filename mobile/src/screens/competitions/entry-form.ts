@@ -1,10 +1,11 @@
 import { omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 
-import { buildNullableNumberSchema, buildTextSchema } from '@/components/form/field-schemas';
+import { buildBodyWeightSchema, formatWeightInput } from '@/components/form/body-weight-schema';
+import { buildTextSchema } from '@/components/form/field-schemas';
 import type { CompetitionEntry } from '@/domain/competitions/competition';
 import type { WeightTable } from '@/domain/competitions/weight-class-catalog';
-import { convertFromKg, convertToKg, type WeightUnit } from '@/domain/units/weight';
+import type { WeightUnit } from '@/domain/units/weight';
 import { LIMITS } from '@/types/limits.generated';
 
 import { RESULT_SHAPE } from './result-fields';
@@ -24,16 +25,10 @@ export interface EntryValues extends Omit<
   placement: string;
 }
 
-export function formatWeightInput(weightKg: number | null, unit: WeightUnit): string {
-  return weightKg === null ? '' : String(convertFromKg(weightKg, unit));
-}
-
-export function buildEntrySchema(unit: WeightUnit): z.ZodType<EntryFields, EntryValues> {
-  const weightSchema = buildNullableNumberSchema({
-    min: Math.ceil(convertFromKg(ENTRY_LIMITS.weighInKg.min, unit)),
-    max: Math.floor(convertFromKg(ENTRY_LIMITS.weighInKg.max, unit)),
-    unit,
-  }).transform((weight) => weight && convertToKg(weight, unit));
+export function buildEntrySchema(
+  entry: CompetitionEntry,
+  unit: WeightUnit,
+): z.ZodType<EntryFields, EntryValues> {
   return z
     .object({
       attire: z.enum(['gi', 'no_gi']).nullable(),
@@ -41,8 +36,8 @@ export function buildEntrySchema(unit: WeightUnit): z.ZodType<EntryFields, Entry
       rank: buildTextSchema(ENTRY_LIMITS.rank),
       weightGroup: z.enum(['Men', 'Women']).nullable(),
       weightClass: buildTextSchema(ENTRY_LIMITS.weightClass),
-      weightLimit: weightSchema,
-      weighIn: weightSchema,
+      weightLimit: buildBodyWeightSchema(unit, entry.weightLimitKg),
+      weighIn: buildBodyWeightSchema(unit, entry.weighInKg),
       division: buildTextSchema(ENTRY_LIMITS.division),
       ...RESULT_SHAPE,
     })

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '@/components/controls/button-row';
 import { buildOptions, ChipSelect } from '@/components/controls/chip-select';
+import { formatWeightInput } from '@/components/form/body-weight-schema';
 import { FormTextField } from '@/components/form/form-fields';
 import { PresetField } from '@/components/form/preset-field';
 import { Section } from '@/components/layout/section';
@@ -16,7 +17,7 @@ import type { WeightUnit } from '@/domain/units/weight';
 import { spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 
-import { type EntryValues, formatWeightInput } from './entry-form';
+import type { EntryValues } from './entry-form';
 
 interface WeightFieldsProps {
   ruleset: Ruleset;
