@@ -32,7 +32,7 @@ import { resolveDurationMin } from './session-duration';
 const SESSION_LIMITS = LIMITS.TrainingSession;
 const MAX_SET_COUNT = LIMITS.SessionExercise.sets.maxItems;
 
-export interface AthleteContext {
+interface AthleteContext {
   unitSystem: UnitSystem;
   customExercises: readonly Exercise[];
 }

@@ -34,7 +34,7 @@ export function isActivityFile({ name }: SourceFile): boolean {
 }
 
 /** The same key for "activities/1.gpx.gz" in the CSV and a picked "1.gpx.gz" or "1.gpx". */
-export function getRouteFileKey(path: string): string {
+function getRouteFileKey(path: string): string {
   return path.toLowerCase().replace(/^.*[/\\]|\.gz$/g, '');
 }
 

@@ -1,6 +1,6 @@
 import type { TrainingSession } from '@/types/records';
 
-export interface ImportTotals {
+interface ImportTotals {
   setCount: number;
   warmupSetCount: number;
   totalDistanceM: number;

@@ -33,7 +33,7 @@ export interface ImportProgress {
   fraction: number;
 }
 
-export interface ImportFlow {
+interface ImportFlow {
   draft: ImportDraft | null;
   result: ImportResult | null;
   progress: ImportProgress | null;

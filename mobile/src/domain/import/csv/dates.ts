@@ -32,7 +32,7 @@ const DAY_MONTH_NUMBERS = /^(\d{1,2})[/-](\d{1,2})[/-]\d{2}/;
 
 type DayMonthFormat = 'd M' | 'M d';
 
-export interface WrittenTime {
+interface WrittenTime {
   /** The date and time as written, held in the UTC fields. Identical in every time zone. */
   wallClock: Date;
   /** null when the text has no offset. */
