@@ -8,32 +8,30 @@ const GROUP_LABELS = {
   sessions: 'Sessions',
   martialArts: 'Belts, skills and competitions',
   health: 'Health days',
-  camps: 'Camps, injuries and time away',
-  library: 'Partners, exercises and templates',
-  coach: 'Coach messages',
+  other: 'Camps, injuries and more',
 };
 
 type Group = keyof typeof GROUP_LABELS;
 
 /** null for a type that is not counted: part of a session, or not created by the athlete. */
 const GROUP_BY_TYPE: Record<RecordType, Group | null> = {
-  absence: 'camps',
+  absence: 'other',
   belt: 'martialArts',
-  camp: 'camps',
-  coachMessage: 'coach',
+  camp: 'other',
+  coachMessage: 'other',
   competition: 'martialArts',
-  exercise: 'library',
+  exercise: 'other',
   healthReading: 'health',
-  injury: 'camps',
-  partner: 'library',
+  injury: 'other',
+  partner: 'other',
   profile: null,
   route: null,
   session: 'sessions',
   sessionShare: null,
   skill: 'martialArts',
   syncStatus: null,
-  template: 'library',
-  weighIn: 'camps',
+  template: 'other',
+  weighIn: 'other',
 };
 
 export interface DataGroup {

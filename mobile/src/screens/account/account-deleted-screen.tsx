@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { useAccountManager } from '@/account/account-manager-context';
 import type { ErasureStatus } from '@/account/account-state';
@@ -50,12 +49,12 @@ export function AccountDeletedScreen({ erasure }: { erasure: ErasureStatus }): R
         message="Your log is gone from the server and from this phone. Health and your watch are unlinked."
       />
       {/* An iOS app cannot withdraw its own Health permission. */}
-      {Platform.OS === 'ios' ? (
+      {manager.services.healthStore.source === 'healthkit' ? (
         <Notice
           tone="info"
           icon={HeartPulse}
           title="Withdraw Health access"
-          message="Open Settings, then Privacy & Security, Health, Roundbook, and choose Turn Off All."
+          message="In iPhone Settings, open Privacy & Security, then Health, then Roundbook, and choose Turn Off All."
         />
       ) : null}
     </StandaloneSheet>

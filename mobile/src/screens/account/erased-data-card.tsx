@@ -22,7 +22,7 @@ export function ErasedDataCard(): ReactElement {
           value={formatNumber(unsyncedCount)}
         />
       ) : null}
-      <Row title="Profile, gym, watch and health links" />
+      <Row title="Gym, watch and health links" value="All" />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { SegmentMeter } from '@/components/charts/segment-meter';
 import { Icon } from '@/components/icons/icon';
 import { Row } from '@/components/layout/row';
-import { spacing } from '@/theme';
+import { type ColorName, spacing } from '@/theme';
 
 import type { DataExport } from './use-data-export';
 
@@ -14,10 +14,16 @@ const EXPORT_ERROR = "Couldn't write the file. Free up some space and try again.
 interface ExportRowProps {
   title: string;
   subtitle?: string;
+  color?: ColorName;
   dataExport: DataExport;
 }
 
-export function ExportRow({ title, subtitle, dataExport }: ExportRowProps): ReactElement {
+export function ExportRow({
+  title,
+  subtitle,
+  color = 'accent',
+  dataExport,
+}: ExportRowProps): ReactElement {
   const { progress, hasFailed, start } = dataExport;
   if (progress !== null) {
     const percentage = `${Math.round(progress * 100)}%`;
@@ -41,10 +47,10 @@ export function ExportRow({ title, subtitle, dataExport }: ExportRowProps): Reac
   return (
     <Row
       title={title}
-      titleColor="accent"
+      titleColor={color}
       subtitle={hasFailed ? EXPORT_ERROR : subtitle}
       subtitleColor={hasFailed ? 'amber' : 'muted'}
-      trailing={<Icon icon={Share} color="accent" />}
+      trailing={<Icon icon={Share} color={color} />}
       onPress={start}
     />
   );

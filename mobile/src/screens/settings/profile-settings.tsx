@@ -6,11 +6,10 @@ import { Avatar } from '@/components/layout/avatar';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { getMaxHr } from '@/domain/heart-rate/zones';
 import { IMPORT_SOURCE_LABELS } from '@/domain/profile/import-sources';
 import { DISCIPLINES } from '@/domain/sessions/disciplines';
+import { selectMaxHr } from '@/store/heart-rate';
 import { useAppSelector } from '@/store/hooks';
-import { selectToday } from '@/store/selectors';
 import type { Profile } from '@/types/records';
 
 import { type ProfileFieldName, ProfileFieldSheet } from './profile-field-sheet';
@@ -25,7 +24,7 @@ function summarizeLabels(labels: string[]): string {
 
 export function ProfileSettings({ profile }: { profile: Profile }): ReactElement {
   const email = useCredentials()?.email;
-  const maxHr = getMaxHr(profile, useAppSelector(selectToday));
+  const maxHr = useAppSelector(selectMaxHr);
   const [editedField, setEditedField] = useState<ProfileFieldName | null>(null);
   return (
     <>

@@ -38,6 +38,7 @@ export function SettingsScreen(): ReactElement {
           <ExportRow
             title="Export My Data"
             subtitle="Your whole log as one JSON file"
+            color="text"
             dataExport={dataExport}
           />
         </Card>

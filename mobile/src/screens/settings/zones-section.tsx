@@ -6,7 +6,7 @@ import { Notice } from '@/components/feedback/notice';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { getZoneLowerBounds } from '@/domain/heart-rate/zones';
+import { formatZoneRanges } from '@/domain/heart-rate/zones';
 import { spacing, ZONE_COLORS } from '@/theme';
 
 export function ZonesSection({ maxHr }: { maxHr: number | null }): ReactElement {
@@ -22,20 +22,20 @@ export function ZonesSection({ maxHr }: { maxHr: number | null }): ReactElement 
       </Section>
     );
   }
-  const lowerBounds = getZoneLowerBounds(maxHr).map(Math.ceil);
+  const zoneRanges = formatZoneRanges(maxHr);
   return (
     <Section title="Zones" detail={`Max ${maxHr} bpm`}>
       <Card>
-        {lowerBounds.map((lowerBound, index) => (
+        {zoneRanges.map((zoneRange, index) => (
           <Row
             key={index}
             title={`Zone ${index + 1}`}
-            value={`${lowerBound} to ${(lowerBounds.at(index + 1) ?? maxHr + 1) - 1} bpm`}
+            value={`${zoneRange} bpm`}
             leading={
               <SegmentMeter
-                label={`Effort ${index + 1} of ${lowerBounds.length}`}
+                label={`Effort ${index + 1} of ${zoneRanges.length}`}
                 litCount={index + 1}
-                segmentCount={lowerBounds.length}
+                segmentCount={zoneRanges.length}
                 segmentWidth={spacing.xs}
                 segmentHeight={spacing.lg}
                 color={ZONE_COLORS[index]}
