@@ -124,6 +124,7 @@ test('editing and deleting a session correct the skill, partner and summary figu
     'Done',
     'Save',
   ]);
+  await phone.expectText('2 – 0');
   await phone.tap(/^Armbar$/);
   await expectLabels(phone, ['Drilled: 2', 'Landed: 3']);
   await tapAll(phone, ['Back', /^Marcus/]);

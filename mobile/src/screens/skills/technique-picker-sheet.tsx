@@ -89,6 +89,8 @@ export function TechniquePickerSheet({
         />
       ) : null}
       <SheetList
+        // A new list starts at the top, where the best matches are.
+        key={`${category}:${typedName}`}
         data={results}
         keyExtractor={({ name, skill }) => skill?.id ?? name}
         renderItem={({ item, index }) => (

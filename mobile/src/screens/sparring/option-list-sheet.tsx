@@ -58,6 +58,7 @@ export function OptionListSheet({
       {matches.length === 0 ? <EmptyState icon={SearchX} title="Nothing to choose from" /> : null}
       {isLong && matches.length > 0 ? (
         <SheetList
+          key={query}
           data={matches}
           keyExtractor={({ value }) => value}
           renderItem={({ item, index }) => (

@@ -61,6 +61,7 @@ export function PartnersScreen(): ReactElement {
         <>
           <SearchField label="Search partners" value={query} onChangeText={setQuery} />
           <SheetList
+            key={query}
             data={matches}
             keyExtractor={({ partner }) => partner.id}
             ListEmptyComponent={<EmptyState icon={SearchX} title="No partners match" />}

@@ -66,7 +66,7 @@ function FilteredNotes({ entries }: { entries: NoteEntry[] }): ReactElement {
       <NoteFilterBar entries={entries} filter={filter} onChange={setFilter} />
       <NoteList
         // A new list starts at the top, where the first matches are.
-        key={JSON.stringify({ ...appliedFilter, query: isSearching })}
+        key={JSON.stringify(appliedFilter)}
         entries={matches}
         heading="both"
         emptyState={<EmptyState icon={SearchX} title="No notes match" action={clearAction} />}
