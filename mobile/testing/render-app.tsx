@@ -50,7 +50,11 @@ export async function renderAppWith(services, path = '/') {
   const wrapper = ({ children }) => (
     <AppProviders accountManager={manager}>{children}</AppProviders>
   );
-  renderRouter('src/app', { initialUrl: path, wrapper });
+  renderRouter('src/app', {
+    initialUrl: path,
+    wrapper,
+    unstable_validateStringsRenderedWithinText: true,
+  });
   await act(async () => undefined);
   return { services, accountManager: manager, store: manager.getState().account?.store };
 }
