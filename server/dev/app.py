@@ -6,6 +6,7 @@ from fastapi import FastAPI, HTTPException, Request
 from pydantic import SecretStr
 
 from dev.console_mailer import ConsoleMailer
+from dev.fake_language_model import FakeLanguageModel
 from roundbook.app import create_app
 from roundbook.auth.router import get_client_address
 from roundbook.settings import Settings
@@ -21,7 +22,7 @@ def create_dev_app(database_url: str) -> FastAPI:
         code_attempts_per_address=100_000,
     )
     mailer = ConsoleMailer()
-    app = create_app(settings, mailer)
+    app = create_app(settings, mailer, FakeLanguageModel())
 
     @app.get("/dev/sign-in-codes", include_in_schema=False)
     def list_sign_in_codes(request: Request) -> dict[str, str]:

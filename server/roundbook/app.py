@@ -10,13 +10,14 @@ from sqlalchemy.orm import sessionmaker
 
 from roundbook.auth.mailer import Mailer
 from roundbook.body_limit import BodyLimitMiddleware
+from roundbook.coach.language_model import LanguageModel
 from roundbook.database import create_database_engine
 from roundbook.errors import register_error_handlers
 from roundbook.routes import api_router
 from roundbook.settings import Settings
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(settings: Settings, mailer: Mailer, language_model: LanguageModel | None) -> FastAPI:
     engine = create_database_engine(settings.database_url)
 
     @asynccontextmanager
@@ -35,6 +36,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.settings = settings
     app.state.database = sessionmaker(engine, expire_on_commit=False)
     app.state.mailer = mailer
+    app.state.language_model = language_model
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(

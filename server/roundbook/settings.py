@@ -21,6 +21,7 @@ class Settings(DatabaseSettings):
     code_requests_per_email: int = 5
     code_requests_per_address: int = 60
     code_attempts_per_address: int = 200
+    coach_requests_per_user: int = 40
 
 
 class SmtpSettings(BaseSettings):

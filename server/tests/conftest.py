@@ -28,8 +28,13 @@ def mailer():
 
 
 @pytest.fixture
-def app(settings, mailer):
-    return create_app(settings, mailer)
+def language_model():
+    return None
+
+
+@pytest.fixture
+def app(settings, mailer, language_model):
+    return create_app(settings, mailer, language_model)
 
 
 @pytest.fixture
