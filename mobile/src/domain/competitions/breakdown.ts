@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { memoize, orderBy } from 'es-toolkit';
 
 import { findRankHeld } from '@/domain/ranks/promotions';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
@@ -49,10 +49,12 @@ function groupResults(
   getLabel: (result: MatchResult) => string | null,
 ): ResultGroup[] {
   const groups = new Map<string, Omit<ResultGroup, 'stats'>>();
+  // Few labels are distinct, and normalizing each result's would dominate the time.
+  const getKey = memoize(normalizeText);
   for (const result of results) {
     const label = getLabel(result);
     if (!label) continue;
-    const key = normalizeText(label);
+    const key = getKey(label);
     const group = groups.get(key) ?? { label, results: [] };
     group.results.push(result);
     groups.set(key, group);
@@ -67,9 +69,13 @@ function sortByFrequency(groups: ResultGroup[]): ResultGroup[] {
   return orderBy(groups, [({ results }) => results.length], ['desc']);
 }
 
+function groupByOpponent(results: readonly MatchResult[]): ResultGroup[] {
+  return groupResults(results, ({ match }) => match.opponent);
+}
+
 /** Every opponent, the most recent first. */
 export function listOpponents(competitions: readonly Competition[]): ResultGroup[] {
-  return groupResults(listResults(competitions), ({ match }) => match.opponent);
+  return groupByOpponent(listResults(competitions));
 }
 
 export function findOpponent(
@@ -92,6 +98,7 @@ export function computeBreakdown(
   const getMethod = ({ match }: MatchResult): string => match.method ?? 'Not recorded';
   const getTechnique = ({ match }: MatchResult): string | null =>
     match.technique && techniqueIndex.resolveTechnique(match.technique).name;
+  const getRankHeld = memoize((date: string) => findRankHeld(promotions, date));
   return {
     winMethods: sortByFrequency(groupResults(wins, getMethod)),
     lossMethods: sortByFrequency(groupResults(losses, getMethod)),
@@ -101,10 +108,10 @@ export function computeBreakdown(
     // Before the first recorded promotion, the division's rank is the best evidence.
     ranks: groupResults(
       results,
-      ({ competition, entry }) => findRankHeld(promotions, competition.date)?.name ?? entry.rank,
+      ({ competition, entry }) => getRankHeld(competition.date)?.name ?? entry.rank,
     ),
     repeatOpponents: sortByFrequency(
-      listOpponents(competitions).filter((group) => group.results.length > 1),
+      groupByOpponent(results).filter((group) => group.results.length > 1),
     ),
   };
 }

@@ -1,4 +1,4 @@
-import { round, uniq } from 'es-toolkit';
+import { memoize, round, uniq } from 'es-toolkit';
 
 import { normalizeText } from '@/domain/text/search';
 import type { Competition } from '@/types/records';
@@ -8,6 +8,8 @@ import { FINISH_METHODS, OPEN_RULESET, type Ruleset, RULESETS_BY_ART } from './r
 import type { WeightClass, WeightTable } from './weight-class-catalog';
 
 const NORMALIZED_FINISH_METHODS = new Set(FINISH_METHODS.map(normalizeText));
+// Statistics check the same few methods for every match.
+const normalizeMethod = memoize(normalizeText);
 
 export function listRulesets(art: string): Ruleset[] {
   return RULESETS_BY_ART.get(art) ?? [OPEN_RULESET];
@@ -32,7 +34,7 @@ export function listMethods(ruleset: Ruleset, outcome: MatchOutcome): string[] {
 }
 
 export function isFinishMethod(method: string | null): boolean {
-  return method !== null && NORMALIZED_FINISH_METHODS.has(normalizeText(method));
+  return method !== null && NORMALIZED_FINISH_METHODS.has(normalizeMethod(method));
 }
 
 /** True for a finish, and for a custom method, which may be one. */
