@@ -8,7 +8,7 @@ import type { Belt, Competition } from '@/types/records';
 import { type CompetitionEntry, type CompetitionMatch, isContested } from './competition';
 import { computeMatchStats, type MatchStats } from './match-stats';
 
-export interface MatchResult {
+interface MatchResult {
   competition: Competition;
   entry: CompetitionEntry;
   match: CompetitionMatch;
@@ -21,7 +21,7 @@ export interface ResultGroup {
   results: MatchResult[];
 }
 
-export interface Breakdown {
+interface Breakdown {
   winMethods: ResultGroup[];
   lossMethods: ResultGroup[];
   winTechniques: ResultGroup[];

@@ -7,7 +7,7 @@ import type { Rank } from './rank-catalog';
 import { resolveRank } from './ranks';
 import { sumTraining, type TrainingTotals } from './training-totals';
 
-export interface StripeAward {
+interface StripeAward {
   belt: Belt;
   /** Since the promotion before it. */
   training: TrainingTotals;
