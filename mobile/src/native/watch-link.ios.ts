@@ -1,3 +1,4 @@
+import { Settings } from 'react-native';
 import {
   getIsPaired,
   getIsWatchAppInstalled,
@@ -9,7 +10,8 @@ import {
 
 import type { WatchLink, WatchStatus } from '@/services/watch-link';
 
-let linkedAccountId: string | null = null;
+/** In UserDefaults, because an interrupted deletion is finished after a relaunch. */
+const LINKED_ACCOUNT_KEY = 'watchAccountId';
 
 async function readStatus(): Promise<WatchStatus> {
   if (!(await getIsPaired())) return 'notPaired';
@@ -43,7 +45,7 @@ export const watchLink: WatchLink = {
     }),
 
   sendContext(context) {
-    linkedAccountId = context.accountId;
+    Settings.set({ [LINKED_ACCOUNT_KEY]: context.accountId });
     // The system delivers only a changed context, and each delivery makes the watch resend.
     updateApplicationContext({ context: JSON.stringify(context), sentAtMs: Date.now() });
   },
@@ -51,10 +53,11 @@ export const watchLink: WatchLink = {
   acknowledgeSession: (sessionId) => transferUserInfo({ acknowledgedSessionId: sessionId }),
 
   async clear() {
-    if (linkedAccountId === null) return;
+    const linkedAccountId: unknown = Settings.get(LINKED_ACCOUNT_KEY);
+    if (!linkedAccountId) return;
     // A transfer is queued until the watch receives it. The next account would replace a context.
     transferUserInfo({ deletedAccountId: linkedAccountId });
     updateApplicationContext({ sentAtMs: Date.now() });
-    linkedAccountId = null;
+    Settings.set({ [LINKED_ACCOUNT_KEY]: '' });
   },
 };

@@ -1,0 +1,38 @@
+import {
+  transferUserInfo,
+  updateApplicationContext,
+  watchEvents,
+} from 'react-native-watch-connectivity';
+
+import messages from '../../targets/watch-messages.json';
+import { watchLink } from './watch-link.ios';
+
+jest.mock('react-native-watch-connectivity', () => ({
+  transferUserInfo: jest.fn(),
+  updateApplicationContext: jest.fn(),
+  watchEvents: { addListener: jest.fn() },
+}));
+jest.mock('react-native', () => {
+  const values = {};
+  return {
+    Settings: { get: (key) => values[key], set: (update) => Object.assign(values, update) },
+  };
+});
+
+beforeEach(() => jest.clearAllMocks());
+
+test('each session in a batch of transfers is delivered', () => {
+  const listener = jest.fn();
+  watchLink.subscribeToSessions(listener);
+  const [, handleTransfers] = watchEvents.addListener.mock.calls[0];
+  handleTransfers([{ session: 'first' }, { unrelated: true }, { session: 'second' }]);
+  expect(listener.mock.calls).toEqual([['first'], ['second']]);
+});
+
+test('clear deletes the linked account once, and sends a context without it', async () => {
+  watchLink.sendContext(messages.context);
+  await watchLink.clear();
+  await watchLink.clear();
+  expect(transferUserInfo.mock.calls).toEqual([[{ deletedAccountId: messages.context.accountId }]]);
+  expect(updateApplicationContext).toHaveBeenLastCalledWith({ sentAtMs: expect.any(Number) });
+});
