@@ -12,11 +12,9 @@ jest.mock('react-native-watch-connectivity', () => ({
   updateApplicationContext: jest.fn(),
   watchEvents: { addListener: jest.fn() },
 }));
-jest.mock('react-native', () => {
+jest.mock('react-native/Libraries/Settings/Settings', () => {
   const values = {};
-  return {
-    Settings: { get: (key) => values[key], set: (update) => Object.assign(values, update) },
-  };
+  return { default: { get: (key) => values[key], set: (update) => Object.assign(values, update) } };
 });
 
 beforeEach(() => jest.clearAllMocks());
