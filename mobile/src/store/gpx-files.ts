@@ -13,6 +13,7 @@ export function pickGpxRoute(session: TrainingSession): AppThunk<Promise<Route |
     const file = (await services.filePicker.pickFiles({ allowsMultiple: false })).at(0);
     if (!file) return null;
     if (file.sizeBytes > MAX_FILE_SIZE_MB * 1024 * 1024) {
+      file.discard?.();
       throw new GpxError(`This file is over ${MAX_FILE_SIZE_MB} MB. Choose a smaller one.`);
     }
     return parseGpx(new TextDecoder().decode(await file.readBytes()), session);
