@@ -8,7 +8,10 @@ import type { AppThunk } from './state';
 const MAX_FILE_SIZE_MB = 20;
 
 /** Resolves to null when the athlete cancels. Rejects with GpxError for an unusable file. */
-export function pickGpxRoute(session: TrainingSession): AppThunk<Promise<Route | null>> {
+export function pickGpxRoute(
+  session: TrainingSession,
+  onReadStart: () => void,
+): AppThunk<Promise<Route | null>> {
   return async (_dispatch, _getState, { services }) => {
     const file = (await services.filePicker.pickFiles({ allowsMultiple: false })).at(0);
     if (!file) return null;
@@ -16,6 +19,7 @@ export function pickGpxRoute(session: TrainingSession): AppThunk<Promise<Route |
       file.discard?.();
       throw new GpxError(`This file is over ${MAX_FILE_SIZE_MB} MB. Choose a smaller one.`);
     }
+    onReadStart();
     return parseGpx(new TextDecoder().decode(await file.readBytes()), session);
   };
 }

@@ -78,16 +78,19 @@ test('a missing reading does not erase the stored one', async () => {
 });
 
 test.each([
-  [new HealthStoreError('denied'), /Check access/, 'denied'],
-  [new HealthStoreError('deferred'), /when you open Roundbook/, 'granted'],
-  [new HealthStoreError('unavailable'), /isn't available/, 'granted'],
-  [new Error('Native failure'), /Couldn't finish/, 'granted'],
-])('%s is stored in the status', async (error, expectedMessage, expectedAccess) => {
-  healthStore.readSamples = () => Promise.reject(error);
-  const state = (await openStore()).getState();
-  expect(selectHealthStatus(state).lastError).toMatch(expectedMessage);
-  expect(healthAccess.select(state)).toBe(expectedAccess);
-});
+  ['denied', new HealthStoreError('denied'), /Check access/, 'denied'],
+  ['deferred', new HealthStoreError('deferred'), /when you open Roundbook/, 'granted'],
+  ['unavailable', new HealthStoreError('unavailable'), /isn't available/, 'granted'],
+  ['unknown', new Error('Native failure'), /Couldn't finish/, 'granted'],
+])(
+  'a read error (%s) is stored in the status',
+  async (_name, error, expectedMessage, expectedAccess) => {
+    healthStore.readSamples = () => Promise.reject(error);
+    const state = (await openStore()).getState();
+    expect(selectHealthStatus(state).lastError).toMatch(expectedMessage);
+    expect(healthAccess.select(state)).toBe(expectedAccess);
+  },
+);
 
 test('an empty Health Connect is not a denial', async () => {
   healthStore.source = 'health_connect';

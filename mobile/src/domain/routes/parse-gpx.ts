@@ -29,6 +29,8 @@ const parser = new XMLParser({
   removeNSPrefix: true,
   parseTagValue: false,
   processEntities: false,
+  // Skips building a path string for every tag.
+  jPath: false,
   isArray: (tagName) => LIST_TAGS.has(tagName),
 });
 

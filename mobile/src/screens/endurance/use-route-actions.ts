@@ -24,7 +24,9 @@ export function useRouteActions(session: TrainingSession): MenuAction[] {
 
   async function attachRoute(): Promise<void> {
     try {
-      const route = await dispatch(pickGpxRoute(session));
+      const route = await dispatch(
+        pickGpxRoute(session, () => showToast({ message: 'Reading the route' })),
+      );
       // A sync may have changed the session while the picker was open.
       const currentSession = selectRecordById(store.getState(), 'session', session.id);
       if (!route || !currentSession) return;
