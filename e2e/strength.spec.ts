@@ -124,6 +124,7 @@ test('bodyweight, assisted, timed and distance sets are stored in the chosen ord
   await addExercise(phone, 'Sled push');
   await phone.fill('Sled push set 1 distance', '25');
   await addExercise(phone, 'Plank');
+  await expect(phone.getField('Plank set 1 seconds')).toBeInViewport();
   await phone.fill('Plank set 1 seconds', '60');
   await phone.tap('Actions for Plank');
   await phone.tap('Move up');

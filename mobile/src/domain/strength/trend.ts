@@ -9,7 +9,7 @@ import type { StrengthSet, UnitSystem } from '@/types/records';
 import type { ExerciseHistory, HistoryEntry } from './exercise-history';
 import { getSetDistanceUnit } from './format';
 import { measureSet, type PersonalRecord } from './personal-records';
-import { estimateOneRepMax, listWorkingSets, sumVolumeKg } from './sets';
+import { estimateOneRepMax, sumVolumeKg } from './sets';
 
 export type Metric = 'e1rm' | 'max_weight' | 'volume' | 'reps' | 'duration' | 'distance';
 
@@ -21,7 +21,8 @@ interface MetricDefinition {
 }
 
 function measureBest(getValue: (set: StrengthSet) => number | null): MetricDefinition['measure'] {
-  return ({ sets }) => Math.max(0, ...listWorkingSets(sets).map((set) => getValue(set) ?? 0));
+  return ({ sets }) =>
+    sets.reduce((best, set) => (set.isWarmup ? best : Math.max(best, getValue(set) ?? 0)), 0);
 }
 
 function formatKg(weightKg: number, unitSystem: UnitSystem): string {

@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/icon-button';
@@ -30,12 +29,6 @@ export function ExerciseList({
   onShowInfo,
   onCreate,
 }: ExerciseListProps): ReactElement {
-  const listRef = useRef<FlashListRef<Exercise>>(null);
-  // The best match is at the top.
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   function renderRow(exercise: Exercise): ReactElement {
     const row = (
       <Row
@@ -74,6 +67,8 @@ export function ExerciseList({
   );
   return (
     <SheetList
+      // Remounting scrolls to the best match, and FlashList 2.0 throws if data shrinks mid-layout.
+      key={query}
       data={exercises}
       keyExtractor={(exercise) => exercise.id}
       renderItem={({ item, index }) => (

@@ -1,7 +1,8 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/controls/button';
 import { AnnotationFields } from '@/screens/logger/annotation-fields';
@@ -25,6 +26,7 @@ export function StrengthLoggerScreen(): ReactElement {
   const actions = useWorkoutActions(logger);
   const proposeTemplate = useProposeTemplate();
   const routineName = useWatch({ control: form.control, name: 'routineName' });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [pickerTab, setPickerTab] = useState<'all' | 'templates' | null>(null);
   const [openSheet, setOpenSheet] = useState<'rest' | 'unconfirmed' | null>(null);
 
@@ -77,12 +79,14 @@ export function StrengthLoggerScreen(): ReactElement {
         secondaryButton={
           <Button label="Add exercise" variant="secondary" onPress={() => setPickerTab('all')} />
         }
+        scrollRef={scrollRef}
         footerContent={<WorkoutFooter onChangeRest={actions.setRest} />}
       >
         <WorkoutFields
           session={session}
           isEdit={isEdit}
           actions={actions}
+          scrollRef={scrollRef}
           emptyContent={
             <WorkoutStart onSelectTemplate={actions.addTemplate} onOpenPicker={setPickerTab} />
           }

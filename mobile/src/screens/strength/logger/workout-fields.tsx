@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { IntensityField } from '@/screens/logger/intensity-field';
 import type { TrainingSession } from '@/types/records';
 
+import { useScrollToAdded } from '../use-scroll-to-added';
 import { ExerciseCard } from './exercise-card';
 import type { WorkoutActions } from './use-workout-actions';
 import { getComparisonStart, parseExercises, type WorkoutValues } from './workout-form';
@@ -15,6 +18,7 @@ interface WorkoutFieldsProps {
   isEdit: boolean;
   actions: WorkoutActions;
   emptyContent: ReactNode;
+  scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 /** Everything that depends on the sets. The rest of the logger does not render while one is typed. */
@@ -23,6 +27,7 @@ export function WorkoutFields({
   isEdit,
   actions,
   emptyContent,
+  scrollRef,
 }: WorkoutFieldsProps): ReactElement {
   const [values, unitSystem, start] = useWatch<WorkoutValues, ['exercises', 'unitSystem', 'start']>(
     {
@@ -30,6 +35,10 @@ export function WorkoutFields({
     },
   );
   const { isSubmitted } = useFormState<WorkoutValues>();
+  const handleLayout = useScrollToAdded(
+    scrollRef,
+    values.map(({ key }) => key),
+  );
   const exercises = parseExercises(values, unitSystem);
   const startAt = getComparisonStart(start.startAt, { session, isEdit });
   return (
@@ -40,16 +49,17 @@ export function WorkoutFields({
         emptyContent
       )}
       {values.map((exercise, index) => (
-        <ExerciseCard
-          key={exercise.key}
-          values={exercise}
-          index={index}
-          exerciseCount={values.length}
-          unitSystem={unitSystem}
-          comparison={{ id: session.id, startAt }}
-          isValidating={isSubmitted}
-          actions={actions}
-        />
+        <View key={exercise.key} onLayout={(event) => handleLayout(exercise.key, event)}>
+          <ExerciseCard
+            values={exercise}
+            index={index}
+            exerciseCount={values.length}
+            unitSystem={unitSystem}
+            comparison={{ id: session.id, startAt }}
+            isValidating={isSubmitted}
+            actions={actions}
+          />
+        </View>
       ))}
       <WorkoutTiming />
       <IntensityField exercises={exercises} hrZoneSec={session.hrZoneSec} />

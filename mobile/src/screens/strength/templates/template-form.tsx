@@ -1,6 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Button } from '@/components/controls/button';
@@ -23,6 +25,7 @@ import type { Exercise, Template } from '@/types/records';
 
 import { buildMoveActions } from '../build-move-actions';
 import { ExercisePickerSheet } from '../exercises/exercise-picker-sheet';
+import { useScrollToAdded } from '../use-scroll-to-added';
 import { TemplateItemCard } from './template-item-card';
 
 const DEFAULT_SET_COUNT = 3;
@@ -54,6 +57,11 @@ export function TemplateForm({ template, isStored, draftKey }: TemplateFormProps
   const { fields, append, move, remove } = useFieldArray({ control, name: 'items' });
   const [name, items] = useWatch({ control, name: ['name', 'items'] });
   const { errors } = useFormState({ control });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const handleLayout = useScrollToAdded(
+    scrollRef,
+    fields.map(({ id }) => id),
+  );
   const replacedTemplate = findTemplateByName(name);
 
   function findTemplateByName(text: string): Template | undefined {
@@ -88,6 +96,7 @@ export function TemplateForm({ template, isStored, draftKey }: TemplateFormProps
       <Sheet
         title={isStored ? 'Edit template' : 'New template'}
         dismissIcon="close"
+        scrollRef={scrollRef}
         action={
           isStored && <IconButton icon={Trash} label="Delete template" onPress={deleteTemplate} />
         }
@@ -112,13 +121,16 @@ export function TemplateForm({ template, isStored, draftKey }: TemplateFormProps
           />
         ) : null}
         {fields.map((field, index) => (
-          <TemplateItemCard
-            key={field.id}
-            item={items.at(index) ?? field}
-            moveActions={buildMoveActions(index, fields.length, (toIndex) => move(index, toIndex))}
-            onChange={(item) => form.setValue(`items.${index}`, item)}
-            onRemove={() => remove(index)}
-          />
+          <View key={field.id} onLayout={(event) => handleLayout(field.id, event)}>
+            <TemplateItemCard
+              item={items.at(index) ?? field}
+              moveActions={buildMoveActions(index, fields.length, (toIndex) =>
+                move(index, toIndex),
+              )}
+              onChange={(item) => form.setValue(`items.${index}`, item)}
+              onRemove={() => remove(index)}
+            />
+          </View>
         ))}
         <FieldError message={errors.items?.message ?? errors.items?.root?.message} />
       </Sheet>
