@@ -50,7 +50,7 @@ export function formatSet(
   return `${hasWeightUnit ? `${weight} ${unit}` : weight} × ${amount}`;
 }
 
-export interface SetChange {
+interface SetChange {
   text: string;
   isImprovement: boolean;
 }

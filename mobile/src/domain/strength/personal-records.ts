@@ -6,7 +6,7 @@ import type { StrengthSet, TrainingSession } from '@/types/records';
 import { type ExerciseHistory, groupByExercise } from './exercise-history';
 import { estimateOneRepMax } from './sets';
 
-export type RecordKind = 'max_weight' | 'e1rm';
+type RecordKind = 'max_weight' | 'e1rm';
 
 export interface PersonalRecord {
   exerciseId: string;
@@ -22,7 +22,7 @@ export interface PersonalRecord {
   localDate: LocalDate;
 }
 
-export const RECORD_KINDS: RecordKind[] = ['max_weight', 'e1rm'];
+const RECORD_KINDS: RecordKind[] = ['max_weight', 'e1rm'];
 
 /** Unrounded, in kg. 0 when `set` does not count for `kind`. */
 export function measureSet(set: StrengthSet, kind: RecordKind): number {

@@ -95,7 +95,7 @@ export function ExerciseDetail({ exercise, onOpenSession }: ExerciseDetailProps)
         <Notice
           tone="info"
           title="Not logged yet"
-          message="Log a set to see your records and trend here."
+          message="Log a set to see records and a trend."
         />
       )}
     </View>

@@ -94,16 +94,20 @@ function ExerciseCardContent({
         ))}
       </View>
       {hasNoteField ? (
-        <TextField
-          label={`Note on ${name}`}
-          isLabelHidden
-          multiline
-          placeholder="Setup, grip or how it felt"
-          maxLength={LIMITS.SessionExercise.notes.maxLength}
-          value={notes}
-          onFocus={() => setIsNoteRequested(true)}
-          onChangeText={(text) => actions.updateExercise(key, (item) => ({ ...item, notes: text }))}
-        />
+        <View style={styles.note}>
+          <TextField
+            label={`Note on ${name}`}
+            isLabelHidden
+            multiline
+            placeholder="Setup, grip or how it felt"
+            maxLength={LIMITS.SessionExercise.notes.maxLength}
+            value={notes}
+            onFocus={() => setIsNoteRequested(true)}
+            onChangeText={(text) =>
+              actions.updateExercise(key, (item) => ({ ...item, notes: text }))
+            }
+          />
+        </View>
       ) : null}
       <View style={styles.footer}>
         <Touchable
@@ -126,6 +130,7 @@ function ExerciseCardContent({
 export const ExerciseCard = memo(ExerciseCardContent, isEqual);
 
 const styles = StyleSheet.create({
+  note: { padding: spacing.xs },
   footer: { paddingRight: spacing.md, flexDirection: 'row', alignItems: 'center' },
   addSet: { flex: 1, minHeight: sizes.row, paddingLeft: spacing.lg, justifyContent: 'center' },
 });

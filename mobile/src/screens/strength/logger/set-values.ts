@@ -92,7 +92,7 @@ export function buildSetValues(set: StrengthSet, status: SetStatus, format: SetF
   return { key: createId(), status, isWarmup, source, ...formatFields(source, format) };
 }
 
-export function isSetBlank({ weight, amount, rpe }: SetValues): boolean {
+function isSetBlank({ weight, amount, rpe }: SetValues): boolean {
   return `${weight}${amount}${rpe}`.trim() === '';
 }
 

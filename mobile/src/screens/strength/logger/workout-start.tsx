@@ -25,7 +25,7 @@ export function WorkoutStart({ onSelectTemplate, onOpenPicker }: WorkoutStartPro
       <Card>
         <Row
           title="Pick your first exercise"
-          subtitle="Or save the time and intensity alone"
+          subtitle="Or save without sets"
           icon={Plus}
           iconColor="gold"
           onPress={() => onOpenPicker('all')}
