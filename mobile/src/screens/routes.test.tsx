@@ -56,6 +56,9 @@ test.each(ROUTES)('%s renders with the demo log', async (route) => {
 });
 
 test.each(ROUTES)('%s renders with an empty log and unknown parameters', async (route) => {
-  await renderApp(`${route.replace('[id]', 'unknown')}?id=unknown&art=unknown&date=unknown`);
+  const path = route.includes('[id]')
+    ? `${route.replace('[id]', 'unknown')}?`
+    : `${route}?id=unknown&`;
+  await renderApp(`${path}art=unknown&date=unknown`);
   expectRenderedScreen();
 });

@@ -35,7 +35,11 @@ export function PrimaryButton({
             <Circle cx="50%" cy="50%" r="50%" fill={`url(#${gradientId})`} />
           </Svg>
           <View style={styles.highlight} />
-          <Text variant="stat" color="white" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+          <Text
+            variant={size < sizes.primaryButton ? 'heading' : 'stat'}
+            color="white"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>

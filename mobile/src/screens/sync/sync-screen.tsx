@@ -61,6 +61,8 @@ export function SyncScreen(): ReactElement {
             detailColor="amber"
           />
           <SheetList
+            // FlashList throws when its data shrinks while a row is being measured.
+            key={entries.length}
             data={entries}
             keyExtractor={formatRecordKey}
             renderItem={({ item, index }) => (
