@@ -9,7 +9,7 @@ type CollectionItem<T extends RecordType> = T extends 'route' ? { id: string } :
 /** Every record of an account, each type sorted as the registry defines. */
 export type Collections = { [T in RecordType]: readonly CollectionItem<T>[] };
 
-export function getSortKey<T extends RecordType>(type: T, entity: Entity<T>): string {
+function getSortKey<T extends RecordType>(type: T, entity: Entity<T>): string {
   return (RECORD_REGISTRY[type].getSortKey?.(entity) ?? '') + entity.id;
 }
 
