@@ -152,6 +152,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_exercises")),
     )
     op.create_table(
+        "gyms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("join_code", sa.Text(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_gyms_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gyms")),
+        sa.UniqueConstraint("join_code", name=op.f("uq_gyms_join_code")),
+    )
+    op.create_index(op.f("ix_gyms_creator_id"), "gyms", ["creator_id"], unique=False)
+    op.create_table(
         "health_readings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -247,7 +258,7 @@ def upgrade() -> None:
         "session_shares",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("gym_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_session_shares_user_id"), ondelete="CASCADE"
         ),
@@ -329,6 +340,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_training_sessions")),
     )
+    op.create_index(
+        op.f("ix_training_sessions_user_id_local_date"),
+        "training_sessions",
+        ["user_id", "local_date"],
+        unique=False,
+    )
     op.create_table(
         "weigh_ins",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -341,10 +358,115 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_weigh_ins")),
     )
+    op.create_table(
+        "gym_challenges",
+        sa.Column("gym_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("metric", sa.Text(), nullable=False),
+        sa.Column("target", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gym_id"], ["gyms.id"], name=op.f("fk_gym_challenges_gym_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("gym_id", "week_start", name=op.f("pk_gym_challenges")),
+    )
+    op.create_table(
+        "gym_memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("gym_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "joined_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column("first_challenge_week", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["gym_id"], ["gyms.id"], name=op.f("fk_gym_memberships_gym_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_gym_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gym_memberships")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_gym_memberships_user_id")),
+    )
+    op.create_index(op.f("ix_gym_memberships_gym_id"), "gym_memberships", ["gym_id"], unique=False)
+    op.create_table(
+        "gym_feed_items",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("gym_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["gym_memberships.id"],
+            name=op.f("fk_gym_feed_items_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "session_id"],
+            ["training_sessions.user_id", "training_sessions.id"],
+            name=op.f("fk_gym_feed_items_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gym_feed_items")),
+        sa.UniqueConstraint(
+            "user_id", "session_id", name=op.f("uq_gym_feed_items_user_id_session_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_gym_feed_items_gym_id_local_date_id"),
+        "gym_feed_items",
+        ["gym_id", "local_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_gym_feed_items_membership_id"), "gym_feed_items", ["membership_id"], unique=False
+    )
+    op.create_table(
+        "gym_reactions",
+        sa.Column("feed_item_id", sa.BigInteger(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["feed_item_id"],
+            ["gym_feed_items.id"],
+            name=op.f("fk_gym_reactions_feed_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["gym_memberships.id"],
+            name=op.f("fk_gym_reactions_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("feed_item_id", "membership_id", name=op.f("pk_gym_reactions")),
+    )
+    op.create_index(
+        op.f("ix_gym_reactions_membership_id"), "gym_reactions", ["membership_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_gym_reactions_membership_id"), table_name="gym_reactions")
+    op.drop_table("gym_reactions")
+    op.drop_index(op.f("ix_gym_feed_items_membership_id"), table_name="gym_feed_items")
+    op.drop_index(op.f("ix_gym_feed_items_gym_id_local_date_id"), table_name="gym_feed_items")
+    op.drop_table("gym_feed_items")
+    op.drop_index(op.f("ix_gym_memberships_gym_id"), table_name="gym_memberships")
+    op.drop_table("gym_memberships")
+    op.drop_table("gym_challenges")
     op.drop_table("weigh_ins")
+    op.drop_index(op.f("ix_training_sessions_user_id_local_date"), table_name="training_sessions")
     op.drop_table("training_sessions")
     op.drop_table("templates")
     op.drop_table("sync_statuses")
@@ -357,6 +479,8 @@ def downgrade() -> None:
     op.drop_table("partners")
     op.drop_table("injuries")
     op.drop_table("health_readings")
+    op.drop_index(op.f("ix_gyms_creator_id"), table_name="gyms")
+    op.drop_table("gyms")
     op.drop_table("exercises")
     op.drop_table("competitions")
     op.drop_table("coach_messages")

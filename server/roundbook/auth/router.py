@@ -59,4 +59,4 @@ def verify_code(
 @router.post("/sign-out", status_code=204)
 def sign_out(claims: ClaimsDependency, database: DatabaseDependency) -> None:
     """Revokes the bearer token."""
-    revoke_auth_session(database, claims.auth_session_id)
+    revoke_auth_session(database, claims)

@@ -3,7 +3,6 @@
 import hmac
 import secrets
 from datetime import UTC, datetime, timedelta
-from uuid import UUID
 
 from pydantic import SecretStr
 from sqlalchemy import delete, select
@@ -12,9 +11,10 @@ from sqlalchemy.orm import Session
 
 from roundbook.auth.models import AuthSession, SignInCode, User
 from roundbook.auth.schemas import Credentials
-from roundbook.auth.tokens import encode_token
+from roundbook.auth.tokens import TokenClaims, encode_token
 from roundbook.database import Database
 from roundbook.errors import ApiError
+from roundbook.gyms.events import publish_access_change
 from roundbook.hashing import compute_keyed_hash
 
 CODE_LIFETIME_MINUTES = 10
@@ -77,6 +77,7 @@ def create_auth_session(session: Session, secret_key: SecretStr, email: str) -> 
     return Credentials(token=token, user_id=user_id, email=email)
 
 
-def revoke_auth_session(database: Database, auth_session_id: UUID) -> None:
+def revoke_auth_session(database: Database, claims: TokenClaims) -> None:
     with database.begin() as session:
-        session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+        session.execute(delete(AuthSession).where(AuthSession.id == claims.auth_session_id))
+        publish_access_change(session, claims.user_id)

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import Table
+from sqlalchemy import Index, Table
 
 from roundbook.records.schemas.absence import Absence
 from roundbook.records.schemas.belt import Belt
@@ -50,3 +50,7 @@ RECORD_TYPES: dict[str, RecordType] = {
     "template": define_record_type(Template, "templates"),
     "weighIn": define_record_type(WeighIn, "weigh_ins"),
 }
+
+SESSIONS = RECORD_TYPES["session"].table
+# Serves the gym leaderboard, which totals one week of each member's sessions.
+Index(None, SESSIONS.c.user_id, SESSIONS.c.local_date)

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from roundbook.auth.authentication import lock_user
 from roundbook.auth.models import User
 from roundbook.database import Base
+from roundbook.gyms.shares import apply_writes_to_gym
 from roundbook.records.registry import RECORD_TYPES
 from roundbook.sync.models import RecordVersion
 from roundbook.sync.queries import RecordKey, match_any_id, read_records, serialize_row, upsert_rows
@@ -26,6 +27,7 @@ def push_writes(
     winners = select_winning_writes(writes, stored_versions)
     if winners:
         store_writes(session, user, list(winners.values()))
+        apply_writes_to_gym(session, user_id, winners.keys())
 
     unchanged_versions = [version for key, version in stored_versions.items() if key not in winners]
     current_records = winners | {
