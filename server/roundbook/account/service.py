@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from roundbook.auth.authentication import lock_user
 from roundbook.auth.models import SignInCode, User
+from roundbook.gyms.memberships import end_own_membership
 
 
 def delete_user_rows(session: Session, user_id: UUID) -> None:
@@ -15,5 +16,6 @@ def delete_user_rows(session: Session, user_id: UUID) -> None:
     session.execute(delete(SignInCode).where(SignInCode.email == email))
     # Waits for a push in progress. A later push finds no user and writes nothing.
     user = lock_user(session, user_id)
+    end_own_membership(session, user_id)
     # Every other table with user data references `users` with ON DELETE CASCADE.
     session.delete(user)

@@ -12,7 +12,7 @@ from roundbook.auth.models import User
 from roundbook.database import Base
 from roundbook.rate_limit.models import RateLimitCounter
 from roundbook.records.registry import RECORD_TYPES
-from tests.factories import build_session_write
+from tests.gym_member import GymMember
 
 # Holds keyed hashes only. It outlives the account, so deletion cannot reset a rate limit.
 ANONYMOUS_TABLES = {RateLimitCounter.__tablename__}
@@ -54,7 +54,11 @@ def create_populated_user(sign_in, request_code, database):
     def create_user():
         user = sign_in()
         request_code(user.email)
-        user.push(build_session_write()).raise_for_status()
+        member = GymMember(user, "Ana").create_gym()
+        member.share_session()
+        member.react()
+        member.set_challenge()
+        member.join_challenges()
         with database.begin() as session:
             for record_type in RECORD_TYPES.values():
                 table = record_type.table
