@@ -15,7 +15,7 @@ export const selectTechniqueIndex = createSelector(
   buildTechniqueIndex,
 );
 
-export const selectTechniqueStats = createSelector(
+const selectTechniqueStats = createSelector(
   [selectTechniqueIndex, selectSessions, (state: RootState) => state.records.competition],
   computeTechniqueStats,
 );

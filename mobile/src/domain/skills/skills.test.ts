@@ -13,7 +13,7 @@ import {
   renameSkill,
   setSkillLevel,
 } from './skills';
-import { listTechniqueEvents } from './technique-events';
+import { listTechniqueEvents, summarizeEvents } from './technique-events';
 import { computeTechniqueStats, createEmptyStats } from './technique-stats';
 
 function buildSkill(name) {
@@ -69,6 +69,12 @@ describe('statistics', () => {
       sparring: { landed: 2, conceded: 1 },
       competition: { landed: 1, conceded: 2 },
     });
+  });
+
+  test("are equal in the list and on the skill's page", () => {
+    expect(summarizeEvents(listTechniqueEvents(index, armbar, sessions, competitions))).toEqual(
+      computeTechniqueStats(index, sessions, competitions).get(armbar),
+    );
   });
 
   test('list the sessions and competitions newest first', () => {

@@ -3,7 +3,7 @@ import type { NoteSide } from '@/domain/sparring/notes';
 import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
 import type { Competition, TrainingSession } from '@/types/records';
 
-import { listFinishes, type Tally } from './technique-stats';
+import { createEmptyStats, listFinishes, type Tally, type TechniqueStats } from './technique-stats';
 
 /** A session or a competition in which a technique came up. */
 export type TechniqueEvent = Tally & { date: LocalDate; isDrilled: boolean } & (
@@ -52,4 +52,19 @@ export function listTechniqueEvents(
   return events
     .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date))
     .reverse();
+}
+
+/** One technique's figures without a second pass over the log. `events` must be newest first. */
+export function summarizeEvents(events: readonly TechniqueEvent[]): TechniqueStats {
+  const stats = createEmptyStats();
+  for (const { kind, date, isDrilled, landed, conceded } of events) {
+    const tally = kind === 'session' ? stats.sparring : stats.competition;
+    tally.landed += landed;
+    tally.conceded += conceded;
+    if (isDrilled) {
+      stats.drilledCount++;
+      stats.lastDrilledDate ??= date;
+    }
+  }
+  return stats;
 }

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { listMatches } from '@/domain/competitions/competition';
 import type { LocalDate } from '@/domain/dates/local-date';
 import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
@@ -42,14 +44,12 @@ export function computeTechniqueStats(
 ): Map<Technique, TechniqueStats> {
   const statsByTechnique = new Map<Technique, TechniqueStats>();
 
-  function getStats(name: string): TechniqueStats {
+  const getStats = memoize((name: string): TechniqueStats => {
     const technique = index.resolveTechnique(name);
-    const existing = statsByTechnique.get(technique);
-    if (existing) return existing;
-    const stats = createEmptyStats();
+    const stats = statsByTechnique.get(technique) ?? createEmptyStats();
     statsByTechnique.set(technique, stats);
     return stats;
-  }
+  });
 
   for (const session of sessions) {
     if (session.discipline !== index.art) continue;

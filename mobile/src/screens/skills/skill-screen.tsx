@@ -17,14 +17,16 @@ import { getArtLabel } from '@/domain/ranks/arts';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { describeEvent, describeLastDrilled } from '@/domain/skills/labels';
-import { listTechniqueEvents, type TechniqueEvent } from '@/domain/skills/technique-events';
-import { createEmptyStats } from '@/domain/skills/technique-stats';
+import {
+  listTechniqueEvents,
+  summarizeEvents,
+  type TechniqueEvent,
+} from '@/domain/skills/technique-events';
 import { getCategoryLabel } from '@/domain/techniques/catalog';
 import { formatNumber } from '@/domain/text/numbers';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions, selectToday } from '@/store/selectors';
-import { selectTechniqueStats } from '@/store/techniques';
 import { spacing } from '@/theme';
 import type { Skill } from '@/types/records';
 
@@ -54,13 +56,11 @@ function SkillPage({ index, technique, skill }: RouteSkill): ReactElement {
   const today = useAppSelector(selectToday);
   const sessions = useAppSelector(selectSessions);
   const competitions = useAppSelector((state) => state.records.competition);
-  const stats =
-    useAppSelector((state) => selectTechniqueStats(state, art)).get(technique) ??
-    createEmptyStats();
   const events = useMemo(
     () => listTechniqueEvents(index, technique, sessions, competitions),
     [index, technique, sessions, competitions],
   );
+  const stats = summarizeEvents(events);
   const saveSkill = (changed: Skill): void => void writer.save([buildUpsert('skill', changed)]);
   const openEditor = (): void => router.push(getSkillEditorHref(art, technique.name));
 
