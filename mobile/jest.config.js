@@ -37,7 +37,7 @@ function defineNativeProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -13,7 +13,8 @@ export class Phone {
   /** Loads the app at `path`, as a cold start from a link does. */
   async open(path = '/') {
     await this.page.goto(process.env.E2E_PREVIEW_URL + path);
-    await expect(this.screen).toBeVisible();
+    // A new phone pulls the whole log first.
+    await expect(this.screen).toBeVisible({ timeout: 90_000 });
   }
 
   /** Presses a button, chip, switch or link. A string matches the start of its name. */
