@@ -1,0 +1,33 @@
+/** Answers each POST to `path` with the server's error body. Returns the function that undoes it. */
+export async function failRequests(phone, path, status, code) {
+  const url = process.env.E2E_API_URL + path;
+  const headers = { 'access-control-allow-origin': '*' };
+  const respond = (route) => route.fulfill({ status, headers, json: { code, message: code } });
+  await phone.page.route(url, respond);
+  return () => phone.page.unroute(url, respond);
+}
+
+/** Delays the next POST to `path` until the returned function is called. */
+export async function delayRequest(phone, path) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const respond = (route) => released.then(() => route.continue());
+  await phone.page.route(process.env.E2E_API_URL + path, respond, { times: 1 });
+  return release;
+}
+
+/** Runs `action`, and resolves to the body that it posts to `path`. */
+export async function captureRequestBody(phone, path, action) {
+  const request = phone.page.waitForRequest(
+    (item) => item.url() === process.env.E2E_API_URL + path && item.method() === 'POST',
+  );
+  await action();
+  return (await request).postDataJSON();
+}
+
+export function configureSpeech(phone, settings) {
+  return phone.page.evaluate(
+    (values) => void Object.assign(globalThis.fakes.speechRecognizer, values),
+    settings,
+  );
+}

@@ -1,0 +1,49 @@
+// The summary that accompanies each message. Every line is built from named fields, never from a
+// whole record, so an email address, a route or a partner's name field cannot enter it.
+import { addDays, type LocalDate } from '@/domain/dates/local-date';
+import type { ReadinessSources } from '@/domain/readiness/readiness';
+import { sliceSessions } from '@/domain/sessions/session';
+import type { SkillItem } from '@/domain/skills/skill-list';
+import type { PartnerIndex } from '@/domain/sparring/partners';
+import type { PersonalRecord } from '@/domain/strength/personal-records';
+import type { TechniqueIndex } from '@/domain/techniques/technique-index';
+import type { Belt, Camp, UnitSystem, WeighIn } from '@/types/records';
+
+import { listCampLines, listRankLines, listRecordLines, listSkillLines } from './progress-lines';
+import { listAbsenceLines, listInjuryLines, listReadinessLines } from './recovery-lines';
+import { buildSection, type ContextSection, formatFullDay } from './section';
+import { listSessionLines, listSparringLines } from './session-lines';
+
+const CONTEXT_DAY_COUNT = 14;
+
+export interface ContextSources extends ReadinessSources {
+  today: LocalDate;
+  unitSystem: UnitSystem;
+  birthYear: number | null;
+  belts: readonly Belt[];
+  camps: readonly Camp[];
+  weighIns: readonly WeighIn[];
+  personalRecords: readonly PersonalRecord[];
+  skillsByArt: ReadonlyMap<string, SkillItem[]>;
+  partnerIndex: PartnerIndex;
+  getTechniqueIndex: (art: string) => TechniqueIndex;
+}
+
+/** The sections' maximum lengths add up to less than `LIMITS.CoachRequest.context`. */
+export function buildContext(sources: ContextSources): ContextSection[] {
+  const { today, unitSystem } = sources;
+  const startDate = addDays(today, 1 - CONTEXT_DAY_COUNT);
+  const sessions = sliceSessions(sources.sessions, startDate, today);
+  return [
+    buildSection('Today', 100, [`${formatFullDay(today)}, ${unitSystem} units`]),
+    buildSection('Active injuries', 900, listInjuryLines(sources.injuries, today)),
+    buildSection('Readiness', 1_700, listReadinessLines(sources, startDate, today)),
+    buildSection('Sessions, last 14 days', 5_400, listSessionLines(sessions, sources)),
+    buildSection('Sparring notes', 3_300, listSparringLines(sessions, sources)),
+    buildSection('Active camp', 800, listCampLines(sources)),
+    buildSection('Skills', 1_700, listSkillLines(sources)),
+    buildSection('Current ranks', 400, listRankLines(sources)),
+    buildSection('Personal records', 1_000, listRecordLines(sources)),
+    buildSection('Time away', 300, listAbsenceLines(sources.absences, startDate, today)),
+  ];
+}

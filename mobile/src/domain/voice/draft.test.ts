@@ -1,0 +1,104 @@
+import { range } from 'es-toolkit';
+
+import { deriveExerciseId } from '@/domain/exercises/custom-exercise';
+import { buildPartner } from '@/domain/sparring/partners';
+import { buildTechniqueIndex } from '@/domain/techniques/technique-index';
+
+import { buildTestSession, NOW, TODAY } from '../../../testing/builders';
+import { buildVoiceSession } from './draft';
+import { listSpeechHints } from './hints';
+
+function buildDraft(spoken, overrides = {}) {
+  return buildVoiceSession(spoken, {
+    spokenAt: NOW,
+    unitSystem: 'metric',
+    disciplines: ['boxing'],
+    sessions: [],
+    partners: [],
+    customExercises: [],
+    getTechniqueIndex: (art) => buildTechniqueIndex(art, []),
+    ...overrides,
+  });
+}
+
+test('matches aliases and plurals to the catalogue, and keeps unknown techniques', () => {
+  const techniques = ['RNC', 'arm bars', 'armbar', 'secret sweep'];
+  expect(buildDraft({ discipline: 'bjj', techniques }).techniques).toEqual([
+    'Rear naked choke',
+    'Armbar',
+    'Secret sweep',
+  ]);
+});
+
+test('matches a first name only when one partner has it', () => {
+  const partners = ['Marcus Silva', 'Sam Lee', 'Sam Roy'].map((name) => buildPartner({ name }));
+  const sparringNotes = [{ partnerName: 'marcus' }, { partnerName: 'sam' }];
+  expect(buildDraft({ sparringNotes }, { partners }).sparringNotes).toMatchObject([
+    { partnerId: partners[0].id, partnerName: 'Marcus Silva' },
+    { partnerId: null, partnerName: 'Sam' },
+  ]);
+});
+
+test('takes unsaid lengths from the last session of the discipline, and nothing else', () => {
+  const round = { workSec: 360, restSec: 30, avgHr: null };
+  const sessions = [
+    buildTestSession('2027-01-04', { durationMin: 75, intensity: 9, rounds: [round] }),
+  ];
+  expect(buildDraft({ discipline: 'bjj', roundCount: 2 }, { sessions })).toMatchObject({
+    source: 'voice',
+    durationMin: 75,
+    intensity: null,
+    rounds: [round, round],
+  });
+});
+
+test('converts pounds, and makes an unknown exercise a custom one', () => {
+  const exercises = [
+    { name: 'back squats', weightUnit: 'lb', sets: [{ reps: 5, weight: 225 }] },
+    { name: 'gi hang of doom', weightUnit: 'kg', sets: [{ durationSec: 40 }] },
+  ];
+  expect(buildDraft({ exercises })).toMatchObject({
+    discipline: 'strength',
+    exercises: [
+      { exerciseId: 'back-squat', sets: [{ reps: 5, weightKg: expect.closeTo(102.06) }] },
+      { exerciseId: deriveExerciseId('gi hang of doom'), kind: 'timed' },
+    ],
+  });
+});
+
+test('leaves out fields that the logger would not show', () => {
+  const spoken = { discipline: 'running', distanceM: 5000, roundCount: 3, techniques: ['Jab'] };
+  expect(buildDraft(spoken)).toMatchObject({
+    distanceM: 5000,
+    distanceUnit: 'km',
+    rounds: [],
+    techniques: [],
+  });
+});
+
+test.each([
+  [{}, '2027-01-08T19:00'],
+  [{ startTime: '07:15' }, '2027-01-08T07:15'],
+  [{ startTime: '21:00' }, '2027-01-07T21:00'],
+  [{ date: '2027-01-06' }, '2027-01-06T18:00'],
+  [{ date: '2027-01-06', startTime: '12:00' }, '2027-01-06T12:00'],
+])('%j spoken at 20:00 starts at %s', (fields, expected) => {
+  const sessions = [buildTestSession('2027-01-04')];
+  const { startAt } = buildDraft({ discipline: 'bjj', ...fields }, { sessions });
+  expect(startAt).toBe(`${expected}:00.000Z`);
+});
+
+test("infers the athlete's own art from rounds", () => {
+  expect(buildDraft({ roundCount: 6 }).discipline).toBe('boxing');
+});
+
+test('gives no session when nothing tells the discipline', () => {
+  expect(buildDraft({ notes: 'Buy milk' })).toBeNull();
+});
+
+test('limits the hints, keeping partners and recent techniques', () => {
+  const sessions = [buildTestSession(TODAY, { techniques: ['Berimbolo'] })];
+  const hints = listSpeechHints(['Marcus'], sessions, range(200).map(String));
+  expect(hints).toHaveLength(100);
+  expect(hints.slice(0, 2)).toEqual(['Marcus', 'Berimbolo']);
+});

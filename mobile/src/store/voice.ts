@@ -1,0 +1,99 @@
+import { format } from 'date-fns/format';
+import { union } from 'es-toolkit';
+
+import { getLocalDate } from '@/domain/dates/local-date';
+import { createId } from '@/domain/records/ids';
+import type { Category } from '@/domain/sessions/disciplines';
+import { proposeSession } from '@/domain/sessions/prefill';
+import { listRecentPartners } from '@/domain/sparring/notes';
+import { sanitizeText } from '@/domain/text/sanitize';
+import { buildVoiceSession } from '@/domain/voice/draft';
+import { listSpeechHints } from '@/domain/voice/hints';
+import type { Discipline, TrainingSession } from '@/types/records';
+
+import { defineLocalValue } from './local-values';
+import { selectPrimaryArt } from './martial-arts';
+import { selectCustomExercises } from './personal-records';
+import { selectProfile, selectRecordById, selectSessions, selectUnitSystem } from './selectors';
+import { selectNoteEntries, selectPartners } from './sparring';
+import type { AppThunk, RootState } from './state';
+import { selectTechniqueIndex, selectTechniqueIndexGetter } from './techniques';
+
+export interface VoiceNote {
+  transcript: string;
+  /** "Yesterday" is resolved against this, also when the draft is requested days later. */
+  spokenAt: string;
+  /** Shared by every draft of this note, so a second attempt replaces the first. */
+  sessionId: string;
+}
+
+export const voiceNote = defineLocalValue<VoiceNote | null>('voiceNote', null);
+
+/** The note until its session is saved, so a discarded draft does not lose the transcript. */
+export function selectPendingVoiceNote(state: RootState): VoiceNote | null {
+  const note = voiceNote.select(state);
+  return note && !selectRecordById(state, 'session', note.sessionId) ? note : null;
+}
+
+export function saveTranscript(transcript: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const note = selectPendingVoiceNote(getState()) ?? {
+      spokenAt: services.clock.now().toISOString(),
+      sessionId: createId(),
+    };
+    return dispatch(voiceNote.save(transcript === '' ? null : { ...note, transcript }));
+  };
+}
+
+export function buildSpeechHints(state: RootState): string[] {
+  const partners = union(listRecentPartners(selectNoteEntries(state)), selectPartners(state));
+  const { techniques } = selectTechniqueIndex(state, selectPrimaryArt(state));
+  return listSpeechHints(
+    partners.map(({ name }) => name),
+    selectSessions(state),
+    techniques.map(({ name }) => name),
+  );
+}
+
+function selectDisciplines(state: RootState): Discipline[] {
+  return selectProfile(state)?.disciplines ?? [];
+}
+
+/** Resolves to an unsaved session, or null if the note describes none. Rejects with `ApiError`. */
+export function requestDraft(note: VoiceNote): AppThunk<Promise<TrainingSession | null>> {
+  return async (_dispatch, getState, { api }) => {
+    const state = getState();
+    const spokenAt = new Date(note.spokenAt);
+    const preferences = {
+      unitSystem: selectUnitSystem(state),
+      disciplines: selectDisciplines(state),
+    };
+    const body = {
+      ...preferences,
+      transcript: sanitizeText(note.transcript),
+      spokenOn: getLocalDate(spokenAt),
+      spokenAt: format(spokenAt, 'HH:mm'),
+    };
+    const spoken = await api.send((client) => client.POST('/coach/draft', { body }));
+    const session = buildVoiceSession(spoken, {
+      ...preferences,
+      spokenAt,
+      sessions: selectSessions(state),
+      partners: selectPartners(state),
+      customExercises: selectCustomExercises(state),
+      getTechniqueIndex: selectTechniqueIndexGetter(state),
+    });
+    return session && { ...session, id: note.sessionId };
+  };
+}
+
+/** The logger's usual proposal, with the transcript in its notes. */
+export function buildManualSession(
+  state: RootState,
+  { transcript, spokenAt, sessionId }: VoiceNote,
+  category: Category,
+): TrainingSession {
+  const sessions = selectSessions(state);
+  const session = proposeSession(category, sessions, selectDisciplines(state), new Date(spokenAt));
+  return { ...session, id: sessionId, notes: sanitizeText(transcript) };
+}
