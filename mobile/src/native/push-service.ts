@@ -1,3 +1,3 @@
-import type { PushService } from '@/services/push-service';
+import { createInAppPushService, type PushService } from '@/services/push-service';
 
-export const pushService: PushService = {};
+export const pushService: PushService = createInAppPushService();

@@ -57,6 +57,7 @@ test('an empty account gives a versioned file with an array for every record typ
     appVersion: '1.0.0',
     account: { userId: CREDENTIALS.userId, email: CREDENTIALS.email },
     unsyncedWrites: [],
+    gym: null,
     records: Object.fromEntries(RECORD_TYPES.map((type) => [type, []])),
     derived: { personalRecords: [], readiness: [] },
   });

@@ -5,6 +5,7 @@ import type { AppThunk, RootState } from '@/store/state';
 import { openAccount } from '../account';
 import type { AccountIdentity } from '../local-accounts';
 import { listDerivedSections } from './derived-sections';
+import { buildGymExport } from './gym-export';
 import { listRecordSections } from './record-sections';
 import { SectionWriter } from './section-writer';
 
@@ -21,6 +22,7 @@ function buildHeader(state: RootState, { credentials, services }: AccountContext
     appVersion: services.appVersion,
     account: { userId: credentials.userId, email: credentials.email },
     unsyncedWrites: state.queue,
+    gym: buildGymExport(state),
   };
 }
 

@@ -1,20 +1,43 @@
+import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { summarizeData } from '@/domain/account/data-summary';
-import { formatNumber } from '@/domain/text/numbers';
+import { formatCount, formatNumber } from '@/domain/text/numbers';
+import { ownReactionsCache, selectGym } from '@/store/gym-cache';
 import { useAppSelector } from '@/store/hooks';
+import type { Gym } from '@/types/gym';
+
+function describeGymData({ name, members, membership }: Gym, reactionCount: number): string {
+  const items = compact([
+    name,
+    reactionCount > 0 && formatCount(reactionCount, 'reaction'),
+    membership.firstChallengeWeek && 'your challenge totals',
+  ]).join(', ');
+  if (members.length === 1) return `${items}. The gym is deleted too.`;
+  return membership.isCreator ? `${items}. The longest-standing member takes over.` : items;
+}
 
 export function ErasedDataCard(): ReactElement {
   const records = useAppSelector((state) => state.records);
   const unsyncedCount = useAppSelector((state) => state.queue.length);
+  const gym = useAppSelector(selectGym);
+  const reactionCount = useAppSelector(ownReactionsCache.select).length;
   const groups = useMemo(() => summarizeData(records), [records]);
   return (
     <Card>
       {groups.map(({ label, count }) => (
         <Row key={label} title={label} value={formatNumber(count)} />
       ))}
+      {gym ? (
+        <Row
+          title="Gym membership"
+          subtitle={describeGymData(gym, reactionCount)}
+          subtitleLineCount={0}
+          value="1"
+        />
+      ) : null}
       {unsyncedCount > 0 ? (
         <Row
           title="Changes not yet synced"
@@ -22,7 +45,7 @@ export function ErasedDataCard(): ReactElement {
           value={formatNumber(unsyncedCount)}
         />
       ) : null}
-      <Row title="Gym, watch and health links" value="All" />
+      <Row title="Watch and health links" value="All" />
     </Card>
   );
 }

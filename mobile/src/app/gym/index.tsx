@@ -1,0 +1,1 @@
+export { GymScreen as default } from '@/screens/gym/gym-screen';

@@ -1,0 +1,128 @@
+import { compact } from 'es-toolkit';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/controls/button';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { LoadingState } from '@/components/feedback/loading-state';
+import { Avatar } from '@/components/layout/avatar';
+import { Row } from '@/components/layout/row';
+import { ActionMenu } from '@/components/sheet/action-menu';
+import { GroupedList } from '@/components/sheet/grouped-list';
+import { Sheet } from '@/components/sheet/sheet';
+import { formatMetricAmount, getStandingName } from '@/domain/gym/challenge';
+import { formatOrdinal } from '@/domain/text/ordinal';
+import { selectChallengeWeeks } from '@/store/gym-cache';
+import { leaveChallenges } from '@/store/gym-commands';
+import { useAppSelector } from '@/store/hooks';
+import { colors } from '@/theme';
+import type { Leaderboard, Standing } from '@/types/gym';
+
+import { ChallengeFormSheet } from './challenge-form-sheet';
+import { ChallengePanel } from './challenge-panel';
+import { ConnectionNotice } from './connection-notice';
+import { GymGate, type GymScreenProps } from './gym-gate';
+import { JoinChallengeButton } from './join-challenge-button';
+import { useCommandDialog } from './use-command-dialog';
+
+interface StandingItem {
+  leaderboard: Leaderboard;
+  standing: Standing;
+}
+
+function listItems(leaderboard: Leaderboard | null): StandingItem[] {
+  return leaderboard?.standings.map((standing) => ({ leaderboard, standing })) ?? [];
+}
+
+function StandingRow({
+  leaderboard: { metric, target, standings },
+  standing,
+  membershipId,
+}: StandingItem & { membershipId: string }): ReactElement {
+  const isTied = standings.some((other) => other !== standing && other.rank === standing.rank);
+  const rank = `${isTied ? 'Joint ' : ''}${formatOrdinal(standing.rank)}`;
+  const hasReachedTarget = standing.total >= target;
+  const isOwn = standing.membershipId === membershipId;
+  return (
+    <Row
+      leading={<Avatar name={standing.displayName} ringColor={isOwn ? colors.accent : undefined} />}
+      title={getStandingName(standing, membershipId)}
+      subtitle={hasReachedTarget ? `${rank}, target reached` : rank}
+      subtitleColor={hasReachedTarget ? 'green' : 'muted'}
+      value={formatMetricAmount(metric, standing.total)}
+    />
+  );
+}
+
+function ChallengeSheet({ gym: { membership }, status }: GymScreenProps): ReactElement {
+  const weeks = useAppSelector(selectChallengeWeeks);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const { dialog, confirmCommand } = useCommandDialog();
+  const hasJoined = membership.firstChallengeWeek !== null;
+  const openForm = (): void => setIsFormOpen(true);
+
+  function confirmLeave(): void {
+    confirmCommand({
+      title: 'Leave the challenges?',
+      message: "Your totals come off this week's and last week's leaderboards.",
+      confirmLabel: 'Leave',
+      isDestructive: true,
+      command: leaveChallenges(),
+    });
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (weeks?.current) return hasJoined ? null : <JoinChallengeButton />;
+    return membership.isCreator ? <Button label="Set a challenge" onPress={openForm} /> : null;
+  }
+
+  const actions = compact([
+    membership.isCreator && { label: 'Change challenge', icon: Pencil, onPress: openForm },
+    hasJoined && {
+      label: 'Leave the challenges',
+      icon: LogOut,
+      isDestructive: true,
+      onPress: confirmLeave,
+    },
+  ]);
+  const hasMenu = weeks?.current && actions.length > 0;
+  return (
+    <Sheet
+      title="Weekly challenge"
+      layout="fill"
+      action={hasMenu ? <ActionMenu title="Weekly challenge" actions={actions} /> : undefined}
+      footer={renderFooter()}
+    >
+      <ConnectionNotice status={status} />
+      {!weeks && status.isOnline && !status.errorMessage ? (
+        <LoadingState title="Loading the leaderboard" />
+      ) : null}
+      {weeks && !weeks.current ? (
+        <EmptyState
+          icon={Trophy}
+          title="No challenge yet"
+          message="The gym's creator sets a weekly target of sessions, minutes or load."
+        />
+      ) : null}
+      {weeks?.current ? (
+        <GroupedList
+          header={<ChallengePanel leaderboard={weeks.current} membershipId={membership.id} />}
+          groups={[
+            { title: 'This week', items: listItems(weeks.current) },
+            { title: 'Last week', items: listItems(weeks.previous) },
+          ]}
+          getKey={({ leaderboard, standing }) => leaderboard.weekStart + standing.membershipId}
+          renderRow={(item) => <StandingRow {...item} membershipId={membership.id} />}
+        />
+      ) : null}
+      {isFormOpen ? <ChallengeFormSheet onClose={() => setIsFormOpen(false)} /> : null}
+      {dialog}
+    </Sheet>
+  );
+}
+
+export function ChallengeScreen(): ReactElement {
+  return <GymGate screen={ChallengeSheet} />;
+}
