@@ -39,7 +39,14 @@ function findDemoId(route) {
   return changes.findLast((change) => change.type === type)?.id ?? 'back-squat';
 }
 
+/** A phone crashes on text outside a `Text`, which a browser shows. */
+function listUnwrappedText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listUnwrappedText);
+}
+
 function expectRenderedScreen() {
+  expect([screen.toJSON()].flat().flatMap(listUnwrappedText)).toEqual([]);
   expect(screen.getByTestId('active-screen')).toBeOnTheScreen();
   expect(screen.queryByText('This screen stopped working')).toBeNull();
   expect(consoleError).not.toHaveBeenCalled();

@@ -22,6 +22,8 @@ export function sortEntities(type: RecordType, entities: readonly Entity[]): Ent
 
 /** Inserts by binary search, so a save does not sort the whole log again. */
 function insertEntities(type: RecordType, sorted: Entity[], additions: Entity[]): Entity[] {
+  // Each insertion moves the array's tail, so a large import is cheaper to sort.
+  if (additions.length > sorted.length / 8) return sortEntities(type, [...sorted, ...additions]);
   for (const addition of sortEntities(type, additions)) {
     const key = getSortKey(type, addition);
     const index = findPartitionIndex(sorted, (entity) => getSortKey(type, entity) < key);
