@@ -13,6 +13,13 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
+/** Digits that do not fit after `previousCode` replace it, as when a paste follows a wrong code. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isReplacement = digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  return digits.slice(isReplacement ? previousCode.length : 0).slice(0, CODE_LENGTH);
+}
+
 /** One invisible input lies over the boxes, so paste and autofill work as in any field. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactElement {
   return (
@@ -35,7 +42,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactEl
         keyboardAppearance="dark"
         value={code}
         // No maxLength: it would cut a pasted "123 456" before its space is removed.
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCode(text, code))}
         style={styles.input}
       />
     </View>
