@@ -19,14 +19,17 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatDay(date, today);
 }
 
-/** "28 Dec to 3 Jan", with the year when the range ends outside the year of `today`. */
+/** "28 Dec to 3 Jan", with the year when it ends outside `today`'s year or spans a year. */
 export function formatDateRange(
   startDate: LocalDate,
   endDate: LocalDate,
   today: LocalDate,
 ): string {
   const end = formatDate(endDate, endDate.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : undefined);
-  return startDate === endDate ? end : `${formatDate(startDate, 'd MMM')} to ${end}`;
+  if (startDate === endDate) return end;
+  const spansYear = countDaysBetween(startDate, endDate) >= 365;
+  if (spansYear) return `${formatDate(startDate)} to ${formatDate(endDate)}`;
+  return `${formatDate(startDate, 'd MMM')} to ${end}`;
 }
 
 function padTwoDigits(value: number): string {
