@@ -12,7 +12,7 @@ const BAR_HEIGHT = 12;
 const SEGMENT_WIDTH = 4;
 const SEGMENT_PITCH = 6;
 // Doto is monospaced, so a column's width follows from its longest text.
-const CHARACTER_WIDTH = 9.8;
+const CHARACTER_WIDTH = 10.1;
 const MAX_LABEL_LENGTH = 16;
 
 export interface Bar {

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, sizes, spacing, textStyles } from '@/theme';
 
@@ -36,6 +36,8 @@ export function Stepper({
   formatValue,
 }: StepperProps): ReactElement {
   const [typedText, setTypedText] = useState<string | null>(null);
+  // Unlike text, an input does not widen with its content.
+  const inputWidth = VALUE_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const displayedValue = unit ? `${value} ${unit}` : String(value);
 
   function changeByStep(direction: 1 | -1): void {
@@ -77,7 +79,7 @@ export function Stepper({
           value={typedText ?? displayedValue}
           onChangeText={handleChangeText}
           onBlur={() => setTypedText(null)}
-          style={[styles.value, styles.input]}
+          style={[styles.input, { width: inputWidth }]}
         />
       )}
       <IconButton
@@ -103,7 +105,6 @@ const styles = StyleSheet.create({
   value: { minWidth: VALUE_WIDTH },
   input: {
     ...textStyles.label,
-    width: VALUE_WIDTH,
     minHeight: sizes.touchTarget,
     padding: 0,
     color: colors.text,

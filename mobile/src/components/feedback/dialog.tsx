@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import { colors, durations, radii, shadows, spacing } from '@/theme';
 
 import { Button } from '../controls/button';
+import { PressGuardContext } from '../controls/press-guard-context';
 import { Text } from '../text/text';
 
 interface DialogProps {
@@ -45,19 +46,21 @@ export function Dialog({
       onBackButtonPress={onCancel}
       statusBarTranslucent
     >
-      <View style={styles.dialog}>
+      <View onAccessibilityEscape={onCancel} style={styles.dialog}>
         <Text variant="stat" role="heading">
           {title}
         </Text>
         <Text color="muted" style={styles.message}>
           {message}
         </Text>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={onConfirm}
-        />
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        <PressGuardContext value={null}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </PressGuardContext>
       </View>
     </Modal>
   );

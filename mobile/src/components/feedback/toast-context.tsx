@@ -1,4 +1,13 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 
 import { durations } from '@/theme';
 
@@ -15,9 +24,11 @@ interface ToastState {
   setHostIds: (update: (hostIds: string[]) => string[]) => void;
 }
 
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
+
 export const ToastStateContext = createContext<ToastState | null>(null);
 // Separate, so that showing a toast does not re-render its callers.
-const ShowToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
+const ShowToastContext = createContext<ShowToast>(() => undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -35,6 +46,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 /** The returned function shows a toast, or hides it when given null. */
-export function useShowToast(): (toast: Toast | null) => void {
+export function useShowToast(): ShowToast {
   return use(ShowToastContext);
 }

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, use, useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,44 +31,43 @@ export function ToastHost(): ReactElement | null {
 
   if (!visibleToast) return null;
   const { message, isError, action } = visibleToast;
-  // Above a sheet's pinned button.
+  // Above a sheet's pinned button, which also rises with the keyboard.
   const bottom = insets.bottom + sizes.button + spacing.xxl;
   return (
-    <Animated.View
-      role="status"
-      entering={FadeIn.duration(durations.content)}
-      style={[styles.toast, { bottom }]}
-    >
-      {isError ? <Icon icon={TriangleAlert} color="amber" /> : null}
-      <Text variant="chip" style={styles.message}>
-        {message}
-      </Text>
-      {action ? (
-        <Touchable
-          haptic="selection"
-          onPress={() => {
-            showToast(null);
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <Text variant="label" color="onLight">
-            {action.label}
-          </Text>
-        </Touchable>
-      ) : null}
-    </Animated.View>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.anchor, { bottom }]}>
+      <Animated.View
+        role="status"
+        entering={FadeIn.duration(durations.content)}
+        style={styles.toast}
+      >
+        {isError ? <Icon icon={TriangleAlert} color="amber" /> : null}
+        <Text variant="chip" style={styles.message}>
+          {message}
+        </Text>
+        {action ? (
+          <Touchable
+            haptic="selection"
+            onPress={() => {
+              showToast(null);
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="label" color="onLight">
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     minHeight: sizes.row,
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.sm - spacing.xxs,
+    paddingHorizontal: spacing.xl,
     borderRadius: radii.display,
     backgroundColor: colors.inactive,
     boxShadow: shadows.floating,
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
+    marginRight: spacing.sm - spacing.xxs - spacing.xl,
     paddingHorizontal: spacing.xl,
     borderRadius: radii.pill,
     backgroundColor: colors.light,

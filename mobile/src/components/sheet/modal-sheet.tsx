@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { colors } from '@/theme';
 
+import { PressGuardContext } from '../controls/press-guard-context';
 import { ToastHost } from '../feedback/toast-host';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
@@ -21,8 +22,10 @@ export function ModalSheet({
       onRequestClose={props.onDismiss}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <SheetFrame testID="modal-sheet" dismissIcon="close" layout={layout} {...props} />
-        <ToastHost />
+        <PressGuardContext value={null}>
+          <SheetFrame testID="modal-sheet" dismissIcon="close" layout={layout} {...props} />
+          <ToastHost />
+        </PressGuardContext>
       </GestureHandlerRootView>
     </Modal>
   );

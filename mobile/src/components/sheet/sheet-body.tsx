@@ -6,9 +6,10 @@ import {
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
+
+import { useBottomPadding } from './use-bottom-padding';
 
 /**
  * `scroll` fills the screen and scrolls. `fill` fills it and leaves scrolling to a child list.
@@ -26,13 +27,15 @@ interface SheetBodyProps {
 }
 
 export function SheetBody({ layout, children, footer, scrollRef }: SheetBodyProps): ReactElement {
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const { bottomPadding, keyboardOverlap } = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollProps: Omit<ScrollViewProps, 'children'> = {
+    // The iOS number pad has no key that closes it.
+    keyboardDismissMode: 'interactive',
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
     tabIndex: 0,
-    contentContainerStyle: [styles.content, { paddingBottom: footer ? spacing.xl : bottomInset }],
+    contentContainerStyle: [styles.content, { paddingBottom: footer ? spacing.xl : bottomPadding }],
   };
 
   return (
@@ -49,13 +52,10 @@ export function SheetBody({ layout, children, footer, scrollRef }: SheetBodyProp
       {layout === 'fit' ? <ScrollView {...scrollProps}>{children}</ScrollView> : null}
       {layout === 'fill' ? <View style={styles.fill}>{children}</View> : null}
       {footer ? (
-        <KeyboardStickyView
-          enabled={layout === 'scroll'}
-          offset={{ opened: bottomInset - spacing.md }}
-        >
+        <KeyboardStickyView enabled={layout === 'scroll'} offset={{ opened: keyboardOverlap }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset }]}
+            style={[styles.footer, { paddingBottom: bottomPadding }]}
           >
             <LinearGradient colors={[colors.sheetTransparent, colors.sheet]} style={styles.fade} />
             {footer}

@@ -9,6 +9,7 @@ import { colors, radii, spacing } from '@/theme';
 
 import { SheetBody, type SheetLayout, type SheetScrollRef } from './sheet-body';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+import { useBottomPadding } from './use-bottom-padding';
 import { useSheetMotion } from './use-sheet-motion';
 
 export interface SheetFrameProps extends SheetHeaderProps {
@@ -31,12 +32,13 @@ export function SheetFrame({
   ...header
 }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { keyboardOverlap } = useBottomPadding();
   const { gesture, style } = useSheetMotion(header.onDismiss);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={layout !== 'scroll'}
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={-keyboardOverlap}
       style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}
     >
       <Pressable
@@ -45,7 +47,11 @@ export function SheetFrame({
         onPress={header.onDismiss}
         style={StyleSheet.absoluteFill}
       />
-      <Animated.View testID={testID} style={[styles.sheet, layout !== 'fit' && styles.full, style]}>
+      <Animated.View
+        testID={testID}
+        onAccessibilityEscape={header.onDismiss}
+        style={[styles.sheet, layout !== 'fit' && styles.full, style]}
+      >
         <GestureDetector gesture={gesture}>
           <View collapsable={false}>
             <SheetHeader

@@ -1,6 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { PressGuardContext } from '../controls/press-guard-context';
+import { useBackHandler } from '../hooks/use-back-handler';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
 /** Closes the current route. A deep link may have nothing beneath it. */
@@ -10,9 +12,17 @@ export function closeSheet(): void {
 }
 
 /** A route's screen. */
-export function Sheet({ onDismiss = closeSheet, ...props }: SheetFrameProps): ReactElement {
+export function Sheet({ onDismiss, ...props }: SheetFrameProps): ReactElement {
   const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  useBackHandler(isFocused ? onDismiss : undefined);
   return (
-    <SheetFrame testID={isFocused ? 'active-screen' : undefined} onDismiss={onDismiss} {...props} />
+    <PressGuardContext value={navigation.isFocused}>
+      <SheetFrame
+        testID={isFocused ? 'active-screen' : undefined}
+        onDismiss={onDismiss ?? closeSheet}
+        {...props}
+      />
+    </PressGuardContext>
   );
 }

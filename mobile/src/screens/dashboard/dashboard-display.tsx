@@ -47,5 +47,5 @@ export function DashboardDisplay(): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
-  prompt: { alignSelf: 'center', maxWidth: 220, marginBottom: spacing.xl },
+  prompt: { alignSelf: 'center', maxWidth: 244, marginBottom: spacing.xl },
 });

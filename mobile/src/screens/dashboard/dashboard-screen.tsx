@@ -1,10 +1,11 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import Menu from 'lucide-react-native/icons/menu';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 
+import { PressGuardContext } from '@/components/controls/press-guard-context';
 import { ControlRow } from '@/components/hardware/control-row';
 import { Housing } from '@/components/hardware/housing';
 import { PrimaryButton } from '@/components/hardware/primary-button';
@@ -16,6 +17,7 @@ import { SyncBadge } from './sync-badge';
 import { WeekIndicator } from './week-indicator';
 
 export function DashboardScreen(): ReactElement {
+  const navigation = useNavigation();
   return (
     <Housing isDimmed={!useIsFocused()}>
       <ControlRow>
@@ -24,8 +26,10 @@ export function DashboardScreen(): ReactElement {
         <RaisedButton label="History" icon={History} onPress={() => router.navigate('/history')} />
       </ControlRow>
       <SyncBadge />
-      <DashboardDisplay />
-      <BeltBanner />
+      <PressGuardContext value={navigation.isFocused}>
+        <DashboardDisplay />
+        <BeltBanner />
+      </PressGuardContext>
       <ControlRow>
         <RaisedButton
           shape="labelled"

@@ -1,21 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Housing } from '@/components/hardware/housing';
+import { useBackHandler } from '@/components/hooks/use-back-handler';
 import { SheetFrame, type SheetFrameProps } from '@/components/sheet/sheet-frame';
 
 /** A sheet outside the navigator, for sign-in, onboarding and fatal errors. */
 export function StandaloneSheet(props: SheetFrameProps): ReactElement {
-  const { onDismiss } = props;
-  useEffect(() => {
-    if (!onDismiss) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
-
+  useBackHandler(props.onDismiss);
   return (
     <>
       <Housing isDimmed />
