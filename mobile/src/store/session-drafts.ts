@@ -1,8 +1,9 @@
-import { omit } from 'es-toolkit';
+import { omit, pickBy } from 'es-toolkit';
 
 import type { TrainingSession } from '@/types/records';
 
 import { defineLocalValue } from './local-values';
+import { selectRecordById } from './selectors';
 import type { AppThunk, RootState } from './state';
 
 export interface SessionDraft {
@@ -20,12 +21,23 @@ export function selectSessionDrafts(state: RootState): Record<string, SessionDra
   return sessionDrafts.select(state);
 }
 
+/** Leaves out the edits of deleted sessions, which no screen can reach. */
+function selectReachableDrafts(state: RootState): Record<string, SessionDraft> {
+  return pickBy(
+    selectSessionDrafts(state),
+    ({ session, isEdit }) =>
+      !isEdit || selectRecordById(state, 'session', session.id) !== undefined,
+  ) as Record<string, SessionDraft>;
+}
+
 export function saveSessionDraft(draft: SessionDraft): AppThunk {
   return (dispatch, getState) =>
-    dispatch(sessionDrafts.save({ ...selectSessionDrafts(getState()), [draft.session.id]: draft }));
+    dispatch(
+      sessionDrafts.save({ ...selectReachableDrafts(getState()), [draft.session.id]: draft }),
+    );
 }
 
 export function deleteSessionDraft(sessionId: string): AppThunk {
   return (dispatch, getState) =>
-    dispatch(sessionDrafts.save(omit(selectSessionDrafts(getState()), [sessionId])));
+    dispatch(sessionDrafts.save(omit(selectReachableDrafts(getState()), [sessionId])));
 }

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getDatabaseName } from '@/account/account';
-import { buildUpsert } from '@/domain/records/changes';
+import { buildDeletion, buildUpsert } from '@/domain/records/changes';
+import { saveRecords } from '@/store/records';
+import { selectSessionDrafts } from '@/store/session-drafts';
 
 import { buildTestSession, CREDENTIALS, TODAY } from '../../../testing/builders';
 import { renderApp, renderAppWith } from '../../../testing/render-app';
@@ -62,4 +65,42 @@ test('an edit keeps the fields that the logger does not show', async () => {
   await pressButton('Increase duration');
   await pressButton('Save');
   expect(store.getState().records.session).toEqual([{ ...session, durationMin: 65, load: 130 }]);
+});
+
+describe('an edit of a session that changes elsewhere', () => {
+  const session = buildTestSession(TODAY, { discipline: 'mobility', intensity: 2 });
+  const path = `/log/mobility?id=${session.id}` as const;
+  const remoteChange = buildUpsert('session', { ...session, routineName: 'Hips', avgHr: 101 });
+  const expected = { notes: 'Tight', routineName: 'Hips', avgHr: 101 };
+
+  async function startEdit() {
+    const { store } = await renderApp(path, { changes: [buildUpsert('session', session)] });
+    await typeText('Notes', 'Tight');
+    return store;
+  }
+
+  test('keeps a change that arrives while the logger is open', async () => {
+    const store = await startEdit();
+    await act(() => store.dispatch(saveRecords([remoteChange])));
+    await pressButton('Save');
+    expect(store.getState().records.session).toMatchObject([expected]);
+  });
+
+  test('keeps a change that arrives before the draft is reopened', async () => {
+    const store = await startEdit();
+    await pressButton('Close');
+    await act(() => store.dispatch(saveRecords([remoteChange])));
+    await act(async () => router.push(path));
+    await pressButton('Save');
+    expect(store.getState().records.session).toMatchObject([expected]);
+  });
+
+  test('is dropped with the next draft once the session is deleted', async () => {
+    const store = await startEdit();
+    await pressButton('Close');
+    await act(() => store.dispatch(saveRecords([buildDeletion('session', session.id)])));
+    await act(async () => router.push('/log/team'));
+    await typeText('Notes', 'Scored twice');
+    expect(Object.keys(selectSessionDrafts(store.getState()))).not.toContain(session.id);
+  });
 });

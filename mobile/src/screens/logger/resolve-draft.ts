@@ -1,8 +1,10 @@
 import { type Category, getCategory } from '@/domain/sessions/disciplines';
 import { buildRepeatedSession, proposeSession } from '@/domain/sessions/prefill';
+import { pickChangedValues } from '@/screens/shared/changed-values';
 import { selectProfile, selectRecordById, selectSessions } from '@/store/selectors';
 import { selectSessionDrafts, type SessionDraft } from '@/store/session-drafts';
 import type { RootState } from '@/store/state';
+import type { TrainingSession } from '@/types/records';
 
 export type LoggerParams = { id?: string; repeatId?: string };
 
@@ -12,13 +14,18 @@ export function resolveDraft(
   category: Category,
   { id, repeatId }: LoggerParams,
   now: Date,
+  getEditValues: (session: TrainingSession) => object,
 ): SessionDraft {
   const drafts = Object.values(selectSessionDrafts(state));
   const storedDraft = drafts.find((draft) => draft.session.id === id);
   const storedSession = selectRecordById(state, 'session', id);
-  // The stored session may have changed since the draft, in fields that the form does not hold.
-  if (storedSession)
-    return { session: storedSession, formValues: storedDraft?.formValues ?? null, isEdit: true };
+  if (storedSession) {
+    // The session may have changed since the draft, so only the edited fields are restored.
+    const formValues = storedDraft?.formValues
+      ? pickChangedValues(storedDraft.formValues, getEditValues(storedDraft.session))
+      : null;
+    return { session: storedSession, formValues, isEdit: true };
+  }
   if (storedDraft) return storedDraft;
 
   const repeated = selectRecordById(state, 'session', repeatId);

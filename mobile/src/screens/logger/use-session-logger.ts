@@ -7,10 +7,12 @@ import { closeSheet } from '@/components/sheet/sheet';
 import { buildUpsert, type RecordChange } from '@/domain/records/changes';
 import type { Category } from '@/domain/sessions/disciplines';
 import { buildSession } from '@/domain/sessions/session';
+import { pickChangedValues } from '@/screens/shared/changed-values';
 import { type PersistedForm, usePersistedForm } from '@/screens/shared/use-persisted-form';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useServices } from '@/services/services-context';
 import { useAppSelector, useAppStore } from '@/store/hooks';
+import { selectRecordById } from '@/store/selectors';
 import { deleteSessionDraft, saveSessionDraft, selectSessionDrafts } from '@/store/session-drafts';
 import type { TrainingSession } from '@/types/records';
 
@@ -59,16 +61,26 @@ export function useSessionLogger<
   const { clock } = useServices();
   const writer = useRecordWriter();
   const showToast = useShowToast();
-  const [draft] = useState(() => resolveDraft(store.getState(), category, params, clock.now()));
-  const { session, isEdit } = draft;
-  const [initialValues] = useState(
-    () => ({ ...getSessionFormValues(session), ...getFormValues(session, isEdit) }) as Input,
+
+  function buildInitialValues(session: TrainingSession, isEdit: boolean): Input {
+    return { ...getSessionFormValues(session), ...getFormValues(session, isEdit) } as Input;
+  }
+
+  const [draft] = useState(() =>
+    resolveDraft(store.getState(), category, params, clock.now(), (stored) =>
+      buildInitialValues(stored, true),
+    ),
   );
+  const { session, isEdit } = draft;
+  const [initialValues] = useState(() => buildInitialValues(session, isEdit));
   const hasDraft = useAppSelector((state) => session.id in selectSessionDrafts(state));
 
   async function saveSession(values: Output): Promise<boolean> {
     const { fields, relatedChanges = [] } = getResult(values, session);
-    const result = buildSession({ ...session, ...getSessionFields(values), ...fields });
+    const edited = { ...session, ...getSessionFields(values), ...fields };
+    // A sync or the health store may have changed the session while the logger was open.
+    const latest = selectRecordById(store.getState(), 'session', session.id) ?? session;
+    const result = buildSession({ ...latest, ...pickChangedValues(edited, session) });
     if (!(await writer.save([...relatedChanges, buildUpsert('session', result)]))) return false;
     if (isEdit) closeSheet();
     else router.replace(`/sessions/${result.id}`);
@@ -86,7 +98,7 @@ export function useSessionLogger<
   const persistedForm = usePersistedForm(
     { schema, initialValues, onSubmit: saveSession },
     {
-      restoredValues: draft.formValues as Input | null,
+      restoredValues: draft.formValues as Partial<Input> | null,
       saveDraft: async (formValues) => {
         if (formValues || hasDraft)
           await store.dispatch(saveSessionDraft({ ...draft, formValues }));

@@ -17,7 +17,7 @@ export interface FormOptions<Input extends FieldValues, Output> {
 
 interface DraftStorage<Input> {
   /** The draft found on mount. */
-  restoredValues: Input | null;
+  restoredValues: Partial<Input> | null;
   /** Receives null when the form is back at `initialValues`. */
   saveDraft: (values: Input | null) => Promise<void>;
   deleteDraft: () => Promise<void>;
@@ -61,7 +61,10 @@ export function usePersistedForm<Input extends FieldValues, Output>(
   async function submitValues(values: Output): Promise<void> {
     if (isSubmitted.current) return;
     isSubmitted.current = true;
-    isSubmitted.current = await options.onSubmit(values);
+    isSubmitted.current = await options.onSubmit(values).catch((error: unknown) => {
+      isSubmitted.current = false;
+      throw error;
+    });
     if (!isSubmitted.current) return;
     haptics.play('success');
     await deleteDraft();
