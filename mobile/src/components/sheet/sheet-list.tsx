@@ -14,6 +14,7 @@ export function SheetList<Item>(
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      tabIndex={0}
       // By default the list keeps its first visible row, which hides rows added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
