@@ -16,7 +16,8 @@ test('a gym with members', async ({ openPhone }) => {
   await phone.expectLabel(/^Fire/);
   await captureScreen(phone, 'gym-feed');
   await phone.tap('React');
-  await captureScrolled(phone, 'gym-feed-reactions');
+  await captureScreen(phone, 'gym-reaction-choice');
+  await captureScrolled(phone, 'gym-feed-scrolled');
 
   await chooseMenuAction(phone, 'Weekly challenge');
   await phone.expectText('This week');

@@ -111,7 +111,7 @@ export async function seedDemoGym(
   const weekStart = addDays(getWeekStart(today), -7);
   await api.send((client) => client.POST('/gyms', { body: { name: 'Northside Grappling' } }));
   await api.send((client) =>
-    client.PUT('/gyms/current/challenge', { body: { weekStart, metric: 'minutes', target: 240 } }),
+    client.PUT('/gyms/current/challenge', { body: { weekStart, metric: 'minutes', target: 210 } }),
   );
   const gym = await readGym(demoAccount);
   const accounts = [demoAccount];

@@ -57,7 +57,8 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
         }
       >
         <SettingsNote>
-          Counts from this Monday to Sunday, and repeats every week until you change it.
+          The target is per member. It counts from this Monday to Sunday, and repeats every week
+          until you change it.
         </SettingsNote>
         <ChipSelect
           label="What counts"
@@ -66,13 +67,7 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
           onChange={changeMetric}
         />
         <Card>
-          <FormStepper
-            name="target"
-            label="Target per member"
-            min={min}
-            max={range.max}
-            step={range.step}
-          />
+          <FormStepper name="target" label="Target" min={min} max={range.max} step={range.step} />
         </Card>
       </ModalSheet>
     </FormProvider>

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShareIcon from 'lucide-react-native/icons/share';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
-import { Share } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 
 import { ChartPanel } from '@/components/charts/chart-panel';
 import { Button } from '@/components/controls/button';
@@ -14,9 +14,10 @@ import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { GroupedList } from '@/components/sheet/grouped-list';
 import { Sheet } from '@/components/sheet/sheet';
-import { DisplayText } from '@/components/text/display-text';
+import { Text } from '@/components/text/text';
 import { formatCount } from '@/domain/text/numbers';
 import { removeMember, replaceJoinCode } from '@/store/gym-commands';
+import { fonts, spacing } from '@/theme';
 import type { GymMember } from '@/types/gym';
 
 import { ConnectionNotice } from './connection-notice';
@@ -85,9 +86,10 @@ function MembersSheet({ gym, status }: GymScreenProps): ReactElement {
         header={
           <>
             <ChartPanel title="Gym code">
-              <DisplayText size="score" align="center" selectable>
+              {/* Not dot-matrix text, in which M and H, or 8 and B, look alike. */}
+              <Text variant="title" align="center" selectable style={styles.code}>
                 {gym.joinCode}
-              </DisplayText>
+              </Text>
             </ChartPanel>
             {gym.membership.isCreator ? (
               <Card>
@@ -108,3 +110,7 @@ function MembersSheet({ gym, status }: GymScreenProps): ReactElement {
 export function MembersScreen(): ReactElement {
   return <GymGate screen={MembersSheet} />;
 }
+
+const styles = StyleSheet.create({
+  code: { fontFamily: fonts.monoBold, letterSpacing: spacing.sm, paddingBottom: spacing.sm },
+});
