@@ -38,7 +38,7 @@ test('coach', async ({ openPhone }) => {
   await phone.fill('Message', '');
   await phone.tap('More actions');
   await phone.tap('Clear conversation');
-  await phone.expectText('A coach that has read your log');
+  await phone.expectText('Last 14 days');
   await phone.page.clock.fastForward(7_000);
   await captureScreen(phone, 'coach-empty');
 });

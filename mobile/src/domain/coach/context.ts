@@ -29,10 +29,14 @@ export interface ContextSources extends ReadinessSources {
   getTechniqueIndex: (art: string) => TechniqueIndex;
 }
 
+export function getContextStartDate(today: LocalDate): LocalDate {
+  return addDays(today, 1 - CONTEXT_DAY_COUNT);
+}
+
 /** The sections' maximum lengths add up to less than `LIMITS.CoachRequest.context`. */
 export function buildContext(sources: ContextSources): ContextSection[] {
   const { today, unitSystem } = sources;
-  const startDate = addDays(today, 1 - CONTEXT_DAY_COUNT);
+  const startDate = getContextStartDate(today);
   const sessions = sliceSessions(sources.sessions, startDate, today);
   return [
     buildSection('Today', 100, [`${formatFullDay(today)}, ${unitSystem} units`]),

@@ -6,6 +6,8 @@ const MAX_LINE_LENGTH = 500;
 const MAX_NOTE_LENGTH = 200;
 const OMISSION_LINE_LENGTH = 30;
 
+export const FACT_SEPARATOR = ' · ';
+
 export interface ContextSection {
   title: string;
   lines: string[];
@@ -22,7 +24,7 @@ export function formatNote(text: string): string | null {
 }
 
 export function joinFacts(facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.filter(Boolean).join(FACT_SEPARATOR);
 }
 
 export function formatFullDay(date: LocalDate): string {

@@ -1,14 +1,15 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/feedback/notice';
+import { Touchable } from '@/components/controls/touchable';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { Text } from '@/components/text/text';
 import { opacities, spacing } from '@/theme';
 
 import { usePresets } from './presets';
+import { RecentTrainingPanel } from './recent-training-panel';
 
 interface CoachIntroProps {
   /** undefined while nothing can be sent. */
@@ -26,13 +27,17 @@ export function CoachIntro({ onSendPreset, onViewContext }: CoachIntroProps): Re
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >
-      <Notice
-        tone="info"
-        icon={ShieldCheck}
-        title="A coach that has read your log"
-        message="Each message goes to an AI model with the recent conversation, 14 days of sessions and notes, and your readiness, injuries, camp, skills, ranks, records and time away."
-        action={{ label: 'View what is sent', onPress: onViewContext }}
-      />
+      <RecentTrainingPanel>
+        <Text variant="caption" color="muted">
+          Each message goes to an AI model with the recent conversation, these sessions and their
+          notes, and your readiness, injuries, camp, skills, ranks, records and time away.
+        </Text>
+        <Touchable hitSlop={spacing.md} onPress={onViewContext} style={styles.link}>
+          <Text variant="chip" color="accent">
+            View what is sent
+          </Text>
+        </Touchable>
+      </RecentTrainingPanel>
       <Section title="Ask">
         <View aria-disabled={!onSendPreset} style={!onSendPreset && styles.disabled}>
           <Card>
@@ -54,5 +59,6 @@ export function CoachIntro({ onSendPreset, onViewContext }: CoachIntroProps): Re
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl, gap: spacing.md },
+  link: { alignSelf: 'flex-start' },
   disabled: { opacity: opacities.disabled },
 });

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/chip';
 import { ChipList } from '@/components/controls/chip-list';
@@ -15,6 +16,7 @@ import { coachInput, selectThread, selectUnansweredQuestion } from '@/store/coac
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/selectors';
 import type { RootState } from '@/store/state';
+import { opacities } from '@/theme';
 
 import { CoachIntro } from './coach-intro';
 import { Composer } from './composer';
@@ -61,12 +63,14 @@ export function CoachScreen(): ReactElement {
       action={<ActionMenu title="Coach" actions={actions} />}
       footer={
         <>
-          {hasMessages && canSend && !hasInput ? (
-            <ChipList isScrollable>
-              {presets.map(({ text }) => (
-                <Chip key={text} label={text} onPress={() => sendPreset(text)} />
-              ))}
-            </ChipList>
+          {hasMessages && isOnline && !hasInput ? (
+            <View aria-disabled={isWaiting} style={isWaiting && styles.disabled}>
+              <ChipList isScrollable>
+                {presets.map(({ text }) => (
+                  <Chip key={text} label={text} onPress={() => canSend && sendPreset(text)} />
+                ))}
+              </ChipList>
+            </View>
           ) : null}
           <Composer canSend={canSend} onSend={sendInput} />
         </>
@@ -78,7 +82,7 @@ export function CoachScreen(): ReactElement {
           tone="info"
           icon={WifiOff}
           title={OFFLINE_TITLE}
-          message="What you type is kept."
+          message={needsWarning ? undefined : 'What you type is kept.'}
           action={
             needsWarning
               ? undefined
@@ -96,3 +100,5 @@ export function CoachScreen(): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ disabled: { opacity: opacities.disabled } });

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { SheetList } from '@/components/sheet/sheet-list';
 import { formatRelativeDay } from '@/domain/dates/format';
@@ -25,6 +25,7 @@ export function MessageList({ onRetry }: { onRetry: () => void }): ReactElement 
   const today = useAppSelector(selectToday);
   const listRef = useRef<FlashListRef<CoachMessage>>(null);
   const previousCount = useRef(thread.length);
+  const previousHeight = useRef(0);
 
   useEffect(() => {
     const hasNewMessage = thread.length > previousCount.current;
@@ -37,6 +38,12 @@ export function MessageList({ onRetry }: { onRetry: () => void }): ReactElement 
     }
   }, [thread.length, unanswered]);
 
+  // The keyboard or a notice would otherwise cover the latest message.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < previousHeight.current) listRef.current?.scrollToEnd({ animated: false });
+    previousHeight.current = layout.height;
+  }
+
   function getDayLabel(index: number): string | null {
     const date = getMessageDate(thread[index]);
     const isSameDay = index > 0 && getMessageDate(thread[index - 1]) === date;
@@ -44,28 +51,33 @@ export function MessageList({ onRetry }: { onRetry: () => void }): ReactElement 
   }
 
   return (
-    <SheetList
-      ref={listRef}
-      tabIndex={0}
-      data={thread}
-      keyExtractor={({ id }) => id}
-      getItemType={({ role }) => role}
-      renderItem={({ item, index }) => <MessageRow message={item} dayLabel={getDayLabel(index)} />}
-      maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
-      contentContainerStyle={styles.content}
-      ListFooterComponent={
-        // Offline, the screen's notice replaces a Retry that could not succeed.
-        unanswered && (isOnline || unanswered.isWaiting) ? (
-          <View style={styles.status}>
-            <ReplyStatus {...unanswered} onRetry={onRetry} />
-          </View>
-        ) : null
-      }
-    />
+    <View style={styles.list} onLayout={handleLayout}>
+      <SheetList
+        ref={listRef}
+        tabIndex={0}
+        data={thread}
+        keyExtractor={({ id }) => id}
+        getItemType={({ role }) => role}
+        renderItem={({ item, index }) => (
+          <MessageRow message={item} dayLabel={getDayLabel(index)} />
+        )}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={
+          // Offline, the screen's notice replaces a Retry that could not succeed.
+          unanswered && (isOnline || unanswered.isWaiting) ? (
+            <View style={styles.status}>
+              <ReplyStatus {...unanswered} onRetry={onRetry} />
+            </View>
+          ) : null
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { paddingBottom: spacing.sm },
   status: { paddingBottom: spacing.md },
 });

@@ -1,17 +1,23 @@
 import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/feedback/notice';
+import { Section } from '@/components/layout/section';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { ConcussionGuidance } from '@/screens/injuries/concussion-guidance';
 
 export function WarningSignsSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
   return (
     <ModalSheet title="Warning signs" onDismiss={onDismiss}>
-      <ConcussionGuidance />
-      <Notice
-        title="After a choke"
-        message="Call an ambulance for a drooping face, slurred speech, vertigo or weakness on one side, even days later."
-      />
+      <Section title="After a blow to the head">
+        <ConcussionGuidance />
+      </Section>
+      <Section title="After a choke">
+        {' '}
+        <Notice
+          title="Watch for signs of a stroke"
+          message="Call an ambulance for a drooping face, slurred speech, vertigo or weakness on one side, even days later."
+        />
+      </Section>
       <Notice
         tone="info"
         title="Coach is not a doctor"

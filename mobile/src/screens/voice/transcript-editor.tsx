@@ -1,22 +1,25 @@
 import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/controls/text-field';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { Text } from '@/components/text/text';
 import { hasWarningSign } from '@/domain/coach/warning-signs';
 import { formatInstant } from '@/domain/dates/format';
 import { WarningSignsNotice } from '@/screens/coach/warning-signs';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { VoiceNote } from '@/store/voice';
+import { spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 
 import { EXAMPLE_TRANSCRIPT } from './recorder-view';
 
-const VISIBLE_LINE_COUNT = 7;
+const VISIBLE_LINE_COUNT = 6;
 
 interface TranscriptEditorProps {
   note: VoiceNote | null;
@@ -52,6 +55,9 @@ export function TranscriptEditor({
           value={transcript}
           onChangeText={onChange}
         />
+        <Text variant="caption" color="muted" style={styles.hint}>
+          An AI model drafts the session from this text. Nothing is saved until you confirm it.
+        </Text>
       </Section>
       {hasWarningSign(transcript) ? <WarningSignsNotice /> : null}
       {isReadOnly ? null : (
@@ -61,6 +67,7 @@ export function TranscriptEditor({
               title={note ? 'Record more' : 'Record'}
               icon={Mic}
               iconColor="accent"
+              hasChevron={false}
               onPress={onRecord}
             />
           ) : null}
@@ -77,3 +84,5 @@ export function TranscriptEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });
