@@ -1,13 +1,13 @@
 import { unescape } from 'es-toolkit';
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 
-export interface TextSpan {
+interface TextSpan {
   text: string;
   isBold: boolean;
 }
 
 /** A paragraph, or the first paragraph of a list item when it has a `marker`. */
-export interface ReplyBlock {
+interface ReplyBlock {
   spans: TextSpan[];
   marker: string | null;
   /** The number of enclosing lists. */

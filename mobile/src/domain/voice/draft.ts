@@ -22,7 +22,7 @@ import { buildCombatFields, buildSpokenExercise } from './draft-fields';
 
 type SpokenSession = Schemas['SpokenSession'];
 
-export interface DraftSources {
+interface DraftSources {
   spokenAt: Date;
   unitSystem: UnitSystem;
   disciplines: readonly Discipline[];
