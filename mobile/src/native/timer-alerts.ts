@@ -123,7 +123,8 @@ async function replaceNotifications(
 
 export const timerAlerts: TimerAlerts = {
   async playCue(kind) {
-    if (AppState.currentState !== 'active') return;
+    // `inactive`, as under Control Center, is still the foreground, where no notification rings.
+    if (AppState.currentState === 'background') return;
     Vibration.vibrate(CUES[kind].vibrationPattern);
     // Dictation changes the audio session, so the mode is applied for each cue.
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });

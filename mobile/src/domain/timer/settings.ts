@@ -51,7 +51,7 @@ const PRESET_ROWS = [
   ['wrestling', 'Short goes', 'drilling', 10, 30, 15],
 ] as const;
 
-export const TIMER_PRESETS: TimerPreset[] = PRESET_ROWS.map(
+const TIMER_PRESETS: TimerPreset[] = PRESET_ROWS.map(
   ([discipline, name, sessionType, roundCount, workSec, restSec]) => ({
     discipline,
     name,
