@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -10,7 +11,7 @@ import { BODY_REGION_LABELS, type BodyRegion } from '@/domain/injuries/body-regi
 import { getInjuryTitle, type Side } from '@/domain/injuries/injury';
 import { colors, spacing } from '@/theme';
 
-import { BODY_MAP_HEIGHT, BODY_MAP_WIDTH, BODY_SHAPES } from './body-map-shapes';
+import { BODY_MAP_HEIGHT, BODY_MAP_SCALE, BODY_MAP_WIDTH, BODY_SHAPES } from './body-map-shapes';
 
 const CENTER_X = BODY_MAP_WIDTH / 2;
 
@@ -33,7 +34,8 @@ function listAreas(isBackView: boolean): MapArea[] {
       const side = isPaired ? pairedSide : null;
       const left = CENTER_X + (isMirrored ? -x - width : x);
       const label = getInjuryTitle({ bodyPart: BODY_REGION_LABELS[region], side });
-      return { region, side, label, path, isMirrored, frame: { left, top, width, height } };
+      const frame = mapValues({ left, top, width, height }, (units) => units * BODY_MAP_SCALE);
+      return { region, side, label, path, isMirrored, frame };
     });
   });
 }
@@ -55,7 +57,12 @@ export function BodyMap({ region, side, onSelect }: BodyMapProps): ReactElement 
   return (
     <ChartPanel>
       <View role="radiogroup" aria-label="Body map" style={styles.figure}>
-        <Svg aria-hidden width={BODY_MAP_WIDTH} height={BODY_MAP_HEIGHT}>
+        <Svg
+          aria-hidden
+          width={BODY_MAP_WIDTH * BODY_MAP_SCALE}
+          height={BODY_MAP_HEIGHT * BODY_MAP_SCALE}
+          viewBox={`0 0 ${BODY_MAP_WIDTH} ${BODY_MAP_HEIGHT}`}
+        >
           {areas.map(({ label, path, isMirrored, isSelected }) => (
             <G key={label} transform={`translate(${CENTER_X} 0) scale(${isMirrored ? -1 : 1} 1)`}>
               <Path
