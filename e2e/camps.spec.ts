@@ -154,6 +154,28 @@ test('editing the checklist keeps its completed items', async ({ openPhone }) =>
   await expect(phone.screen.getByRole('checkbox', { name: 'Confirm your corner' })).toBeChecked();
 });
 
+test('items ticked before the first write commits are all kept', async ({ openPhone }) => {
+  const { account, path } = await createAccountWithCamp();
+  const phone = await openPhone(account, { path });
+  await phone.expectText('0 of 6');
+  await phone.screen
+    .getByRole('checkbox')
+    .evaluateAll((checkboxes) => checkboxes.forEach((checkbox) => checkbox.click()));
+  await phone.expectText('6 of 6');
+});
+
+test('changing the date of a weigh-in moves it', async ({ openPhone }) => {
+  const { account, path } = await createAccountWithCamp();
+  const phone = await openPhone(account, { path });
+  await phone.tap(/: 80 kg$/);
+  await phone.tap('Date');
+  await phone.tap('Thursday 7 January');
+  await phone.tap('Save weigh-in');
+  await expect
+    .poll(() => pullEntities(account, 'weighIn'))
+    .toMatchObject([{ date: '2027-01-07', weightKg: 80 }]);
+});
+
 test('Undo restores a deleted camp with its weigh-ins', async ({ openPhone }) => {
   const phone = await openPhone((await createAccountWithCamp()).account, { path: '/camps' });
   await phone.tap('Open Winter Open');

@@ -66,6 +66,7 @@ test('fight week, in pounds with a long name and days away', async ({ openPhone 
   await phone.tap('Confirm registration');
   await captureScrolled(phone, 'camps-fight-week-2');
   await phone.open('/');
+  await phone.expectText('European Championship');
   await captureScreen(phone, 'camps-dashboard');
 });
 

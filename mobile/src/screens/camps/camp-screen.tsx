@@ -33,9 +33,15 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
   const allWeighIns = useAppSelector((state) => state.records.weighIn);
   const competition = useRecord('competition', camp.competitionId);
   const writer = useRecordWriter();
-  const [weighInDate, setWeighInDate] = useState<LocalDate | null>(null);
+  const [weighInSheet, setWeighInSheet] = useState<{
+    initialDate: LocalDate;
+    isEditing: boolean;
+  } | null>(null);
   const phase = getCampPhase(camp, today);
-  const addWeighIn = (): void => setWeighInDate(getLastElapsedDate(camp, today));
+  const addWeighIn = (): void =>
+    setWeighInSheet({ initialDate: getLastElapsedDate(camp, today), isEditing: false });
+  const editWeighIn = (initialDate: LocalDate): void =>
+    setWeighInSheet({ initialDate, isEditing: true });
 
   function deleteCamp(): void {
     const weighInDeletions = allWeighIns
@@ -68,22 +74,18 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
       }
     >
       <CampPanel camp={camp} />
-      {phase === 'fightWeek' ? <FightWeekStrip camp={camp} onSelect={setWeighInDate} /> : null}
+      {phase === 'fightWeek' ? <FightWeekStrip camp={camp} onSelect={editWeighIn} /> : null}
       <WeightRateNotice camp={camp} />
       {phase === 'fightWeek' ? <ChecklistSection camp={camp} title="Checklist" /> : null}
       {phase === 'upcoming' ? null : <TrainingSection camp={camp} />}
       {phase === 'finished' ? null : <FocusSkillsSection art={camp.art} />}
-      <WeighInsSection camp={camp} onAdd={addWeighIn} onSelect={setWeighInDate} />
+      <WeighInsSection camp={camp} onAdd={addWeighIn} onSelect={editWeighIn} />
       {phase === 'upcoming' || phase === 'training' ? (
         <ChecklistSection camp={camp} title="For fight week" />
       ) : null}
       {competition ? <LinkedCompetitionCard camp={camp} competition={competition} /> : null}
-      {weighInDate ? (
-        <WeighInSheet
-          camp={camp}
-          initialDate={weighInDate}
-          onDismiss={() => setWeighInDate(null)}
-        />
+      {weighInSheet ? (
+        <WeighInSheet camp={camp} {...weighInSheet} onDismiss={() => setWeighInSheet(null)} />
       ) : null}
     </Sheet>
   );

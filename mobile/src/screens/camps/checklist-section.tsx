@@ -7,18 +7,16 @@ import { Icon } from '@/components/icons/icon';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { toggleChecklistItem } from '@/domain/camps/checklist';
-import { buildUpsert } from '@/domain/records/changes';
-import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { colors, radii, sizes } from '@/theme';
 import type { Camp } from '@/types/records';
 
 import { ChecklistSheet } from './checklist-sheet';
+import { useChecklistToggle } from './use-checklist-toggle';
 
 const CHECKBOX_SIZE = 28;
 
 export function ChecklistSection({ camp, title }: { camp: Camp; title: string }): ReactElement {
-  const writer = useRecordWriter();
+  const toggleItem = useChecklistToggle(camp.id);
   const [isEditing, setIsEditing] = useState(false);
   const { checklist } = camp;
   const doneCount = checklist.filter(({ isDone }) => isDone).length;
@@ -36,7 +34,7 @@ export function ChecklistSection({ camp, title }: { camp: Camp; title: string })
             aria-label={text}
             aria-checked={isDone}
             haptic="selection"
-            onPress={() => writer.save([buildUpsert('camp', toggleChecklistItem(camp, id))])}
+            onPress={() => toggleItem(id)}
           >
             <Row
               title={text}

@@ -27,24 +27,37 @@ import { useCampWeighIns, useWeightUnit } from './camp-hooks';
 interface WeighInSheetProps {
   camp: Camp;
   initialDate: LocalDate;
+  /** When true, choosing another date moves the weigh-in of `initialDate` there. */
+  isEditing: boolean;
   onDismiss: () => void;
 }
 
-export function WeighInSheet({ camp, initialDate, onDismiss }: WeighInSheetProps): ReactElement {
+export function WeighInSheet({
+  camp,
+  initialDate,
+  isEditing,
+  onDismiss,
+}: WeighInSheetProps): ReactElement {
   const today = useAppSelector(selectToday);
   const unit = useWeightUnit();
   const writer = useRecordWriter();
   const weighIns = useCampWeighIns(camp);
   const [date, setDate] = useState(initialDate);
   const saved = weighIns.find((weighIn) => weighIn.date === date);
-  const previous = weighIns.findLast((weighIn) => weighIn.date < date);
+  const moved = weighIns.find(
+    (weighIn) => isEditing && weighIn !== saved && weighIn.date === initialDate,
+  );
+  const previous = weighIns.findLast((weighIn) => weighIn !== moved && weighIn.date < date);
   const { form, submit } = useDraftForm(`weighIn:${camp.id}:${initialDate}:${unit}`, {
     schema: z.object({
-      weight: buildBodyWeightSchema(unit, saved?.weightKg).pipe(z.number('Enter your weight.')),
+      weight: buildBodyWeightSchema(unit, (moved ?? saved)?.weightKg).pipe(
+        z.number('Enter your weight.'),
+      ),
     }),
     initialValues: { weight: formatWeightInput(saved?.weightKg, unit) },
     onSubmit: async ({ weight }) => {
       const changes = [buildUpsert('weighIn', buildWeighIn(camp.id, date, weight))];
+      if (moved) changes.push(buildDeletion('weighIn', moved.id));
       const isSaved = await (saved
         ? writer.saveWithUndo(changes, 'Weigh-in replaced')
         : writer.save(changes));
