@@ -106,6 +106,18 @@ test('details report a route that needs consent', async () => {
   });
 });
 
+test('heart rate includes a series that began before the workout', async () => {
+  grantTypes('HeartRate');
+  const startTime = formatTime(-600_000);
+  const samples = [startTime, TIMES.startTime].map((time) => ({ time, beatsPerMinute: 150 }));
+  HealthConnect.readRecords.mockImplementation(async (_type, { timeRangeFilter }) => ({
+    records: timeRangeFilter.startTime <= startTime ? [{ startTime, samples }] : [],
+  }));
+  HealthConnect.readRecord.mockResolvedValue({});
+  const { heartRates } = await healthStore.readWorkoutDetails({ ...RANGE, id: 'id' });
+  expect(heartRates).toEqual([{ timestampMs: 0, bpm: 150 }]);
+});
+
 test('a requested route takes its altitude from inMeters, where 0 means none', async () => {
   HealthConnect.requestExerciseRoute.mockResolvedValue(
     [31, 0].map((inMeters) => ({ time: TIMES.startTime, altitude: { inMeters } })),

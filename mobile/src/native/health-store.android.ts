@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { invert } from 'es-toolkit';
 import {
   ExerciseType,
@@ -30,6 +31,8 @@ const ASLEEP_STAGES: number[] = [
   SleepStageType.DEEP,
   SleepStageType.REM,
 ];
+/** A series is selected by its start time, and some wearables write one for each hour. */
+const HEART_RATE_LOOKBACK_MS = millisecondsInHour;
 
 type Location = Awaited<ReturnType<typeof requestExerciseRoute>>[number];
 
@@ -98,7 +101,8 @@ export const healthStore: HealthStore = {
   },
 
   async readWorkoutDetails(workout) {
-    const heartRates = (await readAllRecords('HeartRate', workout))
+    const seriesRange = { startMs: workout.startMs - HEART_RATE_LOOKBACK_MS, endMs: workout.endMs };
+    const heartRates = (await readAllRecords('HeartRate', seriesRange))
       .flatMap(({ samples }) => samples)
       .map(({ time, beatsPerMinute }) => ({ timestampMs: Date.parse(time), bpm: beatsPerMinute }))
       .filter(({ timestampMs }) => timestampMs >= workout.startMs);

@@ -72,7 +72,9 @@ export function ingestHealthData(isBackfill: boolean, signal: AbortSignal): AppT
     const cursor = healthCursor.select(getState());
     const backfillDate = addDays(today, -BACKFILL_DAY_COUNT);
     const resumeDate = cursor ? addDays(cursor.date, -OVERLAP_DAY_COUNT) : backfillDate;
-    const needsBackfill = isBackfill || cursor?.maxHr !== maxHr || resumeDate > today;
+    // Runs that could read only workouts have moved the cursor past the days without readings.
+    const wasDenied = healthAccess.select(getState()) === 'denied';
+    const needsBackfill = isBackfill || wasDenied || cursor?.maxHr !== maxHr || resumeDate > today;
     const startDate = needsBackfill && backfillDate < resumeDate ? backfillDate : resumeDate;
 
     let data = await readHealthData(healthStore, startDate, now);

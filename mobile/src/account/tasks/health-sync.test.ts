@@ -92,6 +92,17 @@ test.each([
   },
 );
 
+test('readings that become readable after a partial denial are backfilled', async () => {
+  healthStore.addWorkout(RUN);
+  const readSamples = jest
+    .spyOn(healthStore, 'readSamples')
+    .mockResolvedValue({ sleep: [], hrvMs: [], restingHr: [] });
+  const store = await openStore();
+  readSamples.mockRestore();
+  await healthStore.runBackgroundTask();
+  expect(store.getState().records.healthReading[0].date).toBe('2026-12-11');
+});
+
 test('an empty Health Connect is not a denial', async () => {
   healthStore.source = 'health_connect';
   healthStore.setAllowed(false);

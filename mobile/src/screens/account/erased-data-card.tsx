@@ -7,6 +7,7 @@ import { summarizeData } from '@/domain/account/data-summary';
 import { formatCount, formatNumber } from '@/domain/text/numbers';
 import { ownReactionsCache, selectGym } from '@/store/gym-cache';
 import { useAppSelector } from '@/store/hooks';
+import { selectUnsyncedWrites } from '@/store/queue';
 import type { Gym } from '@/types/gym';
 
 function describeGymData({ name, members, membership }: Gym, reactionCount: number): string {
@@ -21,7 +22,7 @@ function describeGymData({ name, members, membership }: Gym, reactionCount: numb
 
 export function ErasedDataCard(): ReactElement {
   const records = useAppSelector((state) => state.records);
-  const unsyncedCount = useAppSelector((state) => state.queue.length);
+  const unsyncedCount = useAppSelector(selectUnsyncedWrites).length;
   const gym = useAppSelector(selectGym);
   const reactionCount = useAppSelector(ownReactionsCache.select).length;
   const groups = useMemo(() => summarizeData(records), [records]);

@@ -6,6 +6,7 @@ import { useShowToast } from '@/components/feedback/toast-context';
 import { Row } from '@/components/layout/row';
 import { formatCount } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
+import { selectUnsyncedWrites } from '@/store/queue';
 
 const SIGN_OUT_ERROR = "Couldn't finish signing out. Reopen the app and sign out again.";
 
@@ -18,7 +19,7 @@ function describeKeptData(unsyncedCount: number): string {
 export function SignOutRow(): ReactElement {
   const manager = useAccountManager();
   const showToast = useShowToast();
-  const unsyncedCount = useAppSelector((state) => state.queue.length);
+  const unsyncedCount = useAppSelector(selectUnsyncedWrites).length;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function signOut(): void {
