@@ -30,10 +30,14 @@ export function measureSet(set: StrengthSet, kind: RecordKind): number {
   return set.isWarmup ? 0 : set.weightKg;
 }
 
-/** Of two sets with one value, the one with more reps. */
-function findBestSet(sets: readonly StrengthSet[], kind: RecordKind): StrengthSet | undefined {
+/** The best set above `thresholdKg`. Of two sets with one value, the one with more reps. */
+function findBestSet(
+  sets: readonly StrengthSet[],
+  kind: RecordKind,
+  thresholdKg: number,
+): StrengthSet | undefined {
   let bestSet: StrengthSet | undefined;
-  let bestValueKg = 0;
+  let bestValueKg = thresholdKg;
   for (const set of sets) {
     const valueKg = measureSet(set, kind);
     const hasMoreReps = bestSet !== undefined && (set.reps ?? 0) > (bestSet.reps ?? 0);
@@ -52,16 +56,18 @@ export function deriveExerciseRecords(history: ExerciseHistory): PersonalRecord[
   for (const entry of history.entries) {
     if (entry.kind === 'assisted') continue;
     for (const kind of RECORD_KINDS) {
-      const set = findBestSet(entry.sets, kind);
+      const current = currentRecords[kind];
+      const currentKg = current?.valueKg ?? 0;
+      const set = findBestSet(entry.sets, kind, currentKg);
       if (!set) continue;
       const valueKg = round(measureSet(set, kind), 1);
-      if (valueKg <= (currentRecords[kind]?.valueKg ?? 0)) continue;
+      if (valueKg <= currentKg) continue;
       const record = {
         exerciseId: history.exerciseId,
         exerciseName: history.name,
         kind,
         valueKg,
-        previousSet: currentRecords[kind]?.set ?? null,
+        previousSet: current?.set ?? null,
         set,
         sessionId: entry.session.id,
         achievedAt: entry.session.startAt,

@@ -4,7 +4,7 @@ import { addDays, type LocalDate } from '@/domain/dates/local-date';
 
 import { type ExerciseHistories, type ExerciseHistory, sortByRecency } from './exercise-history';
 import { measureSet, type PersonalRecord } from './personal-records';
-import { buildTrend, listMetrics, type Metric, type TrendPoint } from './trend';
+import { buildTrend, findMainMetric, type Metric, type TrendPoint } from './trend';
 
 const NEW_RECORD_DAY_COUNT = 14;
 
@@ -37,7 +37,7 @@ export function buildProgressList(
   const recordsByExerciseId = groupBy(records, (record) => record.exerciseId);
   const newRecordIds = listNewRecordExerciseIds(records, today);
   return sortByRecency(histories).flatMap((history) => {
-    const metric = listMetrics(history).at(0);
+    const metric = findMainMetric(history);
     if (!metric) return [];
     const points = buildTrend(history, metric);
     const best = maxBy(points, (point) => point.value) ?? points[0];

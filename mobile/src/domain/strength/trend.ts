@@ -76,11 +76,18 @@ export interface TrendPoint {
   value: number;
 }
 
+function hasMetric({ entries }: ExerciseHistory, metric: Metric): boolean {
+  return entries.some((entry) => METRICS[metric].measure(entry) > 0);
+}
+
 /** The metrics that `history` has values for, the main one first. */
-export function listMetrics({ kind, entries }: ExerciseHistory): Metric[] {
-  return METRICS_BY_KIND[kind].filter((metric) =>
-    entries.some((entry) => METRICS[metric].measure(entry) > 0),
-  );
+export function listMetrics(history: ExerciseHistory): Metric[] {
+  return METRICS_BY_KIND[history.kind].filter((metric) => hasMetric(history, metric));
+}
+
+/** The first of `listMetrics`, without scanning the whole history for each absent metric. */
+export function findMainMetric(history: ExerciseHistory): Metric | undefined {
+  return METRICS_BY_KIND[history.kind].find((metric) => hasMetric(history, metric));
 }
 
 /** One point for each session with a value, oldest first. */
