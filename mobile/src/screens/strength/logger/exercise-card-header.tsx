@@ -27,7 +27,7 @@ export function ExerciseCardHeader({
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <Text variant="heading" role="heading" numberOfLines={2} style={styles.name}>
+        <Text variant="heading" role="heading" numberOfLines={4} style={styles.name}>
           {name}
         </Text>
         {estimateKg > 0 ? (
@@ -55,6 +55,6 @@ export function ExerciseCardHeader({
 const styles = StyleSheet.create({
   container: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingTop: spacing.xs },
   row: { minHeight: sizes.row - spacing.xs, flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1, marginRight: spacing.sm },
+  name: { flex: 1, marginRight: spacing.sm, marginVertical: spacing.xs },
   notes: { marginBottom: spacing.sm },
 });

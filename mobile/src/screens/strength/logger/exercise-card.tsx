@@ -130,7 +130,7 @@ function ExerciseCardContent({
 export const ExerciseCard = memo(ExerciseCardContent, isEqual);
 
 const styles = StyleSheet.create({
-  note: { padding: spacing.xs },
+  note: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   footer: { paddingRight: spacing.md, flexDirection: 'row', alignItems: 'center' },
   addSet: { flex: 1, minHeight: sizes.row, paddingLeft: spacing.lg, justifyContent: 'center' },
 });
