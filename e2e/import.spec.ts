@@ -63,6 +63,8 @@ test('a second phone in another time zone finds nothing new in the same file', a
     timezoneId: 'Asia/Tokyo',
   });
   await secondPhone.expectText('Nothing new');
+  await secondPhone.expectText('Asia/Tokyo');
+  await secondPhone.expectText("times are read in this phone's");
 });
 
 test('Strava routes attach with the CSV and after it', async ({ openPhone }) => {

@@ -1,5 +1,6 @@
 import { GpxError, parseGpx } from '@/domain/routes/parse-gpx';
 import { getGpxFileName, writeGpx } from '@/domain/routes/write-gpx';
+import { decodeText } from '@/domain/text/decode-text';
 import type { Route, TrainingSession } from '@/types/records';
 
 import { loadRecord } from './records';
@@ -20,7 +21,7 @@ export function pickGpxRoute(
       throw new GpxError(`This file is over ${MAX_FILE_SIZE_MB} MB. Choose a smaller one.`);
     }
     onReadStart();
-    return parseGpx(new TextDecoder().decode(await file.readBytes()), session);
+    return parseGpx(await decodeText(await file.readBytes()), session);
   };
 }
 

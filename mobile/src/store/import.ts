@@ -1,9 +1,9 @@
 import { partition } from 'es-toolkit';
 
+import { type ProgressListener, yieldToEventLoop } from '@/domain/collections/batches';
 import { indexByKnownIds } from '@/domain/duplicates/merge';
 import type { IngestionPlan } from '@/domain/duplicates/plan-ingestion';
 import type { ImportAnswers } from '@/domain/import/answers';
-import { type ProgressListener, yieldToEventLoop } from '@/domain/import/batches';
 import { buildSessions, type BuiltSessions } from '@/domain/import/build-sessions';
 import type { LoadedFile } from '@/domain/import/import-file';
 import {

@@ -43,6 +43,19 @@ export function previewIngestion(
   };
 }
 
+/** Planning yields, so it repeats when an edit or a pull has changed the sessions meanwhile. */
+function planForCurrentLog(
+  incoming: readonly IncomingSession[],
+  options: IngestionOptions,
+): AppThunk<Promise<IngestionPlan>> {
+  return async (dispatch, getState) => {
+    const sessions = getState().records.session;
+    const plan = await dispatch(previewIngestion(incoming, options));
+    const isCurrent = sessions === getState().records.session;
+    return isCurrent ? plan : dispatch(planForCurrentLog(incoming, options));
+  };
+}
+
 /** Stores all of the plan or none. Rejects when the account's first pull cannot complete. */
 export function ingestSessions(
   incoming: readonly IncomingSession[],
@@ -55,7 +68,7 @@ export function ingestSessions(
     }
     await ingestionMutex.acquire();
     try {
-      const plan = await dispatch(previewIngestion(incoming, options));
+      const plan = await dispatch(planForCurrentLog(incoming, options));
       const changes = [...plan.changes, ...(options.extraChanges ?? [])];
       for (const { sourceId, targetId, timestampMs } of plan.routeCopies) {
         const route = await dispatch(loadRecord('route', sourceId));

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { forEachInBatches } from '@/domain/collections/batches';
 import type { TrainingSession } from '@/types/records';
 
 const MAX_START_DIFFERENCE_MS = 5 * millisecondsInMinute;
@@ -30,19 +31,25 @@ function isDuplicate(first: TrainingSession, second: TrainingSession): boolean {
   );
 }
 
-function comparePriority(first: TrainingSession, second: TrainingSession): number {
-  const difference = SOURCE_PRIORITY.indexOf(first.source) - SOURCE_PRIORITY.indexOf(second.source);
-  return difference || (first.id < second.id ? -1 : 1);
+/** The automatic sessions, by source and then by id. Each source is sorted when it is reached. */
+function* iterateByPriority(sessions: readonly TrainingSession[]): Generator<TrainingSession> {
+  for (const source of SOURCE_PRIORITY) {
+    yield* sessions
+      .filter((session) => session.source === source)
+      .sort((first, second) => (first.id < second.id ? -1 : 1));
+  }
 }
 
 /**
  * Partitions the automatic sessions into groups of duplicates, each with the session to keep at
  * index 0. The result does not depend on the order of `sessions`.
  */
-export function groupDuplicates(sessions: readonly TrainingSession[]): TrainingSession[][] {
+export async function groupDuplicates(
+  sessions: readonly TrainingSession[],
+): Promise<TrainingSession[][]> {
   // A duplicate starts in the same or an adjacent time bucket, which keeps the search linear.
   const groupsByBucket = new Map<string, TrainingSession[][]>();
-  for (const session of sessions.filter(isAutomatic).sort(comparePriority)) {
+  await forEachInBatches(iterateByPriority(sessions), (session) => {
     const bucketIndex = Math.floor(Date.parse(session.startAt) / MAX_START_DIFFERENCE_MS);
     const keys = [0, -1, 1].map((offset) => `${session.discipline}:${bucketIndex + offset}`);
     const group = keys
@@ -50,6 +57,6 @@ export function groupDuplicates(sessions: readonly TrainingSession[]): TrainingS
       .find(([kept]) => isDuplicate(kept, session));
     if (group) group.push(session);
     else groupsByBucket.set(keys[0], [...(groupsByBucket.get(keys[0]) ?? []), [session]]);
-  }
+  });
   return [...groupsByBucket.values()].flat();
 }

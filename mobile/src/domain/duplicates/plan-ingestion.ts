@@ -1,3 +1,4 @@
+import { forEachInBatches } from '@/domain/collections/batches';
 import { buildDeletion, buildUpsert, type RecordChange } from '@/domain/records/changes';
 import type { Route, TrainingSession } from '@/types/records';
 
@@ -78,11 +79,11 @@ function planRemoval(plan: IngestionPlan, { id, startAt }: TrainingSession, log:
 }
 
 /** Plans storing `incoming`, and merging all duplicates, including those already in `log`. */
-export function planIngestion(
+export async function planIngestion(
   incoming: readonly IncomingSession[],
   log: StoredLog,
   options: IngestionOptions = {},
-): IngestionPlan {
+): Promise<IngestionPlan> {
   const plan: IngestionPlan = {
     added: [],
     merged: [],
@@ -94,9 +95,10 @@ export function planIngestion(
   const accepted = filterIncoming(plan, incoming, log, options);
   const acceptedSessions = [...accepted.values()].map(({ session }) => session);
 
-  for (const group of groupDuplicates([...log.sessions, ...acceptedSessions])) {
+  const groups = await groupDuplicates([...log.sessions, ...acceptedSessions]);
+  await forEachInBatches(groups, (group) => {
     const newSessions = group.filter(({ id }) => accepted.has(id));
-    if (group.length === 1 && newSessions.length === 0) continue;
+    if (group.length === 1 && newSessions.length === 0) return;
 
     const kept = group.reduce(mergeSessions);
     // Stamped with the start time, so ingestion never overwrites an edit or revives a deletion.
@@ -111,6 +113,6 @@ export function planIngestion(
     const isNewToLog = newSessions.length === group.length;
     if (isNewToLog) plan.added.push(kept);
     for (const session of newSessions.slice(isNewToLog ? 1 : 0)) plan.merged.push(session);
-  }
+  });
   return plan;
 }

@@ -2,18 +2,11 @@ import { round } from 'es-toolkit';
 
 import { formatClock } from '@/domain/dates/format';
 import { convertToMetres, getDefaultDistanceUnit } from '@/domain/units/distance';
-import type { DistanceUnit, TrainingSession, UnitSystem } from '@/types/records';
+import type { TrainingSession, UnitSystem } from '@/types/records';
 
 const SECONDS_PER_HOUR = 3600;
 const ROWING_ACTIVITY = /\brow|\berg\b/i;
 const ON_FOOT_ACTIVITY = /walk|hik|ruck|run|trek/i;
-
-export const UNIT_LABELS: Record<DistanceUnit, string> = {
-  km: 'Kilometres',
-  mi: 'Miles',
-  m: 'Metres',
-  yd: 'Yards',
-};
 
 /** How a sport states its rate: time per `distanceM`, or `distanceM` units per hour. */
 export interface PaceConvention {

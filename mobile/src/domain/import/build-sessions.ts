@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { forEachInBatches } from '@/domain/collections/batches';
 import { buildSession } from '@/domain/sessions/session';
 import { buildSessionStart } from '@/domain/sessions/start-time';
 import { sanitizeText } from '@/domain/text/sanitize';
@@ -16,7 +17,6 @@ import type {
 
 import { formatActivityType } from './activity-types';
 import type { ImportAnswers } from './answers';
-import { forEachInBatches } from './batches';
 import { convertSet, findDistanceProblem, findSetProblem } from './convert-set';
 import { ExerciseResolver } from './exercise-resolver';
 import {

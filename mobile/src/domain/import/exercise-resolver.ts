@@ -1,5 +1,6 @@
 import { buildCustomExercise } from '@/domain/exercises/custom-exercise';
 import { matchExercise } from '@/domain/exercises/match-exercise';
+import { hasReps } from '@/domain/strength/templates';
 import { sanitizeText } from '@/domain/text/sanitize';
 import type { Exercise, SessionExercise, StrengthSet } from '@/types/records';
 
@@ -16,10 +17,6 @@ function inferKind(name: string, sets: StrengthSet[]): ExerciseKind {
   return sets.some((set) => set.weightKg > 0) ? 'weighted' : 'bodyweight';
 }
 
-function countsReps(kind: ExerciseKind): boolean {
-  return kind !== 'timed' && kind !== 'distance';
-}
-
 /** Matches one file's exercise names, and collects a custom exercise for each unknown one. */
 export class ExerciseResolver {
   private readonly exercisesByName = new Map<string, Exercise>();
@@ -34,7 +31,7 @@ export class ExerciseResolver {
   buildSessionExercise(name: string, notes: string, sets: StrengthSet[]): SessionExercise {
     const exercise = this.exercisesByName.get(name) ?? this.resolveName(name, sets);
     // The kind decides which values are shown, and a lift can also be held for time.
-    const fitsKind = countsReps(exercise.kind) === sets.some((set) => set.reps !== null);
+    const fitsKind = hasReps(exercise.kind) === sets.some((set) => set.reps !== null);
     const kind = fitsKind ? exercise.kind : inferKind(name, sets);
     return { exerciseId: exercise.id, name: exercise.name, kind, notes, sets };
   }

@@ -1,7 +1,7 @@
+import { forEachInBatches } from '@/domain/collections/batches';
 import type { WeightUnit } from '@/domain/units/weight';
 import type { DistanceUnit } from '@/types/records';
 
-import { forEachInBatches } from './batches';
 import { guessWeightUnit } from './guess-weight-unit';
 import type { ParsedActivity, ParsedExercise, ParsedFile, ParsedSet } from './parsed-file';
 import {

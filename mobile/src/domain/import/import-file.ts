@@ -1,5 +1,6 @@
-import type { ProgressListener } from './batches';
-import { decodeText } from './csv/decode-text';
+import type { ProgressListener } from '@/domain/collections/batches';
+import { decodeText } from '@/domain/text/decode-text';
+
 import { collectFileFacts, type FileFacts } from './file-facts';
 import { ImportError } from './import-error';
 import { parseCsv } from './parse-csv';
@@ -42,9 +43,14 @@ export async function loadCsvFile(
     throw new ImportError('This is a spreadsheet, not a CSV file. Save it as “CSV UTF-8”.');
   }
   assertFileSize(file.sizeBytes);
-  const text = await decodeText(await file.readBytes(), (fraction) =>
-    onProgress?.(fraction * DECODING_SHARE),
-  );
+  const text = await decodeText(await file.readBytes(), {
+    isStrict: true,
+    onProgress: (fraction) => onProgress?.(fraction * DECODING_SHARE),
+  }).catch(() => {
+    throw new ImportError(
+      "This file isn't UTF-8 text. Choose the CSV as the app exported it, or save it as “CSV UTF-8”.",
+    );
+  });
   const parsed = await parseCsv(text, (fraction) =>
     onProgress?.(DECODING_SHARE + fraction * (1 - DECODING_SHARE)),
   );

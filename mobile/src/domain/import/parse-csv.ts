@@ -1,9 +1,9 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
+import { forEachInBatches, type ProgressListener } from '@/domain/collections/batches';
 import { deriveId } from '@/domain/records/ids';
 import type { ImportSource } from '@/types/records';
 
-import { forEachInBatches, type ProgressListener } from './batches';
 import { createTimeParser, resolveInstant } from './csv/dates';
 import { readRows } from './csv/read-rows';
 import { detectLayout, type Layout } from './formats/detect-layout';
@@ -62,7 +62,8 @@ async function dateGroups(
     const durationSec = endTime
       ? (resolveInstant(endTime, isUtc).getTime() - start.getTime()) / millisecondsInSecond
       : group.durationSec;
-    sessionsById.set(id, { ...group, id, start, durationSec });
+    const isLocalTime = !isUtc && startTime.utcOffsetMin === null;
+    sessionsById.set(id, { ...group, id, start, isLocalTime, durationSec });
   });
   return [...sessionsById.values()].sort(
     (first, second) => first.start.getTime() - second.start.getTime(),

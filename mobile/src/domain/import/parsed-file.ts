@@ -57,6 +57,8 @@ export interface ParsedSession extends RowGroup {
   /** A hash of the source, the written start time and the name. Also the `externalId`. */
   id: string;
   start: Date;
+  /** Whether the file gives no offset for `start`, which is then read in the phone's time zone. */
+  isLocalTime: boolean;
 }
 
 export interface ParsedFile {

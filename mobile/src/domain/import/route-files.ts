@@ -1,11 +1,11 @@
 // The Strava archive keeps each route in a file that the Filename column names.
 import { gunzipSync } from 'fflate';
 
+import { type ProgressListener, yieldToEventLoop } from '@/domain/collections/batches';
 import { GpxError, parseGpx } from '@/domain/routes/parse-gpx';
+import { decodeText } from '@/domain/text/decode-text';
 import type { Route, TrainingSession } from '@/types/records';
 
-import type { ProgressListener } from './batches';
-import { decodeText } from './csv/decode-text';
 import { assertFileSize, type SourceFile } from './import-file';
 import type { ParsedFile } from './parsed-file';
 
@@ -93,6 +93,7 @@ export async function loadRouteFiles(
     const reason = await addRoute(file);
     if (reason !== null) skippedFiles.push({ fileName: file.name, reason });
     onProgress?.((index + 1) / files.length);
+    await yieldToEventLoop();
   }
   return { routes: [...routesById.values()], skippedFiles };
 }

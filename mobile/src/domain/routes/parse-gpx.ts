@@ -1,8 +1,10 @@
 import { XMLParser } from 'fast-xml-parser';
 
+import { forEachInBatches } from '@/domain/collections/batches';
 import type { Route, TrainingSession } from '@/types/records';
 
 import { buildRoute, type TrackPoint } from './route';
+import { splitGpx } from './split-gpx';
 
 const LIST_TAGS = new Set(['trk', 'trkseg', 'trkpt', 'rte', 'rtept']);
 const CLOSING_TAG = /<\/(\w+:)?gpx\s*>/;
@@ -64,18 +66,28 @@ function parsePoint({ lat, lon, ele, time }: GpxPoint): TrackPoint {
   };
 }
 
-/** Reads GPX 1.0 or 1.1 as the route of `session`. Throws GpxError. */
-export function parseGpx(text: string, session: Pick<TrainingSession, 'id' | 'startAt'>): Route {
-  const root = parseRoot(text);
-  if (root === undefined) {
-    throw new GpxError("This isn't a complete GPX file. Export it again and choose the .gpx file.");
-  }
-  const trackPoints = (root.trk ?? [])
-    .flatMap((track) => track.trkseg ?? [])
-    .flatMap((segment) => segment.trkpt ?? []);
-  const plannedPoints = (root.rte ?? []).flatMap((route) => route.rtept ?? []);
-  const points = trackPoints.length > 0 ? trackPoints : plannedPoints;
-  const route = buildRoute(session, points.map(parsePoint));
+/** Reads GPX 1.0 or 1.1 as the route of `session`. Rejects with GpxError. */
+export async function parseGpx(
+  text: string,
+  session: Pick<TrainingSession, 'id' | 'startAt'>,
+): Promise<Route> {
+  const trackPoints: TrackPoint[] = [];
+  const plannedPoints: TrackPoint[] = [];
+  await forEachInBatches(splitGpx(text), (document) => {
+    const root = parseRoot(document);
+    if (root === undefined) {
+      throw new GpxError(
+        "This isn't a complete GPX file. Export it again and choose the .gpx file.",
+      );
+    }
+    for (const { trkpt = [] } of (root.trk ?? []).flatMap((track) => track.trkseg ?? [])) {
+      for (const point of trkpt) trackPoints.push(parsePoint(point));
+    }
+    for (const { rtept = [] } of root.rte ?? []) {
+      for (const point of rtept) plannedPoints.push(parsePoint(point));
+    }
+  });
+  const route = buildRoute(session, trackPoints.length > 0 ? trackPoints : plannedPoints);
   if (!route) throw new GpxError('This file has no route. Choose one recorded with GPS.');
   return route;
 }

@@ -11,8 +11,8 @@ import {
   getStepUnit,
   type IntervalStep,
 } from '@/domain/endurance/intervals';
-import { UNIT_LABELS } from '@/domain/endurance/pace';
 import { convertFromMetres, convertToMetres } from '@/domain/units/distance';
+import { UNIT_LABELS } from '@/domain/units/labels';
 import { LIMITS } from '@/types/limits.generated';
 import type { DistanceUnit } from '@/types/records';
 

@@ -13,10 +13,10 @@ import {
   formatPaceChange,
   getPaceConvention,
   getSpeedMps,
-  UNIT_LABELS,
 } from '@/domain/endurance/pace';
 import { formatChange, formatNumber } from '@/domain/text/numbers';
 import { convertFromMetres, formatDistance, getDefaultDistanceUnit } from '@/domain/units/distance';
+import { UNIT_LABELS } from '@/domain/units/labels';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions, selectToday, selectUnitSystem } from '@/store/selectors';
 import { spacing } from '@/theme';

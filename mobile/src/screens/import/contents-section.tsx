@@ -9,10 +9,10 @@ import { ModalSheet } from '@/components/sheet/modal-sheet';
 import type { ImportAnswers } from '@/domain/import/answers';
 import { countSkippedRows, groupSkippedRows } from '@/domain/import/skipped-rows';
 import { formatCount, formatNumber } from '@/domain/text/numbers';
+import { UNIT_LABELS } from '@/domain/units/labels';
 import type { ImportPreview } from '@/store/import';
 
 import { SkippedList } from './skipped-list';
-import { UNIT_LABELS } from './unit-labels';
 import type { ImportDraft } from './use-import-flow';
 
 const MAX_LISTED_EXERCISE_COUNT = 10;
@@ -31,6 +31,11 @@ function describeSkipped(rowCount: number, fileCount: number): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** "America/New York". */
+function getTimeZoneName(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone.replaceAll('_', ' ');
 }
 
 /** What the file states, and what importing it does to the log. */
@@ -59,6 +64,15 @@ export function ContentsSection({
             detail={capitalize(statedUnits.map((unit) => UNIT_LABELS[unit]).join(', '))}
           />
         ) : null}
+        <Row
+          title="Time zone"
+          subtitle={
+            file.sessions.some(({ isLocalTime }) => isLocalTime)
+              ? "The file states none, so times are read in this phone's"
+              : "Times are converted to this phone's"
+          }
+          detail={getTimeZoneName()}
+        />
         {plan.alreadyPresent.length > 0 ? (
           <Row title="Already in your log" value={formatNumber(plan.alreadyPresent.length)} />
         ) : null}

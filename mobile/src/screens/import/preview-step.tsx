@@ -14,6 +14,7 @@ import { IMPORT_SOURCE_LABELS } from '@/domain/profile/import-sources';
 import { formatSessionAmount, getSessionTitle } from '@/domain/sessions/labels';
 import { formatCount, formatNumber } from '@/domain/text/numbers';
 import { convertFromMetres, getDefaultDistanceUnit } from '@/domain/units/distance';
+import { UNIT_LABELS } from '@/domain/units/labels';
 import { useAppSelector } from '@/store/hooks';
 import type { ImportPreview } from '@/store/import';
 import { selectToday, selectUnitSystem } from '@/store/selectors';
@@ -23,7 +24,6 @@ import { ActivityTypesSection } from './activity-types-section';
 import { ContentsSection, type PreviewProps } from './contents-section';
 import { QuestionsSection } from './questions-section';
 import { TimelinePanel } from './timeline-panel';
-import { UNIT_LABELS } from './unit-labels';
 
 const SAMPLE_SESSION_COUNT = 3;
 

@@ -7,11 +7,11 @@ import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import type { FileFacts } from '@/domain/import/file-facts';
 import { formatCount } from '@/domain/text/numbers';
+import { UNIT_LABELS } from '@/domain/units/labels';
 import { LIMITS } from '@/types/limits.generated';
 import type { ImportSource } from '@/types/records';
 
 import { type AnswerProps, Question } from './question';
-import { UNIT_LABELS } from './unit-labels';
 
 const MAX_TAG_QUESTION_COUNT = 5;
 const DURATION_STEP_MIN = 5;

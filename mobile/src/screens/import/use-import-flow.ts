@@ -2,8 +2,8 @@ import { partition } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useShowToast } from '@/components/feedback/toast-context';
+import type { ProgressListener } from '@/domain/collections/batches';
 import { type ImportAnswers, suggestAnswers } from '@/domain/import/answers';
-import type { ProgressListener } from '@/domain/import/batches';
 import { ImportError } from '@/domain/import/import-error';
 import { loadCsvFile, type LoadedFile } from '@/domain/import/import-file';
 import { isActivityFile, type LoadedRoutes, type SkippedFile } from '@/domain/import/route-files';

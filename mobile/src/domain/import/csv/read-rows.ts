@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { type ProgressListener, yieldToEventLoop } from '../batches';
+import { type ProgressListener, yieldToEventLoop } from '@/domain/collections/batches';
+
 import { ImportError } from '../import-error';
 
 const CHARACTERS_PER_CHUNK = 128 * 1024;

@@ -1,5 +1,6 @@
-import type { WeightUnit } from '@/domain/units/weight';
 import type { DistanceUnit } from '@/types/records';
+
+import type { WeightUnit } from './weight';
 
 export const UNIT_LABELS: Record<WeightUnit | DistanceUnit, string> = {
   kg: 'Kilograms',
