@@ -128,7 +128,7 @@ test('editing and deleting a session correct the skill, partner and summary figu
   await phone.tap(/^Armbar$/);
   await expectLabels(phone, ['Drilled: 2', 'Landed: 3']);
   await tapAll(phone, ['Back', /^Marcus/]);
-  await expectLabels(phone, ['Rounds: 3', 'Landed: 3', 'Caught by: 1', 'Armbar: 3', 'Triangle: 1']);
+  await expectLabels(phone, ['Rounds: 3', 'Landed: 3', 'Caught: 1', 'Armbar: 3', 'Triangle: 1']);
 
   await tapAll(phone, ['Back', 'More actions', 'Delete']);
   await expectLabels(phone, ['Armbar: 1', 'Triangle: 1']);
@@ -136,7 +136,7 @@ test('editing and deleting a session correct the skill, partner and summary figu
   await expectLabels(phone, ['Drilled: 1', 'Landed: 1']);
   await phone.expectText('drilled 4 days ago');
   await tapAll(phone, ['Back', /^Marcus/]);
-  await expectLabels(phone, ['Rounds: 1', 'Landed: 1', 'Caught by: 1']);
+  await expectLabels(phone, ['Rounds: 1', 'Landed: 1', 'Caught: 1']);
 });
 
 test('a merge combines two partners, can be undone, and reaches a second phone', async ({

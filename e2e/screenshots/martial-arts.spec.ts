@@ -121,3 +121,30 @@ test('other rank systems and long content', async ({ openPhone }) => {
   await phone.open(`/competitions/${competition.id}`);
   await captureScreen(phone, 'competition-long');
 });
+
+test('a boxer, offline', async ({ openPhone }) => {
+  test.slow();
+  const account = await createAccount({ profile: { disciplines: ['boxing'] } });
+  const phone = await openPhone(account);
+  await phone.setOffline(true);
+  await captureScreen(phone, 'boxing-banner-offline');
+  await phone.tap(/^Boxing$/i);
+  await phone.tap('Add a competition');
+  await phone.fill('Name', 'Town Hall Show');
+  await phone.tap('Save');
+  await phone.tap('Add division');
+  await captureScreen(phone, 'boxing-division-offline');
+  await phone.tap('Welterweight');
+  await phone.tap('Save');
+  await phone.tap('Add bout');
+  await phone.fill('Opponent', 'L. Byrne');
+  await phone.tap('TKO');
+  await captureScreen(phone, 'boxing-bout-offline');
+  await phone.fill('Round', '3');
+  await phone.tap('Save');
+  await phone.expectText('R3');
+  await captureScreen(phone, 'boxing-competition-offline');
+  await phone.tap('Back');
+  await phone.expectText('Stoppages');
+  await captureScreen(phone, 'boxing-profile-offline');
+});

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/domain/dates/local-date';
 import { createId } from '@/domain/records/ids';
 import type { Competition, Schemas } from '@/types/records';
 
@@ -97,4 +98,12 @@ export function listMatches(competition: Competition): CompetitionMatch[] {
 /** False for a bye or a walkover, where nobody competed. */
 export function isContested(outcome: MatchOutcome): boolean {
   return outcome !== 'bye' && outcome !== 'walkover';
+}
+
+/** A competition on `today` is upcoming until it has a match, a placement or a result. */
+export function isUpcoming({ date, entries }: Competition, today: LocalDate): boolean {
+  if (date !== today) return date > today;
+  return entries.every(
+    ({ matches, placement, result }) => matches.length === 0 && placement === null && result === '',
+  );
 }

@@ -1,12 +1,13 @@
 import { buildTechniqueIndex } from '@/domain/techniques/technique-index';
 
-import { NOW } from '../../../testing/builders';
+import { NOW, TODAY } from '../../../testing/builders';
 import { buildBelt, buildTournament } from '../../../testing/martial-arts-builders';
 import { computeBreakdown } from './breakdown';
 import {
   buildCompetition,
   buildEntry,
   buildMatch,
+  isUpcoming,
   listMatches,
   upsertEntry,
   upsertMatch,
@@ -153,4 +154,13 @@ describe('competition session', () => {
       activityName: 'Judo',
     });
   });
+});
+
+test.each([
+  ['without a result', true, [], {}],
+  ['with a match', false, [{}], {}],
+  ['with a placement', false, [], { placement: 1 }],
+  ['with a one-line result', false, [], { result: 'Won on points' }],
+])('isUpcoming for a competition today %s is %s', (_name, expected, matches, entryFields) => {
+  expect(isUpcoming(buildTournament(TODAY, matches, entryFields), TODAY)).toBe(expected);
 });

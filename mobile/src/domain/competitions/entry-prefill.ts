@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 
 import type { LocalDate } from '@/domain/dates/local-date';
 import { findRankHeld } from '@/domain/ranks/promotions';
-import { listRanks, listRankSystems } from '@/domain/ranks/ranks';
+import { getDefaultRankSystem, listRanks } from '@/domain/ranks/ranks';
 import type { Belt, Competition } from '@/types/records';
 
 import { buildEntry, type CompetitionEntry } from './competition';
@@ -15,11 +15,18 @@ export function listDivisionRanks(
 ): string[] {
   const rankSystem =
     promotions.findLast(({ awardedAt }) => awardedAt <= date)?.rankSystem ??
-    listRankSystems(art).at(0)?.key;
-  const belts = listRanks(rankSystem ?? null).filter(({ shape }) => shape === 'belt');
+    getDefaultRankSystem(art);
+  const belts = listRanks(rankSystem).filter(({ shape }) => shape === 'belt');
   // The belts above black compete as black belts.
   const blackIndex = belts.findIndex(({ key }) => key === 'black');
   return (blackIndex < 0 ? belts : belts.slice(0, blackIndex + 1)).map(({ name }) => name);
+}
+
+/** What divisions are split by in an art without belts. */
+export function listLevels(art: string): string[] {
+  return art === 'wrestling'
+    ? ['Novice', 'School', 'College', 'Open']
+    : ['Novice', 'Amateur', 'Elite', 'Pro'];
 }
 
 /** The rank held on the day, with the rest of the latest division under the same ruleset. */

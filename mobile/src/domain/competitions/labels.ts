@@ -23,6 +23,14 @@ export function getMatchNoun(art: string): 'fight' | 'bout' | 'match' {
   return art === 'boxing' ? 'bout' : 'match';
 }
 
+/** What the art calls a win that ends early. */
+export function getFinishNouns(art: string): [singular: string, plural: string] {
+  if (art === 'bjj') return ['submission', 'submissions'];
+  return art === 'boxing' || art === 'muay_thai'
+    ? ['stoppage', 'stoppages']
+    : ['finish', 'finishes'];
+}
+
 export function joinLabels(labels: (string | null | undefined | false)[]): string {
   return labels.filter(Boolean).join(', ');
 }

@@ -1,15 +1,12 @@
-import { memoize, round, uniq } from 'es-toolkit';
+import { round, uniq } from 'es-toolkit';
 
-import { normalizeText } from '@/domain/text/search';
 import type { Competition } from '@/types/records';
 
 import type { CompetitionEntry, MatchOutcome } from './competition';
 import { FINISH_METHODS, OPEN_RULESET, type Ruleset, RULESETS_BY_ART } from './ruleset-catalog';
 import type { WeightClass, WeightTable } from './weight-class-catalog';
 
-const NORMALIZED_FINISH_METHODS = new Set(FINISH_METHODS.map(normalizeText));
-// Statistics check the same few methods for every match.
-const normalizeMethod = memoize(normalizeText);
+const LOWERCASE_FINISH_METHODS = new Set(FINISH_METHODS.map((method) => method.toLowerCase()));
 
 export function listRulesets(art: string): Ruleset[] {
   return RULESETS_BY_ART.get(art) ?? [OPEN_RULESET];
@@ -34,7 +31,7 @@ export function listMethods(ruleset: Ruleset, outcome: MatchOutcome): string[] {
 }
 
 export function isFinishMethod(method: string | null): boolean {
-  return method !== null && NORMALIZED_FINISH_METHODS.has(normalizeMethod(method));
+  return method !== null && LOWERCASE_FINISH_METHODS.has(method.toLowerCase());
 }
 
 /** True for a finish, and for a custom method, which may be one. */

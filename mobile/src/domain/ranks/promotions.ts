@@ -6,11 +6,10 @@ import type { Belt } from '@/types/records';
 
 import type { Rank } from './rank-catalog';
 import {
-  CUSTOM_RANK_SYSTEM,
   DEFAULT_CUSTOM_COLOR,
   formatStripeCount,
+  getDefaultRankSystem,
   listRanks,
-  listRankSystems,
   resolveRank,
 } from './ranks';
 
@@ -54,7 +53,7 @@ export function proposePromotion(
   if (current && kind === 'stripe') {
     return { ...current, ...fields, stripeCount: current.stripeCount + 1 };
   }
-  const rankSystem = current?.rankSystem ?? listRankSystems(art).at(0)?.key ?? CUSTOM_RANK_SYSTEM;
+  const rankSystem = current?.rankSystem ?? getDefaultRankSystem(art);
   const ranks = listRanks(rankSystem);
   const nextRank = ranks.at(current ? getRankIndex(current) + 1 : 0) ?? ranks.at(-1);
   return {

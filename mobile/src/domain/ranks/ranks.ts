@@ -19,6 +19,10 @@ export function listRankSystems(art: string): RankSystem[] {
   return RANK_SYSTEMS.filter((system) => system.art === art);
 }
 
+export function getDefaultRankSystem(art: string): string {
+  return listRankSystems(art).at(0)?.key ?? CUSTOM_RANK_SYSTEM;
+}
+
 export function listRanks(rankSystem: string | null): Rank[] {
   return RANK_SYSTEMS.find(({ key }) => key === rankSystem)?.ranks ?? [];
 }

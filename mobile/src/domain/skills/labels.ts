@@ -1,5 +1,5 @@
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
-import { getSideLabel, NOTE_SIDES } from '@/domain/sparring/notes';
+import { getSideCountLabel, NOTE_SIDES } from '@/domain/sparring/notes';
 import { formatCount } from '@/domain/text/numbers';
 
 import { isLapsed } from './skill-list';
@@ -32,13 +32,13 @@ export function describeUsage(art: string, stats: TechniqueStats): string {
       : `Drilled ${formatCount(stats.drilledCount, 'time')}`;
   return landedCount === 0
     ? drilled
-    : `${drilled}, ${getSideLabel(art, 'landed').toLowerCase()} ${landedCount}`;
+    : `${drilled}, ${getSideCountLabel(art, 'landed').toLowerCase()} ${landedCount}`;
 }
 
 /** "Drilled · Landed ×2". */
 export function describeEvent(art: string, event: TechniqueEvent): string {
   const tallies = NOTE_SIDES.filter((side) => event[side] > 0).map(
-    (side) => `${getSideLabel(art, side)} ×${event[side]}`,
+    (side) => `${getSideCountLabel(art, side)} ×${event[side]}`,
   );
   return (event.isDrilled ? ['Drilled', ...tallies] : tallies).join(' · ');
 }

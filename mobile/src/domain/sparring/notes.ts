@@ -87,6 +87,12 @@ export function getSideLabel(art: string, side: NoteSide): string {
   return side === 'landed' ? landedLabel : concededLabel;
 }
 
+/** "Landed" or "Caught", for a count without a technique. */
+export function getSideCountLabel(art: string, side: NoteSide): string {
+  const { landedLabel, concededCountLabel } = getArtCatalog(art);
+  return side === 'landed' ? landedLabel : concededCountLabel;
+}
+
 /** "2 – 1", and null when nothing was landed or conceded. */
 export function formatNoteScore({ landed, conceded }: SparringNote): string | null {
   return landed.length + conceded.length === 0 ? null : `${landed.length} – ${conceded.length}`;

@@ -20,11 +20,14 @@ function findMode(values: number[]): number | undefined {
   return maxBy(values, (value) => counts[value]);
 }
 
-/** Unequal rounds give their most frequent length and rest. */
-export function getRoundPlan(rounds: readonly Round[]): RoundPlan {
+/** Unequal rounds give their most frequent length and rest. No rounds give `defaultWorkSec`. */
+export function getRoundPlan(
+  rounds: readonly Round[],
+  defaultWorkSec = DEFAULT_WORK_SEC,
+): RoundPlan {
   return {
     roundCount: rounds.length,
-    workSec: findMode(rounds.map((round) => round.workSec)) ?? DEFAULT_WORK_SEC,
+    workSec: findMode(rounds.map((round) => round.workSec)) ?? defaultWorkSec,
     restSec: findMode(rounds.map((round) => round.restSec)) ?? DEFAULT_REST_SEC,
   };
 }

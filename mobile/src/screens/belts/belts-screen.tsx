@@ -24,13 +24,18 @@ import { PromotionTimeline } from './promotion-timeline';
 
 function RankPeriodRow({ period }: { period: RankPeriod }): ReactElement {
   const { rank, firstBelt, latestBelt, endDate, training } = period;
+  const elapsed = formatElapsed(firstBelt.awardedAt, endDate);
+  // A rank from before the log has no sessions, and a zero would misreport it.
+  const hasSessions = training.sessionCount > 0;
   return (
     <Row
       leading={<BeltGraphic rank={rank} stripeCount={latestBelt.stripeCount} size="small" />}
       title={rank.name}
-      subtitle={`${formatElapsed(firstBelt.awardedAt, endDate)}\n${formatCount(training.sessionCount, 'session')}`}
+      subtitle={
+        hasSessions ? `${elapsed}\n${formatCount(training.sessionCount, 'session')}` : elapsed
+      }
       subtitleLineCount={0}
-      value={`${formatHours(training)} h`}
+      value={hasSessions ? `${formatHours(training)} h` : undefined}
     />
   );
 }

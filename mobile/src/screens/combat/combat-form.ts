@@ -50,7 +50,7 @@ export function getCombatFormValues(
   return {
     sessionType: session.sessionType,
     attire: session.attire,
-    roundPlan: getRoundPlan(session.rounds),
+    roundPlan: getRoundPlan(session.rounds, getArtCatalog(session.discipline).roundSec),
     techniques: session.techniques,
     sparringNotes: session.sparringNotes.map((note) => buildSparringNote(note)),
     typedPartnerName: '',

@@ -51,6 +51,13 @@ test('a session changed to a striking art has no attire', async () => {
   });
 });
 
+test('a change of discipline sets the length of the first round', async () => {
+  const { store } = await renderProposal({ discipline: 'bjj' });
+  fireEvent.press(screen.getByRole('radio', { name: 'Muay Thai' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Increase rounds' }));
+  expect((await saveSession(store)).session[0].rounds).toMatchObject([{ workSec: 180 }]);
+});
+
 test("a skill's page shows its figures from the log", async () => {
   const sparringNotes = [buildSparringNote({ landed: ['RNC', 'Rear naked choke'] })];
   const changes = [buildUpsert('session', buildTestSession(TODAY, { sparringNotes }))];

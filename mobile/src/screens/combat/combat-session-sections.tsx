@@ -7,6 +7,8 @@ import { ChipList } from '@/components/controls/chip-list';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { resolveNames } from '@/domain/techniques/technique-index';
+import { CompetitionRow } from '@/screens/competitions/competition-row';
+import { useRecord } from '@/screens/shared/use-record';
 import { getSkillHref } from '@/screens/skills/skill-links';
 import { useTechniqueIndex } from '@/screens/skills/use-technique-index';
 import { NoteRow } from '@/screens/sparring/note-row';
@@ -21,8 +23,16 @@ export function CombatSessionSections({ session }: { session: TrainingSession })
   const { discipline, rounds, sparringNotes } = session;
   const techniques = uniq(resolveNames(useTechniqueIndex(discipline), session.techniques));
   const partnerIndex = useAppSelector(selectPartnerIndex);
+  const competition = useRecord('competition', session.competitionId);
   return (
     <>
+      {competition ? (
+        <Section title="Competition">
+          <Card>
+            <CompetitionRow competition={competition} />
+          </Card>
+        </Section>
+      ) : null}
       {techniques.length > 0 ? (
         <Section title="Techniques">
           <ChipList>

@@ -16,8 +16,8 @@ import { buildCompetition, buildEntry } from '@/domain/competitions/competition'
 import { listRulesets, resolveRuleset } from '@/domain/competitions/rulesets';
 import { getArtLabel } from '@/domain/ranks/arts';
 import { buildUpsert } from '@/domain/records/changes';
-import { FormSheet } from '@/screens/martial-arts/form-sheet';
 import { useArt } from '@/screens/martial-arts/use-art';
+import { FormSheet } from '@/screens/shared/form-sheet';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';

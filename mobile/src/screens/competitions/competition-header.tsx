@@ -7,8 +7,13 @@ import { AchievementCard } from '@/components/layout/achievement-card';
 import { DisplayText } from '@/components/text/display-text';
 import { PageTitle } from '@/components/text/page-title';
 import { Text } from '@/components/text/text';
-import { listMatches } from '@/domain/competitions/competition';
-import { formatCountdown, formatRecord, joinLabels } from '@/domain/competitions/labels';
+import { isUpcoming, listMatches } from '@/domain/competitions/competition';
+import {
+  formatCountdown,
+  formatRecord,
+  getFinishNouns,
+  joinLabels,
+} from '@/domain/competitions/labels';
 import {
   computeMatchStats,
   findBestPlacement,
@@ -35,7 +40,8 @@ export function CompetitionHeader({ competition }: { competition: Competition })
   const details = joinLabels([getArtLabel(art), ruleset, location]);
 
   if (placement && medal) {
-    const finishes = stats.finishCount > 0 && formatCount(stats.finishCount, 'finish', 'finishes');
+    const finishes =
+      stats.finishCount > 0 && formatCount(stats.finishCount, ...getFinishNouns(art));
     return (
       <>
         <AchievementCard
@@ -58,7 +64,7 @@ export function CompetitionHeader({ competition }: { competition: Competition })
         subtitle={`${dateLabel}\n${details}`}
         trailing={hasRecord(stats) && <DisplayText size="large">{formatRecord(stats)}</DisplayText>}
       />
-      {date >= today && !hasRecord(stats) ? (
+      {isUpcoming(competition, today) ? (
         <ChartPanel title="Countdown">
           <DisplayText size="large" color="amber">
             {formatCountdown(date, today)}

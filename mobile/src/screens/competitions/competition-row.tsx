@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { IconBadge } from '@/components/icons/icon-badge';
 import { Row } from '@/components/layout/row';
-import { listMatches } from '@/domain/competitions/competition';
+import { isUpcoming, listMatches } from '@/domain/competitions/competition';
 import { formatCountdown, formatRecord, joinLabels } from '@/domain/competitions/labels';
 import {
   computeMatchStats,
@@ -26,9 +26,8 @@ export function CompetitionRow({ competition }: { competition: Competition }): R
   const stats = computeMatchStats(listMatches(competition));
   const medal = getMedal(findBestPlacement(entries));
   const result = joinLabels(entries.map((entry) => entry.result));
-  const isUpcoming = date >= today;
-  const countdown = isUpcoming ? formatCountdown(date, today) : undefined;
-  const icon = isUpcoming ? (
+  const countdown = isUpcoming(competition, today) ? formatCountdown(date, today) : undefined;
+  const icon = countdown ? (
     <IconBadge icon={CalendarClock} color="amber" />
   ) : (
     <IconBadge icon={Trophy} color="muted" />

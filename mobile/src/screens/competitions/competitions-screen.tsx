@@ -12,6 +12,7 @@ import { Row } from '@/components/layout/row';
 import { Section, SectionHeader } from '@/components/layout/section';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
+import { isUpcoming } from '@/domain/competitions/competition';
 import { hasRecord } from '@/domain/competitions/match-stats';
 import { getArtLabel } from '@/domain/ranks/arts';
 import { ArtChips } from '@/screens/martial-arts/art-chips';
@@ -29,7 +30,7 @@ export function CompetitionsScreen(): ReactElement {
   const today = useAppSelector(selectToday);
   const competitions = useAppSelector((state) => selectArtCompetitions(state, art));
   const stats = useAppSelector((state) => selectArtMatchStats(state, art));
-  const [upcoming, past] = partition(competitions, ({ date }) => date >= today);
+  const [upcoming, past] = partition(competitions, (competition) => isUpcoming(competition, today));
   past.reverse();
 
   const header = (

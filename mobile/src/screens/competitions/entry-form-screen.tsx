@@ -6,11 +6,11 @@ import { PresetField } from '@/components/form/preset-field';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { closeSheet } from '@/components/sheet/sheet';
 import { type CompetitionEntry, removeEntry, upsertEntry } from '@/domain/competitions/competition';
-import { listDivisionRanks, proposeEntry } from '@/domain/competitions/entry-prefill';
+import { listDivisionRanks, listLevels, proposeEntry } from '@/domain/competitions/entry-prefill';
 import { inferWeightGroup, resolveRuleset } from '@/domain/competitions/rulesets';
 import { buildUpsert } from '@/domain/records/changes';
 import { getWeightUnit } from '@/domain/units/weight';
-import { FormSheet } from '@/screens/martial-arts/form-sheet';
+import { FormSheet } from '@/screens/shared/form-sheet';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
@@ -84,7 +84,7 @@ function EntryForm({ competition, storedEntry }: EntryFormProps): ReactElement {
       <PresetField
         name="rank"
         label={rankNames.length > 0 ? 'Rank' : 'Level'}
-        presets={rankNames.length > 0 ? rankNames : ['Novice', 'Amateur', 'Elite', 'Pro']}
+        presets={rankNames.length > 0 ? rankNames : listLevels(art)}
         {...LIMITS.CompetitionEntry.rank}
       />
       <FormTextField name="division" label="Division name" {...LIMITS.CompetitionEntry.division} />

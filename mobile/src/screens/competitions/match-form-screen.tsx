@@ -22,10 +22,11 @@ import { formatDivision, getMatchNoun, OUTCOME_LABELS } from '@/domain/competiti
 import { BRACKET_STAGES, CARD_STAGES } from '@/domain/competitions/ruleset-catalog';
 import { listMethods, resolveRuleset } from '@/domain/competitions/rulesets';
 import { buildUpsert } from '@/domain/records/changes';
-import { FormSheet } from '@/screens/martial-arts/form-sheet';
+import { FormSheet } from '@/screens/shared/form-sheet';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
+import { VideoLinkField } from '@/screens/shared/video-link-field';
 import { LIMITS } from '@/types/limits.generated';
 import type { Competition } from '@/types/records';
 
@@ -72,6 +73,10 @@ function MatchForm({ competition, storedMatch }: MatchFormProps): ReactElement {
     label: formatDivision(entry) || `Division ${index + 1}`,
   }));
 
+  const outcomeOptions = buildOptions(OUTCOME_LABELS).filter(
+    ({ value }) => value !== 'bye' || ruleset.hasBracket || value === outcome,
+  );
+
   function selectOutcome(nextOutcome: MatchOutcome): void {
     const hasSameMethods = listMethods(ruleset, nextOutcome) === listMethods(ruleset, outcome);
     if (!hasSameMethods) form.setValue('method', '');
@@ -101,7 +106,7 @@ function MatchForm({ competition, storedMatch }: MatchFormProps): ReactElement {
       <Section title="Outcome">
         <ChipSelect
           label="Outcome"
-          options={buildOptions(OUTCOME_LABELS)}
+          options={outcomeOptions}
           value={outcome}
           onChange={selectOutcome}
         />
@@ -114,14 +119,7 @@ function MatchForm({ competition, storedMatch }: MatchFormProps): ReactElement {
         {...LIMITS.CompetitionMatch.stage}
       />
       <FormTextField name="notes" label="Notes" multiline {...LIMITS.CompetitionMatch.notes} />
-      <FormTextField
-        name="videoUrl"
-        label="Video link"
-        placeholder="https://"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <VideoLinkField />
     </FormSheet>
   );
 }

@@ -11,7 +11,7 @@ import { Section, SectionHeader } from '@/components/layout/section';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
 import type { ResultGroup } from '@/domain/competitions/breakdown';
-import { formatRecord, getMatchNoun } from '@/domain/competitions/labels';
+import { formatRecord, getFinishNouns, getMatchNoun } from '@/domain/competitions/labels';
 import { getArtLabel } from '@/domain/ranks/arts';
 import { formatCount } from '@/domain/text/numbers';
 import { useArt } from '@/screens/martial-arts/use-art';
@@ -81,7 +81,7 @@ export function RecordScreen(): ReactElement {
       title={group.label}
       detail={
         group.stats.finishCount > 0
-          ? formatCount(group.stats.finishCount, 'finish', 'finishes')
+          ? formatCount(group.stats.finishCount, ...getFinishNouns(art))
           : undefined
       }
       value={formatRecord(group.stats)}
@@ -127,7 +127,9 @@ export function RecordScreen(): ReactElement {
           </CardSegment>
         )}
       />
-      {openGroup ? <ResultsSheet group={openGroup} onDismiss={() => setOpenGroup(null)} /> : null}
+      {openGroup ? (
+        <ResultsSheet art={art} group={openGroup} onDismiss={() => setOpenGroup(null)} />
+      ) : null}
     </Sheet>
   );
 }

@@ -9,17 +9,20 @@ import { SheetList } from '@/components/sheet/sheet-list';
 import type { ResultGroup } from '@/domain/competitions/breakdown';
 import { formatRecord, joinLabels, OUTCOME_LABELS } from '@/domain/competitions/labels';
 import { formatDate } from '@/domain/dates/format';
+import { useTechniqueIndex } from '@/screens/skills/use-technique-index';
 
 import { OutcomeBadge } from './badges';
 
 interface ResultsSheetProps {
+  art: string;
   group: ResultGroup;
   onDismiss: () => void;
 }
 
 /** The matches behind one line of the record: a year, a rank or an opponent. */
-export function ResultsSheet({ group, onDismiss }: ResultsSheetProps): ReactElement {
+export function ResultsSheet({ art, group, onDismiss }: ResultsSheetProps): ReactElement {
   const { label, stats, results } = group;
+  const { resolveTechnique } = useTechniqueIndex(art);
   return (
     <ModalSheet title={label} layout="fill" onDismiss={onDismiss}>
       <SectionHeader title="Record" detail={formatRecord(stats)} detailColor="displayText" />
@@ -33,7 +36,7 @@ export function ResultsSheet({ group, onDismiss }: ResultsSheetProps): ReactElem
               title={
                 joinLabels([
                   match.opponent !== label && match.opponent,
-                  match.technique ?? match.method,
+                  match.technique ? resolveTechnique(match.technique).name : match.method,
                 ]) || OUTCOME_LABELS[match.outcome]
               }
               subtitle={`${competition.name}, ${formatDate(competition.date)}`}

@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { Row } from '@/components/layout/row';
 import { StatGroup } from '@/components/layout/stat-group';
 import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
-import { formatRecord, joinLabels } from '@/domain/competitions/labels';
+import { formatRecord, getFinishNouns, joinLabels } from '@/domain/competitions/labels';
 import { hasRecord } from '@/domain/competitions/match-stats';
 import { formatElapsed } from '@/domain/dates/elapsed';
 import { getArtLabel, getHoursLabel, getRankNoun } from '@/domain/ranks/arts';
@@ -46,7 +47,7 @@ function UnrankedSummary({ art }: { art: string }): ReactElement {
             stats={[
               { label: getHoursLabel(art), value: formatHours(training) },
               { label: 'Sessions', value: formatNumber(training.sessionCount) },
-              { label: 'Finishes', value: formatNumber(stats.finishCount) },
+              { label: capitalize(getFinishNouns(art)[1]), value: formatNumber(stats.finishCount) },
             ]}
           />
         </ChartPanel>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { isUpcoming } from '@/domain/competitions/competition';
 import { hasRecord } from '@/domain/competitions/match-stats';
 import { CompetitionRow } from '@/screens/competitions/competition-row';
 import { useAppSelector } from '@/store/hooks';
@@ -20,8 +21,8 @@ export function CompetitionsSection({ art }: { art: string }): ReactElement {
   const competitions = useAppSelector((state) => selectArtCompetitions(state, art));
   const stats = useAppSelector((state) => selectArtMatchStats(state, art));
   const featured = compact([
-    competitions.find(({ date }) => date >= today),
-    competitions.findLast(({ date }) => date < today),
+    competitions.find((competition) => isUpcoming(competition, today)),
+    competitions.findLast((competition) => !isUpcoming(competition, today)),
   ]);
   const record = `${stats.win}W ${stats.loss}L${stats.draw > 0 ? ` ${stats.draw}D` : ''}`;
   const detail = hasRecord(stats) ? record : `All ${competitions.length}`;

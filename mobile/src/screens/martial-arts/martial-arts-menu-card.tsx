@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +36,7 @@ export function MartialArtsMenuCard(): ReactElement {
         icon={hasBelts ? undefined : DISCIPLINE_ICONS[isCombatDiscipline(art) ? art : 'bjj']}
         iconColor="accent"
         title="Martial arts"
-        subtitle={`${hasBelts ? 'Belts' : 'Record'}, skills, competitions, sparring`}
+        subtitle={`${hasBelts ? `${capitalize(getRankNoun(art))}s` : 'Record'}, skills, competitions, sparring`}
         hasChevron
       />
     </Touchable>

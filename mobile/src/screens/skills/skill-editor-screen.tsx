@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/controls/button';
 import { buildRequiredTextSchema, buildTextSchema } from '@/components/form/field-schemas';
 import { FormChipSelect, FormTextField } from '@/components/form/form-fields';
 import { buildLinkSchema } from '@/components/form/link-schema';
 import { Section } from '@/components/layout/section';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
-import { closeSheet, Sheet } from '@/components/sheet/sheet';
+import { closeSheet } from '@/components/sheet/sheet';
 import { buildUpsert } from '@/domain/records/changes';
 import { findNameConflict, renameSkill } from '@/domain/skills/skills';
 import { listCategories } from '@/domain/techniques/catalog';
+import { FormSheet } from '@/screens/shared/form-sheet';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
+import { VideoLinkField } from '@/screens/shared/video-link-field';
 import { LIMITS } from '@/types/limits.generated';
 
 import { type RouteSkill, useRouteSkill } from './use-route-skill';
@@ -49,36 +49,23 @@ function SkillEditor({ index, technique, skill }: RouteSkill): ReactElement {
     label,
   }));
   return (
-    <FormProvider {...form}>
-      <Sheet
-        title={technique.name}
-        dismissIcon="close"
-        footer={<Button label="Save" onPress={submit} />}
-      >
-        {technique.isCustom ? (
-          <>
-            <FormTextField name="name" label="Name" maxLength={LIMITS.Skill.name.maxLength} />
-            <Section title="Category">
-              <FormChipSelect name="category" label="Category" options={categoryOptions} />
-            </Section>
-          </>
-        ) : null}
-        <FormTextField
-          name="videoUrl"
-          label="Video link"
-          placeholder="https://"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <FormTextField
-          name="notes"
-          label="Notes"
-          multiline
-          placeholder="Grips, steps and common mistakes"
-        />
-      </Sheet>
-    </FormProvider>
+    <FormSheet title={technique.name} form={form} submit={submit}>
+      {technique.isCustom ? (
+        <>
+          <FormTextField name="name" label="Name" maxLength={LIMITS.Skill.name.maxLength} />
+          <Section title="Category">
+            <FormChipSelect name="category" label="Category" options={categoryOptions} />
+          </Section>
+        </>
+      ) : null}
+      <VideoLinkField />
+      <FormTextField
+        name="notes"
+        label="Notes"
+        multiline
+        placeholder="Grips, steps and common mistakes"
+      />
+    </FormSheet>
   );
 }
 

@@ -4,7 +4,7 @@ import { Divider, PaddedCard } from '@/components/layout/card';
 import { type Stat, StatGroup } from '@/components/layout/stat-group';
 import { Text } from '@/components/text/text';
 import type { TechniqueStats } from '@/domain/skills/technique-stats';
-import { getSideLabel, NOTE_SIDES } from '@/domain/sparring/notes';
+import { getSideCountLabel, NOTE_SIDES } from '@/domain/sparring/notes';
 import { formatNumber } from '@/domain/text/numbers';
 
 const SETTING_LABELS = { sparring: 'Sparring', competition: 'Competition' };
@@ -20,7 +20,7 @@ export function SkillStatsCard({
   const totals = NOTE_SIDES.map((side): Stat => {
     const count = stats.sparring[side] + stats.competition[side];
     const color = side === 'landed' && count > 0 ? 'green' : 'text';
-    return { label: getSideLabel(art, side), value: formatNumber(count), color };
+    return { label: getSideCountLabel(art, side), value: formatNumber(count), color };
   });
   const breakdown = SETTINGS.map(
     (setting) => `${SETTING_LABELS[setting]} ${stats[setting].landed} – ${stats[setting].conceded}`,

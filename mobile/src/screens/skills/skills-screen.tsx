@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/layout/section';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
 import { Text } from '@/components/text/text';
-import { getArtLabel, isCombatDiscipline } from '@/domain/ranks/arts';
+import { getArtLabel } from '@/domain/ranks/arts';
 import { buildUpsert } from '@/domain/records/changes';
 import {
   computeCategoryLevels,
@@ -24,9 +24,10 @@ import {
   type SkillItem,
 } from '@/domain/skills/skill-list';
 import { getOrBuildSkill, MAX_SKILL_LEVEL } from '@/domain/skills/skills';
+import { useArt } from '@/screens/martial-arts/use-art';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
-import { selectProfile, selectToday } from '@/store/selectors';
+import { selectToday } from '@/store/selectors';
 import { selectSkillItems } from '@/store/techniques';
 import { spacing } from '@/theme';
 
@@ -97,9 +98,7 @@ function SkillList({ art, items }: { art: string; items: SkillItem[] }): ReactEl
 }
 
 export function SkillsScreen(): ReactElement {
-  const params = useLocalSearchParams<{ art?: string }>();
-  const disciplines = useAppSelector(selectProfile)?.disciplines;
-  const art = params.art || (disciplines?.find(isCombatDiscipline) ?? 'bjj');
+  const art = useArt();
   const index = useTechniqueIndex(art);
   const items = useAppSelector((state) => selectSkillItems(state, art));
   const writer = useRecordWriter();

@@ -1,9 +1,9 @@
+import { partition } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/controls/button';
 import { ChipSelect } from '@/components/controls/chip-select';
 import {
   buildNullableTextSchema,
@@ -13,16 +13,18 @@ import {
 import { FormChipSelect, FormTextField } from '@/components/form/form-fields';
 import { Section } from '@/components/layout/section';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
-import { closeSheet, Sheet } from '@/components/sheet/sheet';
+import { closeSheet } from '@/components/sheet/sheet';
 import { RANK_SYSTEMS } from '@/domain/ranks/rank-catalog';
-import { CUSTOM_RANK_SYSTEM, listRanks } from '@/domain/ranks/ranks';
+import { CUSTOM_RANK_SYSTEM, getDefaultRankSystem, listRanks } from '@/domain/ranks/ranks';
 import { buildUpsert } from '@/domain/records/changes';
 import { buildPartner } from '@/domain/sparring/partners';
+import { FormSheet } from '@/screens/shared/form-sheet';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
-import { selectPartnerIndex } from '@/store/sparring';
+import { selectPrimaryArt } from '@/store/martial-arts';
+import { selectNoteEntries, selectPartnerIndex } from '@/store/sparring';
 import { LIMITS } from '@/types/limits.generated';
 import type { Partner } from '@/types/records';
 
@@ -31,9 +33,18 @@ const SYSTEM_OPTIONS = [
   { value: CUSTOM_RANK_SYSTEM, label: 'Custom' },
 ];
 
+/** The partner's own system, or that of the art last sparred: free text for an art without ranks. */
+function useDefaultRankSystem(partner: Partner | undefined): string {
+  const primaryArt = useAppSelector(selectPrimaryArt);
+  const entries = useAppSelector(selectNoteEntries);
+  const lastEntry = partner && entries.find((entry) => entry.partner?.id === partner.id);
+  return partner?.rankSystem ?? getDefaultRankSystem(lastEntry?.session.discipline ?? primaryArt);
+}
+
 function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
   const writer = useRecordWriter();
   const partnerIndex = useAppSelector(selectPartnerIndex);
+  const defaultSystem = useDefaultRankSystem(partner);
   const isNameFree = (name: string): boolean =>
     name === partner?.name || [undefined, partner].includes(partnerIndex.findByName(name));
   const { form, submit } = useDraftForm(`partner:${partner?.id ?? 'new'}`, {
@@ -48,7 +59,7 @@ function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
     }),
     initialValues: {
       name: partner?.name ?? '',
-      rankSystem: partner?.rankSystem ?? SYSTEM_OPTIONS[0].value,
+      rankSystem: defaultSystem,
       rank: partner?.rank ?? null,
       note: partner?.note ?? '',
     },
@@ -69,43 +80,37 @@ function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
   }
 
   return (
-    <FormProvider {...form}>
-      <Sheet
-        title={partner ? 'Edit partner' : 'New partner'}
-        dismissIcon="close"
-        footer={<Button label="Save" onPress={submit} />}
-      >
-        <FormTextField
-          name="name"
-          label="Name"
-          maxLength={LIMITS.Partner.name.maxLength}
-          autoCapitalize="words"
-          autoCorrect={false}
+    <FormSheet title={partner ? 'Edit partner' : 'New partner'} form={form} submit={submit}>
+      <FormTextField
+        name="name"
+        label="Name"
+        maxLength={LIMITS.Partner.name.maxLength}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Section title="Rank system">
+        <ChipSelect
+          label="Rank system"
+          options={partition(SYSTEM_OPTIONS, ({ value }) => value === defaultSystem).flat()}
+          value={rankSystem}
+          onChange={changeRankSystem}
+          isScrollable
         />
-        <Section title="Rank system">
-          <ChipSelect
-            label="Rank system"
-            options={SYSTEM_OPTIONS}
-            value={rankSystem}
-            onChange={changeRankSystem}
-            isScrollable
-          />
-        </Section>
-        <Section title="Rank" detail="Optional">
-          {rankOptions.length > 0 ? (
-            <FormChipSelect name="rank" label="Rank" options={rankOptions} isOptional />
-          ) : (
-            <FormTextField name="rank" label="Rank" isLabelHidden placeholder="Amateur, 6 fights" />
-          )}
-        </Section>
-        <FormTextField
-          name="note"
-          label="Note"
-          multiline
-          placeholder="Their game, stance or injuries"
-        />
-      </Sheet>
-    </FormProvider>
+      </Section>
+      <Section title="Rank" detail="Optional">
+        {rankOptions.length > 0 ? (
+          <FormChipSelect name="rank" label="Rank" options={rankOptions} isOptional />
+        ) : (
+          <FormTextField name="rank" label="Rank" isLabelHidden placeholder="Amateur, 6 fights" />
+        )}
+      </Section>
+      <FormTextField
+        name="note"
+        label="Note"
+        multiline
+        placeholder="Their game, stance or injuries"
+      />
+    </FormSheet>
   );
 }
 

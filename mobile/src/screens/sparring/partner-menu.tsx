@@ -33,8 +33,11 @@ export function PartnerMenu({ partner }: { partner: Partner }): ReactElement {
   }
 
   async function deletePartner(): Promise<void> {
-    const changes = [buildDeletion('partner', partner.id)];
-    if (await writer.saveWithUndo(changes, 'Partner deleted, notes kept')) closeSheet();
+    closeSheet();
+    await writer.saveWithUndo(
+      [buildDeletion('partner', partner.id)],
+      'Partner deleted, notes kept',
+    );
   }
 
   const mergeAction = {

@@ -13,7 +13,7 @@ import { PageTitle } from '@/components/text/page-title';
 import { Text } from '@/components/text/text';
 import { formatDay } from '@/domain/dates/format';
 import { findRank } from '@/domain/ranks/ranks';
-import { getSideLabel, type NoteEntry } from '@/domain/sparring/notes';
+import { getSideCountLabel, type NoteEntry } from '@/domain/sparring/notes';
 import { computeMonthlyTrend, computeNoteTotals } from '@/domain/sparring/partner-stats';
 import { getRankTitle } from '@/domain/sparring/partners';
 import { getRecentPeriod, summarizeNotes } from '@/domain/sparring/summary';
@@ -45,11 +45,11 @@ function PartnerFigures({ entries }: { entries: NoteEntry[] }): ReactElement {
           stats={[
             { label: 'Rounds', value: formatNumber(roundCount) },
             {
-              label: getSideLabel(art, 'landed'),
+              label: getSideCountLabel(art, 'landed'),
               value: formatNumber(landedCount),
               color: 'green',
             },
-            { label: getSideLabel(art, 'conceded'), value: formatNumber(concededCount) },
+            { label: getSideCountLabel(art, 'conceded'), value: formatNumber(concededCount) },
           ]}
         />
       </PaddedCard>

@@ -23,7 +23,7 @@ import { SummaryPanel } from './summary-panel';
 
 const DEFAULT_SUMMARY_DAY_COUNT = 30;
 
-/** The summary follows the art, partner and date filters. */
+/** The summary follows the art, partner and date filters. `entries` must not be empty. */
 function FilteredSummary({
   entries,
   filter: { art, partnerId, period: chosenPeriod },
@@ -42,7 +42,9 @@ function FilteredSummary({
     return summarizeNotes(matches, period, getIndex);
   }, [entries, art, partnerId, period, getIndex]);
   const periodLabel = formatCount(countPeriodDays(period), 'day');
-  return <SummaryPanel summary={summary} art={art ?? ''} periodLabel={periodLabel} />;
+  // Notes from several arts take the vocabulary of the latest one.
+  const vocabularyArt = art ?? entries[0].session.discipline;
+  return <SummaryPanel summary={summary} art={vocabularyArt} periodLabel={periodLabel} />;
 }
 
 function FilteredNotes({ entries }: { entries: NoteEntry[] }): ReactElement {

@@ -5,7 +5,7 @@ import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
 import { ColumnChart } from '@/components/charts/column-chart';
 import { Text } from '@/components/text/text';
 import { formatDate } from '@/domain/dates/format';
-import { getSideLabel } from '@/domain/sparring/notes';
+import { getSideCountLabel } from '@/domain/sparring/notes';
 import type { MonthTotals } from '@/domain/sparring/partner-stats';
 
 const CHART_HEIGHT = 70;
@@ -54,11 +54,11 @@ export function TrendPanel({
       />
       <Text variant="caption" color="muted">
         <Text variant="captionBold" color="green">
-          {getSideLabel(art, 'landed')}
+          {getSideCountLabel(art, 'landed')}
         </Text>
         {' – '}
         <Text variant="captionBold" color="amber">
-          {getSideLabel(art, 'conceded').toLowerCase()}
+          {getSideCountLabel(art, 'conceded').toLowerCase()}
         </Text>
         {`: ${recentScore} in the last ${COMPARED_MONTH_COUNT} months, ${previousScore} in the ${COMPARED_MONTH_COUNT} before.`}
       </Text>

@@ -3,7 +3,10 @@ import type { ArtCatalog } from './art-catalog';
 export const BJJ_CATALOG: ArtCatalog = {
   landedLabel: 'Landed',
   concededLabel: 'Caught by',
+  concededCountLabel: 'Caught',
   hasStriking: false,
+  hasGroundwork: true,
+  roundSec: 300,
   commonTechniques: ['Armbar', 'Triangle', 'Rear naked choke', 'Kimura', 'Guillotine', 'Knee cut'],
   positions: [
     'Bottom mount',

@@ -3,7 +3,10 @@ import type { ArtCatalog } from './art-catalog';
 export const BOXING_CATALOG: ArtCatalog = {
   landedLabel: 'Landed',
   concededLabel: 'Hit by',
+  concededCountLabel: 'Taken',
   hasStriking: true,
+  hasGroundwork: false,
+  roundSec: 180,
   commonTechniques: ['Jab', 'Cross', 'Lead hook', 'Rear uppercut', 'One-two', 'Liver shot'],
   positions: [
     'On the ropes',

@@ -19,7 +19,10 @@ const CATALOGS = new Map([
 const FALLBACK_CATALOG: ArtCatalog = {
   landedLabel: 'Landed',
   concededLabel: 'Caught by',
+  concededCountLabel: 'Caught',
   hasStriking: false,
+  hasGroundwork: true,
+  roundSec: 300,
   commonTechniques: [],
   positions: [],
   categories: ['Strikes', 'Throws', 'Ground', 'Defence', 'Forms'].map((label) => ({

@@ -3,7 +3,10 @@ import type { ArtCatalog } from './art-catalog';
 export const MMA_CATALOG: ArtCatalog = {
   landedLabel: 'Landed',
   concededLabel: 'Caught by',
+  concededCountLabel: 'Caught',
   hasStriking: true,
+  hasGroundwork: true,
+  roundSec: 300,
   commonTechniques: [
     'Jab',
     'Calf kick',

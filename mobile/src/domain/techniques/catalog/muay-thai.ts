@@ -3,7 +3,10 @@ import type { ArtCatalog } from './art-catalog';
 export const MUAY_THAI_CATALOG: ArtCatalog = {
   landedLabel: 'Landed',
   concededLabel: 'Hit by',
+  concededCountLabel: 'Taken',
   hasStriking: true,
+  hasGroundwork: false,
+  roundSec: 180,
   commonTechniques: ['Teep', 'Low kick', 'Body kick', 'Jab', 'Straight knee', 'Clinch sweep'],
   positions: [
     'Clinch',

@@ -3,7 +3,10 @@ import type { ArtCatalog } from './art-catalog';
 export const WRESTLING_CATALOG: ArtCatalog = {
   landedLabel: 'Scored',
   concededLabel: 'Gave up',
+  concededCountLabel: 'Given up',
   hasStriking: false,
+  hasGroundwork: true,
+  roundSec: 180,
   commonTechniques: ['Double leg', 'Single leg', 'High crotch', 'Snap down', 'Sprawl', 'Stand-up'],
   positions: ['Neutral', 'Bottom', 'Top', 'Under a front headlock', 'Edge of the mat', 'Scrambles'],
   categories: [

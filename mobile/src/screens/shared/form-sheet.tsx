@@ -6,7 +6,8 @@ import { Button } from '@/components/controls/button';
 import { FieldError } from '@/components/controls/field-error';
 import { IconButton } from '@/components/controls/icon-button';
 import { Sheet } from '@/components/sheet/sheet';
-import type { PersistedForm } from '@/screens/shared/use-persisted-form';
+
+import type { PersistedForm } from './use-persisted-form';
 
 interface FormSheetProps<Input extends FieldValues, Output> extends PersistedForm<Input, Output> {
   title: string;
@@ -20,7 +21,7 @@ function FirstError(): ReactElement {
   return <FieldError message={typeof message === 'string' ? `Not saved. ${message}` : null} />;
 }
 
-/** The frame of the promotion, competition, division and match forms. */
+/** The frame of a form: Save in the footer, and an optional delete action in the header. */
 export function FormSheet<Input extends FieldValues, Output>({
   title,
   form,
