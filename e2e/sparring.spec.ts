@@ -4,6 +4,7 @@ import { buildPartner } from '@/domain/sparring/partners';
 
 import { buildTestSession } from '../mobile/testing/builders';
 import { createAccount, expect, pullEntities, test } from './support/fixtures';
+import { expectLabels, tapAll } from './support/steps';
 
 const PARTNERS = ['Marcus', 'Ana', 'Dev', 'Priya', 'Tom'].map((name) => buildPartner({ name }));
 const [MARCUS, ANA] = PARTNERS;
@@ -19,15 +20,6 @@ function createSparringAccount(sessions, partners = PARTNERS) {
       ...sessions.map((session) => buildUpsert('session', session)),
     ],
   });
-}
-
-async function tapAll(phone, names) {
-  for (const name of names) await phone.tap(name);
-}
-
-async function expectLabels(phone, labels) {
-  for (const label of labels)
-    await expect(phone.screen.getByLabel(label, { exact: true })).toBeVisible();
 }
 
 async function pullNotes(account) {

@@ -30,7 +30,7 @@ export function FocusSkillsSection({ art }: { art: string }): ReactElement {
           <Row
             icon={Target}
             title="Choose a focus"
-            subtitle="Focus skills come first when you log."
+            subtitle="Comes first when you log"
             onPress={openSkills}
           />
         ) : null}

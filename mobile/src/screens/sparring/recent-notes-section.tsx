@@ -49,7 +49,7 @@ export function RecentNotesSection({ art }: { art: string }): ReactElement {
           <Row
             icon={NotebookPen}
             title="No sparring notes yet"
-            subtitle="Add a partner when you log a session."
+            subtitle="Add a partner when you log"
             onPress={openNotes}
           />
         ) : null}
