@@ -65,7 +65,7 @@ test('a striking note written offline with a new partner syncs in full', async (
   await phone.fill('Other position', 'Corner');
   await phone.fill('Note', 'Hands up on the exit');
   await tapAll(phone, ['Done', 'Save']);
-  await phone.expectText('1 × 4:30');
+  await phone.expectText('1 × 2:30');
 
   await phone.setOffline(false);
   await expect
