@@ -7,11 +7,15 @@ import { filterArtSessions, listTrainedArts, PRESET_ARTS } from '@/domain/ranks/
 import { listPromotions } from '@/domain/ranks/promotions';
 import { computeRankHistory } from '@/domain/ranks/rank-history';
 import { sumTraining } from '@/domain/ranks/training-totals';
+import { getRecentNotes } from '@/domain/sparring/notes';
 import type { Belt, Competition } from '@/types/records';
 
 import { selectProfile, selectSessions, selectToday } from './selectors';
+import { selectPartnerIndex } from './sparring';
 import type { RootState } from './state';
 import { selectTechniqueIndex } from './techniques';
+
+const RECENT_NOTE_COUNT = 3;
 
 const selectBelts = (state: RootState): readonly Belt[] => state.records.belt;
 const selectCompetitions = (state: RootState): readonly Competition[] => state.records.competition;
@@ -36,6 +40,11 @@ export const selectPrimaryArt = createSelector(
 const selectArtSessions = createSelector([selectSessions, selectArtArgument], filterArtSessions);
 
 export const selectArtTraining = createSelector([selectArtSessions], sumTraining);
+
+export const selectRecentNotes = createSelector(
+  [selectArtSessions, selectPartnerIndex],
+  (sessions, partnerIndex) => getRecentNotes(sessions, partnerIndex, RECENT_NOTE_COUNT),
+);
 
 export const selectPromotions = createSelector([selectBelts, selectArtArgument], listPromotions);
 

@@ -6,6 +6,7 @@ import {
   buildSparringNote,
   describeNoteDetails,
   findLastNote,
+  getRecentNotes,
   listNoteEntries,
   listRecentPartners,
 } from './notes';
@@ -103,4 +104,10 @@ test("a note is described in its art's vocabulary", () => {
   expect(describeNoteDetails(note, indexes.boxing)).toBe(
     'Landed Jab ×2 · Hit by Cross · Light contact',
   );
+});
+
+test('recent notes are the newest ones, with the count of all', () => {
+  const recent = getRecentNotes([...sessions, buildTestSession(TODAY)], buildPartnerIndex([]), 2);
+  expect(recent.entries.map(({ note }) => note.id)).toEqual(['2027-01-06', '2027-01-05']);
+  expect(recent.totalCount).toBe(5);
 });

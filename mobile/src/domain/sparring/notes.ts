@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
 import { createId } from '@/domain/records/ids';
 import { getArtCatalog } from '@/domain/techniques/catalog';
@@ -47,6 +47,19 @@ export function listNoteEntries(
     }
   }
   return entries;
+}
+
+/** The newest `limit` notes and the number of all notes, without an entry for each older one. */
+export function getRecentNotes(
+  sessions: readonly TrainingSession[],
+  partnerIndex: PartnerIndex,
+  limit: number,
+): { entries: NoteEntry[]; totalCount: number } {
+  const notedSessions = sessions.filter(({ sparringNotes }) => sparringNotes.length > 0);
+  return {
+    entries: listNoteEntries(notedSessions.slice(-limit), partnerIndex).slice(0, limit),
+    totalCount: sumBy(notedSessions, ({ sparringNotes }) => sparringNotes.length),
+  };
 }
 
 /** Most recently met first. With `art`, only the partners met in that art. */

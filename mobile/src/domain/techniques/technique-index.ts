@@ -43,7 +43,8 @@ export function buildTechniqueIndex(art: string, skills: readonly Skill[]): Tech
   function addTechnique(technique: Technique): void {
     techniques.push(technique);
     for (const alias of technique.aliases) {
-      if (!findTechnique(alias)) techniquesByKey.set(getTechniqueKey(alias), technique);
+      const key = getTechniqueKey(alias);
+      if (!techniquesByKey.has(key)) techniquesByKey.set(key, technique);
     }
     techniquesByKey.set(getTechniqueKey(technique.name), technique);
   }

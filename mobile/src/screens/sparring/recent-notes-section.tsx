@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
@@ -10,30 +10,24 @@ import { describeNoteDetails, getPartnerName } from '@/domain/sparring/notes';
 import { formatNumber } from '@/domain/text/numbers';
 import { useTechniqueIndex } from '@/screens/skills/use-technique-index';
 import { useAppSelector } from '@/store/hooks';
+import { selectRecentNotes } from '@/store/martial-arts';
 import { selectToday } from '@/store/selectors';
-import { selectNoteEntries } from '@/store/sparring';
 
 import { PartnerAvatar } from './partner-avatar';
-
-const ROW_COUNT = 3;
 
 export function RecentNotesSection({ art }: { art: string }): ReactElement {
   const today = useAppSelector(selectToday);
   const index = useTechniqueIndex(art);
-  const allEntries = useAppSelector(selectNoteEntries);
-  const entries = useMemo(
-    () => allEntries.filter(({ session }) => session.discipline === art),
-    [allEntries, art],
-  );
+  const { entries, totalCount } = useAppSelector((state) => selectRecentNotes(state, art));
   const openNotes = (): void => router.push({ pathname: '/sparring', params: { art } });
   return (
     <Section
       title="Sparring notes"
-      detail={entries.length > 0 ? `All ${formatNumber(entries.length)}` : undefined}
+      detail={totalCount > 0 ? `All ${formatNumber(totalCount)}` : undefined}
       onPressDetail={openNotes}
     >
       <Card>
-        {entries.slice(0, ROW_COUNT).map(({ note, session, partner }) => (
+        {entries.map(({ note, session, partner }) => (
           <Row
             key={session.id + note.id}
             leading={<PartnerAvatar name={note.partnerName} partner={partner} />}
