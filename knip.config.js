@@ -21,8 +21,8 @@ module.exports = {
         'plugins/*.js',
         'targets/*/expo-target.config.js',
       ],
-      // The first is named in a config plugin. The second pins expo-audio's peer to this SDK.
-      ignoreDependencies: ['expo-build-properties', 'expo-asset'],
+      // Named as a string in a config plugin.
+      ignoreDependencies: ['expo-build-properties'],
     },
     'mobile/dev': {
       // All but the first two are imported by the scripts, tests and benchmarks of other workspaces.

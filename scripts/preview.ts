@@ -20,7 +20,10 @@ export function getChromiumOptions(): { executablePath: string; args: string[] }
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!executablePath)
     throw new Error('Chromium is required: add it to PATH or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  };
 }
 
 /** Builds first, unless `REUSE_PREVIEW` is set. */

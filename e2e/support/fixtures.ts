@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
-import { expect,test as base } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { buildUpsert } from '@/domain/records/changes';
 import { createSyncTransport } from '@/sync/sync-transport';

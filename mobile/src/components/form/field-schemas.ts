@@ -58,7 +58,3 @@ export function buildNullableNumberSchema(
       describeRange(options),
     );
 }
-
-export function buildNumberSchema(options: NumberOptions): z.ZodType<number, string> {
-  return buildNullableNumberSchema(options).pipe(z.number(describeRange(options)));
-}
