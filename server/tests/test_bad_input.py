@@ -6,6 +6,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from dev.fake_language_model import FakeLanguageModel
 from tests.factories import build_session_write
 
 EDGE_VALUES = [
@@ -30,6 +31,11 @@ json_values = st.recursive(
     ),
     max_leaves=8,
 )
+
+
+@pytest.fixture
+def language_model():
+    return FakeLanguageModel()
 
 
 @settings(
