@@ -1,6 +1,6 @@
 import { Mutex } from 'es-toolkit';
 
-import { formatRecordKey, type RecordChange } from '@/domain/records/changes';
+import { type CommittedChange, formatRecordKey, type RecordChange } from '@/domain/records/changes';
 import { type Collections, sortEntities } from '@/domain/records/collections';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import type { Entity, RecordKey, RecordType } from '@/types/records';
@@ -27,7 +27,7 @@ import {
 import { runInTransaction, type SqlDatabase } from './sql-database';
 
 export interface Commit {
-  changes: RecordChange[];
+  changes: CommittedChange[];
   queue: QueueEntry[];
   origin: 'local' | 'server';
 }
@@ -96,12 +96,13 @@ export class RecordRepository {
       const stored = await selectTimestamps(this.database, changes);
       const versions = changes.map((change) => {
         // An edit must beat the version it was made from, even when the clock is wrong.
-        const previousMs = stored.get(formatRecordKey(change))?.updatedAt ?? 0;
-        return { ...change, updatedAt: Math.max(change.timestampMs ?? nowMs, previousMs + 1) };
+        const previous = stored.get(formatRecordKey(change));
+        const updatedAt = Math.max(change.timestampMs ?? nowMs, (previous?.updatedAt ?? 0) + 1);
+        return { ...change, updatedAt, isNew: !previous };
       });
       await upsertVersions(this.database, versions, onProgress);
       await insertQueueEntries(this.database, versions);
-      return changes;
+      return versions;
     });
   }
 
@@ -139,7 +140,7 @@ export class RecordRepository {
     });
   }
 
-  private async storeServerVersions(versions: RecordVersion[]): Promise<RecordVersion[]> {
+  private async storeServerVersions(versions: RecordVersion[]): Promise<CommittedChange[]> {
     const stored = await selectTimestamps(this.database, versions);
     const accepted = versions.filter((version) => {
       const local = stored.get(formatRecordKey(version));
@@ -153,10 +154,13 @@ export class RecordRepository {
       this.database,
       accepted.flatMap((version) => stored.get(formatRecordKey(version)) ?? []),
     );
-    return accepted;
+    return accepted.map((version) => ({
+      ...version,
+      isNew: !stored.has(formatRecordKey(version)),
+    }));
   }
 
-  private commit(origin: Commit['origin'], write: () => Promise<RecordChange[]>): Promise<void> {
+  private commit(origin: Commit['origin'], write: () => Promise<CommittedChange[]>): Promise<void> {
     return this.runExclusively(async () => {
       const result = await runInTransaction(this.database, async () => ({
         changes: await write(),

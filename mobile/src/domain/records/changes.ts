@@ -7,6 +7,11 @@ export interface RecordChange extends RecordKey {
   timestampMs?: number;
 }
 
+export interface CommittedChange extends RecordChange {
+  /** The phone had no version of the record before, so no collection holds it. */
+  isNew: boolean;
+}
+
 export function buildUpsert<T extends RecordType>(
   type: T,
   entity: Entity<T>,

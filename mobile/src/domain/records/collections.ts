@@ -1,7 +1,7 @@
 import { findPartitionIndex } from '@/domain/collections/sorted-search';
 import type { Entity, RecordType } from '@/types/records';
 
-import type { RecordChange } from './changes';
+import type { CommittedChange } from './changes';
 import { RECORD_REGISTRY } from './registry';
 
 type CollectionItem<T extends RecordType> = T extends 'route' ? { id: string } : Entity<T>;
@@ -33,13 +33,14 @@ function insertEntities(type: RecordType, sorted: Entity[], additions: Entity[])
 }
 
 /** Collections without a change keep their identity, so their selectors stay memoized. */
-export function applyChanges(collections: Collections, changes: RecordChange[]): Collections {
+export function applyChanges(collections: Collections, changes: CommittedChange[]): Collections {
   const updated: Record<RecordType, readonly { id: string }[]> = { ...collections };
   for (const type of new Set(changes.map((change) => change.type))) {
-    const entitiesById = new Map(
-      changes.filter((change) => change.type === type).map(({ id, entity }) => [id, entity]),
-    );
-    const unchanged = updated[type].filter(({ id }) => !entitiesById.has(id));
+    const typeChanges = changes.filter((change) => change.type === type);
+    const entitiesById = new Map(typeChanges.map(({ id, entity }) => [id, entity]));
+    const unchanged = typeChanges.every(({ isNew }) => isNew)
+      ? updated[type].slice()
+      : updated[type].filter(({ id }) => !entitiesById.has(id));
     const additions = [...entitiesById.values()]
       .filter((entity) => entity !== null)
       .map((entity) => (RECORD_REGISTRY[type].isLazy ? { id: entity.id } : entity));

@@ -43,6 +43,7 @@ export function computeTechniqueStats(
   competitions: readonly Competition[],
 ): Map<Technique, TechniqueStats> {
   const statsByTechnique = new Map<Technique, TechniqueStats>();
+  const lastSessions = new Map<TechniqueStats, TrainingSession>();
 
   const getStats = memoize((name: string): TechniqueStats => {
     const technique = index.resolveTechnique(name);
@@ -53,12 +54,13 @@ export function computeTechniqueStats(
 
   for (const session of sessions) {
     if (session.discipline !== index.art) continue;
-    const drilledStats = session.techniques.map(getStats);
-    drilledStats.forEach((stats, statsIndex) => {
+    for (const name of session.techniques) {
+      const stats = getStats(name);
       // A session can list one technique under two names.
-      if (drilledStats.indexOf(stats) === statsIndex) stats.drilledCount++;
+      if (lastSessions.get(stats) !== session) stats.drilledCount++;
+      lastSessions.set(stats, session);
       stats.lastDrilledDate = session.localDate;
-    });
+    }
     for (const note of session.sparringNotes) {
       for (const name of note.landed) getStats(name).sparring.landed++;
       for (const name of note.conceded) getStats(name).sparring.conceded++;

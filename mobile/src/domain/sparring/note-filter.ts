@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import type { LocalDate } from '@/domain/dates/local-date';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
-import { createSearchMatcher, normalizeText } from '@/domain/text/search';
+import { normalizeText, splitQuery } from '@/domain/text/search';
 
 import type { NoteEntry } from './notes';
 
@@ -42,28 +42,28 @@ function normalizeNoteText(text: string): string {
   return NON_ASCII_PATTERN.test(text) ? normalizeText(text) : text.toLowerCase();
 }
 
-/** The query matches the text, the partner, the positions, and the techniques with their aliases. */
-function searchNotes(
-  entries: NoteEntry[],
-  query: string,
+/** A word matches the partner, the positions, the techniques with their aliases, or the text. */
+function createWordMatcher(
+  word: string,
   getIndex: GetTechniqueIndex,
-): NoteEntry[] {
-  const matchesQuery = createSearchMatcher(query);
-  const normalizeName = memoize(normalizeText);
-  const getTechniqueNormalizer = memoize((art: string) =>
+): (entry: NoteEntry) => boolean {
+  const matchesName = memoize((name: string) => normalizeText(name).includes(word));
+  const getTechniqueMatcher = memoize((art: string) =>
     memoize((storedName: string) => {
       const { name, aliases } = getIndex(art).resolveTechnique(storedName);
-      return normalizeText([name, ...aliases].join(' '));
+      return matchesName(name) || aliases.some(matchesName);
     }),
   );
-  return entries.filter(({ note, session, partner }) => {
-    const normalizeTechnique = getTechniqueNormalizer(session.discipline);
-    let text = `${normalizeNoteText(note.text)} ${normalizeName(partner?.name ?? note.partnerName)}`;
-    for (const position of note.troublePositions) text += ` ${normalizeName(position)}`;
-    for (const name of note.landed) text += ` ${normalizeTechnique(name)}`;
-    for (const name of note.conceded) text += ` ${normalizeTechnique(name)}`;
-    return matchesQuery(text);
-  });
+  return ({ note, session, partner }) => {
+    const matchesTechnique = getTechniqueMatcher(session.discipline);
+    return (
+      normalizeNoteText(note.text).includes(word) ||
+      matchesName(partner?.name ?? note.partnerName) ||
+      note.troublePositions.some(matchesName) ||
+      note.landed.some(matchesTechnique) ||
+      note.conceded.some(matchesTechnique)
+    );
+  };
 }
 
 export function filterNotes(
@@ -86,5 +86,7 @@ export function filterNotes(
       return note.landed.some(isTechnique) || note.conceded.some(isTechnique);
     });
   }
-  return query.trim() === '' ? matches : searchNotes(matches, query, getIndex);
+  if (query.trim() === '') return matches;
+  for (const word of splitQuery(query)) matches = matches.filter(createWordMatcher(word, getIndex));
+  return matches;
 }

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { normalizeText } from '@/domain/text/search';
 import type { Skill } from '@/types/records';
 
@@ -24,9 +26,9 @@ export interface TechniqueIndex {
 }
 
 /** Ignores case, accents, spaces and punctuation, so "arm-bar" equals "Armbar". */
-export function getTechniqueKey(name: string): string {
-  return normalizeText(name).replace(/[ '’,.]/g, '');
-}
+export const getTechniqueKey = memoize((name: string): string =>
+  normalizeText(name).replace(/[ '’,.]/g, ''),
+);
 
 function listCatalogTechniques(art: string): Technique[] {
   return getArtCatalog(art).categories.flatMap(({ key, techniques }) =>

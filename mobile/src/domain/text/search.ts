@@ -8,8 +8,12 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+export function splitQuery(query: string): string[] {
+  return normalizeText(query).split(' ');
+}
+
 /** A predicate that is true when normalized text contains every word of `query`. */
 export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const words = normalizeText(query).split(' ');
+  const words = splitQuery(query);
   return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }
