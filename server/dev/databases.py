@@ -48,5 +48,11 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with connect_to_maintenance_database(database_url) as connection:
-            statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+            # DROP's own FORCE option fails for an ordinary role while autovacuum is connected.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [name],
+            )
+            statement = sql.SQL("DROP DATABASE IF EXISTS {}")
             connection.execute(statement.format(sql.Identifier(name)))
