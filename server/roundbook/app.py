@@ -1,5 +1,6 @@
 """The application factory. Entry points pass in the adapters."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -16,8 +17,12 @@ from roundbook.errors import register_error_handlers
 from roundbook.routes import api_router
 from roundbook.settings import Settings
 
+# One sync batch allocates many objects, which Python's default threshold of 700 rescans often.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_app(settings: Settings, mailer: Mailer, language_model: LanguageModel | None) -> FastAPI:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     engine = create_database_engine(settings.database_url)
 
     @asynccontextmanager
