@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { type CSSProperties, type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { colors } from '@/theme';
@@ -7,13 +8,20 @@ import { OPEN_PANEL_MESSAGE } from '../dev-panel';
 
 const POLL_INTERVAL_MS = 1_000;
 
-function useSignInCodes(apiUrl: string): Record<string, string> {
+/** The codes issued since the page opened. Earlier ones were used up by seeding. */
+function useSignInCodes(apiUrl: string): Record<string, string | undefined> {
   const [codes, setCodes] = useState({});
   useEffect(() => {
-    const interval = setInterval(async () => {
+    let initialCodes: Record<string, string> | undefined;
+    async function pollCodes(): Promise<void> {
       const response = await fetch(`${apiUrl}/dev/sign-in-codes`).catch(() => null);
-      if (response?.ok) setCodes(await response.json());
-    }, POLL_INTERVAL_MS);
+      if (!response?.ok) return;
+      const latestCodes: Record<string, string> = await response.json();
+      initialCodes ??= latestCodes;
+      setCodes(pickBy(latestCodes, (code, email) => code !== initialCodes?.[email]));
+    }
+    void pollCodes();
+    const interval = setInterval(pollCodes, POLL_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [apiUrl]);
   return codes;
