@@ -59,7 +59,7 @@ export function BarList({ bars, maxValue = 0 }: { bars: Bar[]; maxValue?: number
           <DisplayText
             allowFontScaling={false}
             color={textColor}
-            numberOfLines={1}
+            numberOfLines={2}
             style={{ width: labelLength * CHARACTER_WIDTH }}
           >
             {label}
