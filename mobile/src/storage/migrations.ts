@@ -9,6 +9,8 @@ const MIGRATIONS = [
      entity TEXT, -- JSON, or NULL for a tombstone
      PRIMARY KEY (type, id)
    );
+   -- Reads a type in insertion order, which is sequential on disk and nearly sorted by date.
+   CREATE INDEX records_by_type ON records (type);
    CREATE TABLE write_queue (
      type TEXT NOT NULL,
      id TEXT NOT NULL,

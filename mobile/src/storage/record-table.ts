@@ -29,11 +29,11 @@ export function encodeKeys(keys: (RecordKey & Partial<VersionKey>)[]): string {
 /** SQLite joins the rows, so one string crosses to JavaScript, not one for each row. */
 export async function selectEntities(database: SqlDatabase, type: RecordType): Promise<Entity[]> {
   const [{ items }] = await database.getAllAsync<{ items: string | null }>(
-    `SELECT group_concat(${RECORD_REGISTRY[type].isLazy ? "json_object('id', id)" : 'entity'}) AS items
+    `SELECT '[' || group_concat(${RECORD_REGISTRY[type].isLazy ? "json_object('id', id)" : 'entity'}) || ']' AS items
      FROM records WHERE type = ? AND typeof(entity) = 'text'`,
     [type],
   );
-  return JSON.parse(`[${items ?? ''}]`);
+  return JSON.parse(items ?? '[]');
 }
 
 export async function selectEntity(database: SqlDatabase, key: RecordKey): Promise<Entity | null> {
