@@ -41,6 +41,8 @@ export class RecordRepository {
   private constructor(private readonly database: SqlDatabase) {}
 
   static async open(database: SqlDatabase): Promise<RecordRepository> {
+    // Opening reads the whole log, so larger pages mean fewer reads. It applies to a new file only.
+    await database.execAsync('PRAGMA page_size = 32768');
     await migrateDatabase(database);
     return new RecordRepository(database);
   }
