@@ -2,7 +2,6 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -103,7 +102,7 @@ def upgrade() -> None:
         sa.Column("event_date", sa.Date(), nullable=False),
         sa.Column("target_weight_kg", sa.Double(), nullable=True),
         sa.Column("competition_id", sa.Uuid(), nullable=True),
-        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("checklist", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_camps_user_id"), ondelete="CASCADE"
         ),
@@ -131,7 +130,7 @@ def upgrade() -> None:
         sa.Column("art", sa.Text(), nullable=False),
         sa.Column("ruleset", sa.Text(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
-        sa.Column("entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("entries", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_competitions_user_id"), ondelete="CASCADE"
         ),
@@ -184,8 +183,8 @@ def upgrade() -> None:
         sa.Column("side", sa.Text(), nullable=True),
         sa.Column("started_at", sa.Date(), nullable=False),
         sa.Column("resolved_at", sa.Date(), nullable=True),
-        sa.Column("past_resolutions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("pain_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("past_resolutions", sa.JSON(), nullable=False),
+        sa.Column("pain_history", sa.JSON(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_injuries_user_id"), ondelete="CASCADE"
@@ -200,7 +199,7 @@ def upgrade() -> None:
         sa.Column("rank_system", sa.Text(), nullable=True),
         sa.Column("rank", sa.Text(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
-        sa.Column("merged_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("merged_ids", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_partners_user_id"), ondelete="CASCADE"
         ),
@@ -215,8 +214,8 @@ def upgrade() -> None:
         sa.Column("max_hr", sa.Integer(), nullable=True),
         sa.Column("resting_hr", sa.Integer(), nullable=True),
         sa.Column("unit_system", sa.Text(), nullable=False),
-        sa.Column("disciplines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("import_sources", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("disciplines", sa.JSON(), nullable=False),
+        sa.Column("import_sources", sa.JSON(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
@@ -248,7 +247,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("points", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("points", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_routes_user_id"), ondelete="CASCADE"
         ),
@@ -270,9 +269,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("art", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("former_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("former_names", sa.JSON(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
-        sa.Column("level_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("level_history", sa.JSON(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("video_url", sa.Text(), nullable=True),
         sa.Column("is_focus", sa.Boolean(), nullable=False),
@@ -298,7 +297,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("items", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_templates_user_id"), ondelete="CASCADE"
         ),
@@ -311,7 +310,7 @@ def upgrade() -> None:
         sa.Column("discipline", sa.Text(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
-        sa.Column("merged_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("merged_ids", sa.JSON(), nullable=False),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("utc_offset_min", sa.Integer(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -321,20 +320,20 @@ def upgrade() -> None:
         sa.Column("routine_name", sa.Text(), nullable=True),
         sa.Column("activity_name", sa.Text(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=False),
-        sa.Column("tags", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("tags", sa.JSON(), nullable=False),
         sa.Column("session_type", sa.Text(), nullable=True),
         sa.Column("attire", sa.Text(), nullable=True),
-        sa.Column("rounds", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("techniques", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("sparring_notes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("rounds", sa.JSON(), nullable=False),
+        sa.Column("techniques", sa.JSON(), nullable=False),
+        sa.Column("sparring_notes", sa.JSON(), nullable=False),
         sa.Column("competition_id", sa.Uuid(), nullable=True),
-        sa.Column("exercises", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("exercises", sa.JSON(), nullable=False),
         sa.Column("distance_m", sa.Double(), nullable=True),
         sa.Column("distance_unit", sa.Text(), nullable=True),
         sa.Column("moving_sec", sa.Integer(), nullable=True),
-        sa.Column("intervals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("intervals", sa.JSON(), nullable=False),
         sa.Column("avg_hr", sa.Integer(), nullable=True),
-        sa.Column("hr_zone_sec", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("hr_zone_sec", sa.JSON(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_training_sessions_user_id"), ondelete="CASCADE"
         ),

@@ -22,7 +22,7 @@ SHARED_COLUMNS = [
     SESSIONS.c.local_date,
     SESSIONS.c.duration_min,
     SESSIONS.c.distance_m,
-    func.jsonb_array_length(SESSIONS.c.rounds).label("round_count"),
+    func.json_array_length(SESSIONS.c.rounds).label("round_count"),
     SESSIONS.c.techniques,
     SESSIONS.c.intensity,
     SESSIONS.c.load,

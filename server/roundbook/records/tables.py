@@ -8,6 +8,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime
 from sqlalchemy import (
+    JSON,
     Boolean,
     Column,
     Date,
@@ -19,7 +20,6 @@ from sqlalchemy import (
     Text,
     Uuid,
 )
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.types import TypeEngine
 
 from roundbook.auth.models import User
@@ -34,7 +34,8 @@ COLUMN_TYPES: dict[object, TypeEngine[Any]] = {
     date: Date(),
     AwareDatetime: DateTime(timezone=True),
     UUID: Uuid(),
-    list: JSONB(),
+    # Not JSONB: a list is only written and read whole, so converting it would be wasted.
+    list: JSON(),
     Literal: Text(),
 }
 

@@ -13,9 +13,12 @@ from roundbook.auth.models import User
 from roundbook.database import Base
 from roundbook.gyms.shares import apply_writes_to_gym
 from roundbook.records.registry import RECORD_TYPES
+from roundbook.sync.documents import RECORD_DOCUMENT
 from roundbook.sync.models import RecordVersion
-from roundbook.sync.queries import RecordKey, match_any_id, read_records, serialize_row, upsert_rows
-from roundbook.sync.schemas import RecordEnvelope, WriteResult
+from roundbook.sync.queries import RecordKey, match_any_id, serialize_row, upsert_rows
+from roundbook.sync.schemas import ENVELOPE_MODELS, RecordEnvelope, WriteResult
+
+MICROSECONDS_PER_SECOND = 1_000_000
 
 
 def push_writes(
@@ -29,11 +32,10 @@ def push_writes(
         store_writes(session, user, list(winners.values()))
         apply_writes_to_gym(session, user_id, winners.keys())
 
-    unchanged_versions = [version for key, version in stored_versions.items() if key not in winners]
-    current_records = winners | {
-        (record.type, record.id): record
-        for record in read_records(session, user_id, unchanged_versions)
-    }
+    stale_keys = stored_versions.keys() - winners.keys()
+    current_records = winners | read_records(
+        session, user_id, [stored_versions[key].revision for key in stale_keys]
+    )
     return [build_result(write, current_records[write.type, write.id]) for write in writes]
 
 
@@ -48,6 +50,20 @@ def read_versions(
         )
     )
     return {(item.type, item.id): item for item in versions if (item.type, item.id) in keys}
+
+
+def read_records(
+    session: Session, user_id: UUID, revisions: Sequence[int]
+) -> dict[RecordKey, RecordEnvelope]:
+    if not revisions:
+        return {}
+    documents = session.scalars(
+        select(RECORD_DOCUMENT).where(
+            RecordVersion.user_id == user_id, RecordVersion.revision.in_(revisions)
+        )
+    )
+    records = (ENVELOPE_MODELS[item["type"]].model_validate(item) for item in documents)
+    return {(record.type, record.id): record for record in records}
 
 
 def select_winning_writes(
@@ -67,7 +83,9 @@ def store_writes(session: Session, user: User, writes: Sequence[RecordEnvelope])
     rows_by_type: dict[str, list[bytes]] = defaultdict(list)
     deleted_ids_by_type: dict[str, list[UUID]] = defaultdict(list)
     version_rows: list[bytes] = []
-    for revision, write in enumerate(writes, start=user.revision + 1):
+    # Follows the clock, so after a database restore it still exceeds every phone's cursor.
+    first_revision = max(user.revision + 1, int(now.timestamp() * MICROSECONDS_PER_SECOND))
+    for revision, write in enumerate(writes, start=first_revision):
         row = b""
         if write.data is None:
             deleted_ids_by_type[write.type].append(write.id)
@@ -92,7 +110,7 @@ def store_writes(session: Session, user: User, writes: Sequence[RecordEnvelope])
             delete(table).where(table.c.user_id == user.id, match_any_id(table.c.id, ids))
         )
     upsert_rows(session, Base.metadata.tables[RecordVersion.__tablename__], user.id, version_rows)
-    user.revision += len(writes)
+    user.revision = first_revision + len(writes) - 1
 
 
 def build_result(write: RecordEnvelope, current: RecordEnvelope) -> WriteResult:

@@ -1,6 +1,5 @@
-"""Set-based reads and writes, so the query count does not grow with the batch."""
+"""Set-based SQL, so the query count does not grow with the batch."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
@@ -21,10 +20,6 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 from sqlalchemy.orm import Session
 
-from roundbook.records.registry import RECORD_TYPES
-from roundbook.sync.models import RecordVersion
-from roundbook.sync.schemas import ENVELOPE_MODELS, RecordEnvelope
-
 RecordKey = tuple[str, UUID]
 
 
@@ -33,7 +28,8 @@ def match_any_id(id_column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> C
 
 
 def serialize_row(row: dict[str, Any]) -> bytes:
-    return to_json(row, by_alias=False)
+    # Embedded lists are stored with the API's field names, so a pull sends them unchanged.
+    return to_json(row, by_alias=True)
 
 
 def upsert_rows(session: Session, table: Table, user_id: UUID, rows: Sequence[bytes]) -> None:
@@ -54,34 +50,3 @@ def upsert_rows(session: Session, table: Table, user_id: UUID, rows: Sequence[by
     session.execute(
         statement.on_conflict_do_update(constraint=table.primary_key, set_=replacements)
     )
-
-
-def read_records(
-    session: Session, user_id: UUID, versions: Sequence[RecordVersion]
-) -> list[RecordEnvelope]:
-    ids_by_type: dict[str, list[UUID]] = defaultdict(list)
-    for version in versions:
-        if version.deleted_at is None:
-            ids_by_type[version.type].append(version.id)
-
-    data_by_key: dict[RecordKey, dict[str, Any]] = {}
-    for type_name, ids in ids_by_type.items():
-        table = RECORD_TYPES[type_name].table
-        field_names = list(RECORD_TYPES[type_name].schema.model_fields)
-        query = select(table.c.id, *(table.c[name] for name in field_names)).where(
-            table.c.user_id == user_id, match_any_id(table.c.id, ids)
-        )
-        for record_id, *values in session.execute(query):
-            data_by_key[type_name, record_id] = dict(zip(field_names, values, strict=True))
-
-    return [
-        ENVELOPE_MODELS[version.type].model_validate(
-            {
-                "type": version.type,
-                "id": version.id,
-                "updated_at": version.updated_at,
-                "data": None if version.deleted_at else data_by_key[version.type, version.id],
-            }
-        )
-        for version in versions
-    ]

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from roundbook.auth.authentication import ClaimsDependency
 from roundbook.database import DatabaseDependency
@@ -20,12 +20,13 @@ def push_records(
         return PushResponse(results=push_writes(session, claims.user_id, body.writes))
 
 
-@router.get("")
+@router.get("", response_model=PullResponse)
 def pull_records(
     claims: ClaimsDependency,
     database: DatabaseDependency,
     cursor: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
-) -> PullResponse:
+) -> Response:
     """Returns the records changed after `cursor`, oldest first."""
     with database.begin() as session:
-        return pull_changes(session, claims.user_id, cursor)
+        page = pull_changes(session, claims.user_id, cursor)
+    return Response(page, media_type="application/json")

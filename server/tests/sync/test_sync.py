@@ -1,9 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from sqlalchemy import event, select
+from sqlalchemy import delete, event, select, update
 
+from roundbook.auth.models import User
 from roundbook.body_limit import MAX_BODY_BYTES
 from roundbook.records.registry import RECORD_TYPES
+from roundbook.sync.models import RecordVersion
+from roundbook.sync.schemas import PullResponse
 from tests.factories import build_route_write, build_session_write, build_write
 
 
@@ -11,6 +14,28 @@ def test_pull_returns_a_pushed_record_unchanged(user):
     write = build_session_write(notes="'); DROP TABLE users; -- 🥋", tags=["Ünïcode"])
     assert user.push(write).json()["results"][0]["status"] == "applied"
     assert user.pull()["changes"] == [write]
+
+
+def test_pull_matches_its_response_schema(user):
+    user.push(build_session_write(), build_route_write(3), build_write("belt", None))
+    page = user.pull()
+    assert PullResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
+
+
+def test_pull_returns_a_timestamp_in_utc(user):
+    user.push(build_session_write(startAt="2027-01-07T18:30:00.25+02:00"))
+    assert user.pull()["changes"][0]["data"]["startAt"] == "2027-01-07T16:30:00.250Z"
+
+
+def test_pull_returns_a_write_made_after_a_database_restore(user, database):
+    user.push(build_session_write(), build_session_write())
+    cursor = user.pull()["cursor"]
+    with database.begin() as session:
+        session.execute(delete(RecordVersion))
+        session.execute(update(User).values(revision=0))
+    write = build_session_write()
+    user.push(write)
+    assert user.pull(cursor)["changes"] == [write]
 
 
 def test_later_write_replaces_the_record(user):
