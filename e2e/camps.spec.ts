@@ -1,10 +1,13 @@
 import { buildCamp } from '@/domain/camps/camp';
 import { buildWeighIn } from '@/domain/camps/weight-progress';
 import { buildCompetition, buildEntry } from '@/domain/competitions/competition';
+import { buildInjury } from '@/domain/injuries/injury';
 import { buildUpsert } from '@/domain/records/changes';
+import { createId } from '@/domain/records/ids';
 
 import { buildTestSession, TODAY } from '../mobile/testing/builders';
 import { createAccount, expect, pullEntities, test } from './support/fixtures';
+import { tapAll } from './support/steps';
 
 const SCENARIOS = [
   {
@@ -37,12 +40,13 @@ async function addWeighIn(phone, weight) {
   await expect(phone.page.getByTestId('modal-sheet')).toHaveCount(0);
 }
 
-async function createAccountWithCamp() {
+async function createAccountWithCamp(fields = {}) {
   const camp = buildCamp({
     name: 'Winter Open',
     art: 'boxing',
     startDate: '2026-12-20',
     eventDate: '2027-01-12',
+    ...fields,
   });
   const weighIn = buildWeighIn(camp.id, TODAY, 80);
   const changes = [buildUpsert('camp', camp), buildUpsert('weighIn', weighIn)];
@@ -113,6 +117,54 @@ for (const { unitSystem, unit, target, targetKg, start, fightWeek } of SCENARIOS
   });
 }
 
+test('a boxer makes weight the day before and rehydrates without a warning', async ({
+  openPhone,
+}) => {
+  const account = await createAccount({ profile: { unitSystem: 'imperial' } });
+  const phone = await openPhone(account, { path: '/camps/edit' });
+  await phone.fill('Name', 'Title fight');
+  await phone.fill('Target weight', '147');
+  await phone.tap('Boxing');
+  await phone.tap('Save camp');
+  await phone.expectText('56 days');
+
+  await advanceToDate(phone, '2027-03-04');
+  await phone.expectText('Weigh-in day');
+  await addWeighIn(phone, '146.8');
+  await advanceToDate(phone, '2027-03-05');
+  await phone.expectText('Event day');
+  await addWeighIn(phone, '156');
+  await phone.expectLabel('Fri 5 Mar, event: 156 lb');
+  await phone.expectText('On weight');
+  await phone.expectNoText('not safe');
+});
+
+test('a rate from an old weigh-in names its date', async ({ openPhone }) => {
+  const fields = { eventDate: '2027-02-20', targetWeightKg: 77 };
+  const { account, path } = await createAccountWithCamp(fields);
+  const phone = await openPhone(account, { path, now: new Date('2027-01-18T08:00:00Z') });
+  await phone.expectText('Based on your weigh-in of Fri 8 Jan.');
+});
+
+test('a finished camp without a final weigh-in claims no missed weight', async ({ openPhone }) => {
+  const { account, path } = await createAccountWithCamp({ targetWeightKg: 77 });
+  const phone = await openPhone(account, { path, now: new Date('2027-01-13T08:00:00Z') });
+  await phone.expectText('Finished');
+  await phone.expectNoText('3 kg over');
+});
+
+test('a camp lists active injuries and its time away', async ({ openPhone }) => {
+  const { account, path } = await createAccountWithCamp();
+  const dates = { startDate: '2026-12-24', endDate: '2026-12-27' };
+  await account.pushChanges([
+    buildUpsert('injury', buildInjury({ bodyPart: 'Hand', startedAt: TODAY, pain: 4 })),
+    buildUpsert('absence', { id: createId(), ...dates, reason: 'vacation' }),
+  ]);
+  const phone = await openPhone(account, { path });
+  await phone.expectText('Pain 4, since 8 Jan');
+  await phone.expectText('Vacation, 4 days');
+});
+
 test('an event date on the start date is refused', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount(), { path: '/camps/edit' });
   await phone.fill('Name', 'Winter Open');
@@ -152,6 +204,15 @@ test('editing the checklist keeps its completed items', async ({ openPhone }) =>
   await phone.expectText('Book the hotel');
   await phone.expectNoText('Confirm registration');
   await expect(phone.screen.getByRole('checkbox', { name: 'Confirm your corner' })).toBeChecked();
+});
+
+test('a checklist item is renamed after an earlier one is removed', async ({ openPhone }) => {
+  const { account, path } = await createAccountWithCamp();
+  const phone = await openPhone(account, { path });
+  await tapAll(phone, ['Edit checklist', 'Last hard round', 'Remove item 1']);
+  await phone.fill('Item 1', 'Last spar on Tuesday');
+  await phone.tap('Save checklist');
+  await expect(phone.screen.getByRole('checkbox').first()).toHaveText('Last spar on Tuesday');
 });
 
 test('items ticked before the first write commits are all kept', async ({ openPhone }) => {

@@ -101,6 +101,7 @@ def upgrade() -> None:
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("event_date", sa.Date(), nullable=False),
         sa.Column("target_weight_kg", sa.Double(), nullable=True),
+        sa.Column("weigh_in_lead_days", sa.Integer(), nullable=False),
         sa.Column("competition_id", sa.Uuid(), nullable=True),
         sa.Column("checklist", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(

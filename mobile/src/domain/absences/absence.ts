@@ -19,7 +19,7 @@ export function countRangeDays({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
-function hasOverlap(first: DateRange, second: DateRange): boolean {
+export function hasOverlap(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }
 

@@ -4,7 +4,7 @@ import { buildTestSession, TODAY } from '../../../testing/builders';
 import { buildCamp, buildCompetitionCamp, findActiveCamp, getCampPhase } from './camp';
 import { listCampWeeks } from './camp-weeks';
 import { getChecklistForArt, toggleChecklistItem } from './checklist';
-import { buildWeighIn, computeWeightProgress } from './weight-progress';
+import { buildWeighIn, computeWeightProgress, findLastCountedWeighIn } from './weight-progress';
 
 const camp = buildCamp({
   name: 'Winter Open',
@@ -51,6 +51,14 @@ describe('buildCompetitionCamp', () => {
     expect(buildCompetitionCamp({ ...competition, date }, [], TODAY).startDate).toBe(expected);
   });
 
+  test.each([
+    ['Professional', 1],
+    ['Amateur', 0],
+  ])('under %s boxing rules has weighInLeadDays %i', (ruleset, expected) => {
+    const bout = { ...competition, art: 'boxing', ruleset };
+    expect(buildCompetitionCamp(bout, [], TODAY).weighInLeadDays).toBe(expected);
+  });
+
   test('does not overwrite a camp that was unlinked', () => {
     const unlinked = { ...buildCompetitionCamp(competition, [], TODAY), competitionId: null };
     expect(buildCompetitionCamp(competition, [unlinked], TODAY).id).not.toBe(unlinked.id);
@@ -79,6 +87,21 @@ describe('computeWeightProgress', () => {
 
   test('any excess on the event date is unsafe and has no rate', () => {
     expect(computeProgress(97.2, '2027-01-30')).toMatchObject({ weeklyRate: null, isUnsafe: true });
+  });
+});
+
+describe('a weigh-in on the day before the event', () => {
+  const fightCamp = { ...camp, weighInLeadDays: 1 };
+
+  test('sets the deadline of the weekly rate', () => {
+    const weighIn = buildWeighIn(camp.id, '2027-01-22', 98);
+    expect(computeWeightProgress(fightCamp, weighIn, weighIn.date).weeklyRate.weightKg).toBe(1);
+  });
+
+  test('leaves the weight on the event date uncounted', () => {
+    const official = buildWeighIn(camp.id, '2027-01-29', 97);
+    const rehydrated = buildWeighIn(camp.id, '2027-01-30', 102);
+    expect(findLastCountedWeighIn([official, rehydrated], fightCamp)).toBe(official);
   });
 });
 

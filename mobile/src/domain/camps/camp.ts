@@ -1,3 +1,5 @@
+import type { Ruleset } from '@/domain/competitions/ruleset-catalog';
+import { resolveRuleset } from '@/domain/competitions/rulesets';
 import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
 import { createId, deriveId } from '@/domain/records/ids';
 import { formatCount } from '@/domain/text/numbers';
@@ -17,6 +19,7 @@ export function buildCamp(fields: CampFields): Camp {
   return {
     id: createId(),
     targetWeightKg: null,
+    weighInLeadDays: 0,
     competitionId: null,
     checklist: buildDefaultChecklist(fields.art),
     ...fields,
@@ -25,6 +28,16 @@ export function buildCamp(fields: CampFields): Camp {
 
 export function getFightWeekStart({ eventDate }: Camp): LocalDate {
   return addDays(eventDate, 1 - FIGHT_WEEK_DAY_COUNT);
+}
+
+/** The date on which the target weight is due. */
+export function getWeighInDate({ eventDate, weighInLeadDays }: Camp): LocalDate {
+  return addDays(eventDate, -weighInLeadDays);
+}
+
+/** A fight card weighs in the day before, and a tournament on the day. */
+export function getDefaultLeadDays({ hasBracket }: Ruleset): number {
+  return hasBracket ? 0 : 1;
 }
 
 export function getCampPhase(camp: Camp, today: LocalDate): CampPhase {
@@ -80,6 +93,7 @@ export function buildCompetitionCamp(
     startDate: getDefaultStartDate(competition.date, today),
     eventDate: competition.date,
     targetWeightKg: getWeightLimitKg(competition),
+    weighInLeadDays: getDefaultLeadDays(resolveRuleset(competition)),
     competitionId: competition.id,
   });
 }

@@ -4,14 +4,21 @@ import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/controls/button';
+import { ChipSelect } from '@/components/controls/chip-select';
 import { formatWeightInput } from '@/components/form/body-weight-schema';
 import { FormChipSelect, FormDateRow, FormTextField } from '@/components/form/form-fields';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { closeSheet, Sheet } from '@/components/sheet/sheet';
-import { buildCamp, DEFAULT_CAMP_DAY_COUNT, formatCampLength } from '@/domain/camps/camp';
+import {
+  buildCamp,
+  DEFAULT_CAMP_DAY_COUNT,
+  formatCampLength,
+  getDefaultLeadDays,
+} from '@/domain/camps/camp';
 import { getChecklistForArt } from '@/domain/camps/checklist';
+import { listRulesets } from '@/domain/competitions/rulesets';
 import { addDays } from '@/domain/dates/local-date';
 import { getArtLabel, isCombatDiscipline, PRESET_ARTS } from '@/domain/ranks/arts';
 import { buildUpsert } from '@/domain/records/changes';
@@ -27,6 +34,15 @@ import type { Camp } from '@/types/records';
 import { buildCampSchema } from './camp-form';
 import { useWeightUnit } from './camp-hooks';
 import { CompetitionField } from './competition-field';
+
+const LEAD_DAY_OPTIONS = [
+  { value: 0, label: 'On the day' },
+  { value: 1, label: 'The day before' },
+];
+
+function getArtLeadDays(art: string): number {
+  return getDefaultLeadDays(listRulesets(art)[0]);
+}
 
 function selectDefaultArt(state: RootState): string {
   const profileArt = selectProfile(state)?.disciplines.find(isCombatDiscipline);
@@ -46,6 +62,7 @@ function CampForm({ camp }: { camp?: Camp }): ReactElement {
       startDate: camp?.startDate ?? today,
       eventDate: camp?.eventDate ?? addDays(today, DEFAULT_CAMP_DAY_COUNT),
       targetWeight: formatWeightInput(camp?.targetWeightKg, unit),
+      weighInLeadDays: camp?.weighInLeadDays ?? getArtLeadDays(defaultArt),
       competitionId: camp?.competitionId ?? null,
     },
     onSubmit: async (fields) => {
@@ -66,6 +83,12 @@ function CampForm({ camp }: { camp?: Camp }): ReactElement {
     value,
     label: getArtLabel(value),
   }));
+
+  function selectArt(nextArt: string): void {
+    form.setValue('art', nextArt);
+    form.setValue('weighInLeadDays', getArtLeadDays(nextArt));
+  }
+
   return (
     <FormProvider {...form}>
       <Sheet
@@ -79,7 +102,7 @@ function CampForm({ camp }: { camp?: Camp }): ReactElement {
             name="name"
             label="Name"
             isLabelHidden
-            placeholder="The event you are preparing for"
+            placeholder="Your event or opponent"
             autoCapitalize="words"
             maxLength={LIMITS.Camp.name.maxLength}
           />
@@ -103,7 +126,14 @@ function CampForm({ camp }: { camp?: Camp }): ReactElement {
           />
         </Section>
         <Section title="Sport">
-          <FormChipSelect name="art" label="Sport" options={artOptions} />
+          <ChipSelect label="Sport" options={artOptions} value={art} onChange={selectArt} />
+        </Section>
+        <Section title="Official weigh-in">
+          <FormChipSelect
+            name="weighInLeadDays"
+            label="Official weigh-in"
+            options={LEAD_DAY_OPTIONS}
+          />
         </Section>
       </Sheet>
     </FormProvider>

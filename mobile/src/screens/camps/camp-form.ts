@@ -23,6 +23,7 @@ export function buildCampSchema(
       startDate: z.string(),
       eventDate: z.string(),
       targetWeight: buildBodyWeightSchema(unit, savedTargetKg),
+      weighInLeadDays: z.number(),
       competitionId: z.string().nullable(),
     })
     .refine(({ startDate, eventDate }) => eventDate > startDate, {

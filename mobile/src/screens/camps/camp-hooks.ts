@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { findActiveCamp } from '@/domain/camps/camp';
-import { listCampWeighIns } from '@/domain/camps/weight-progress';
+import { findLastCountedWeighIn, listCampWeighIns } from '@/domain/camps/weight-progress';
 import { getWeightUnit, type WeightUnit } from '@/domain/units/weight';
 import { useAppSelector } from '@/store/hooks';
 import { selectUnitSystem } from '@/store/selectors';
@@ -15,6 +15,10 @@ export function useActiveCamp(): Camp | undefined {
 export function useCampWeighIns(camp: Camp): WeighIn[] {
   const weighIns = useAppSelector((state) => state.records.weighIn);
   return useMemo(() => listCampWeighIns(weighIns, camp), [weighIns, camp]);
+}
+
+export function useLastCountedWeighIn(camp: Camp): WeighIn | undefined {
+  return findLastCountedWeighIn(useCampWeighIns(camp), camp);
 }
 
 export function useWeightUnit(): WeightUnit {

@@ -5,7 +5,7 @@ import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
 import { SegmentMeter } from '@/components/charts/segment-meter';
 import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
-import { formatCampLength, getCampPhase } from '@/domain/camps/camp';
+import { formatCampLength, getCampPhase, getWeighInDate } from '@/domain/camps/camp';
 import { getWeekIndex } from '@/domain/camps/camp-weeks';
 import {
   computeWeightProgress,
@@ -17,10 +17,10 @@ import { formatDate, formatDay } from '@/domain/dates/format';
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-import { spacing } from '@/theme';
+import { MAX_DISPLAY_FONT_SCALE, spacing } from '@/theme';
 import type { Camp } from '@/types/records';
 
-import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+import { useCampWeighIns, useLastCountedWeighIn, useWeightUnit } from './camp-hooks';
 import { WeightChart } from './weight-chart';
 
 const PROGRESS_SEGMENT_COUNT = 28;
@@ -32,7 +32,8 @@ function describePhase(camp: Camp, today: LocalDate): string {
     case 'training':
       return `Camp week ${getWeekIndex(camp, today) + 1}`;
     case 'fightWeek':
-      return today === camp.eventDate ? 'Event day' : 'Fight week';
+      if (today === camp.eventDate) return 'Event day';
+      return today === getWeighInDate(camp) ? 'Weigh-in day' : 'Fight week';
     case 'finished':
       return 'Finished';
   }
@@ -40,7 +41,7 @@ function describePhase(camp: Camp, today: LocalDate): string {
 
 function LatestWeight({ camp, today }: { camp: Camp; today: LocalDate }): ReactElement | null {
   const unit = useWeightUnit();
-  const latest = useCampWeighIns(camp).at(-1);
+  const latest = useLastCountedWeighIn(camp);
   const progress = computeWeightProgress(camp, latest, today);
   const weightKg = latest?.weightKg ?? camp.targetWeightKg;
   if (weightKg === null) return null;
@@ -50,15 +51,22 @@ function LatestWeight({ camp, today }: { camp: Camp; today: LocalDate }): ReactE
     if (!progress) return formatDay(latest.date, today);
     if (progress.remainingKg === 0) return 'On weight';
     const gap = formatWeightGap(progress.remainingKg, unit);
-    return progress.weeklyRate ? `${gap} to go` : `${gap} over`;
+    if (latest.date === getWeighInDate(camp)) return `${gap} over`;
+    // An earlier weigh-in does not show that the weight was missed.
+    return today > getWeighInDate(camp) ? formatDay(latest.date, today) : `${gap} to go`;
   }
 
   return (
-    <View>
-      <Text variant="stat" align="right">
+    <View style={styles.weight}>
+      <Text variant="stat" align="right" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
         {formatBodyWeight(weightKg, unit)}
       </Text>
-      <Text variant="caption" align="right" color={progress?.remainingKg === 0 ? 'green' : 'muted'}>
+      <Text
+        variant="caption"
+        align="right"
+        color={progress?.remainingKg === 0 ? 'green' : 'muted'}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {describeWeight()}
       </Text>
     </View>
@@ -80,11 +88,7 @@ export function CampPanel({ camp }: { camp: Camp }): ReactElement {
           <DisplayText size="label" color={isFinished ? 'green' : 'amber'}>
             {describePhase(camp, today)}
           </DisplayText>
-          <DisplayText
-            size={headline.length > 7 ? 'value' : 'large'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <DisplayText size={headline.length > 7 ? 'value' : 'large'} allowFontScaling={false}>
             {headline}
           </DisplayText>
         </View>
@@ -112,6 +116,7 @@ export function CampPanel({ camp }: { camp: Camp }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  countdown: { flex: 1, gap: spacing.xxs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  countdown: { gap: spacing.xxs },
+  weight: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import Tent from 'lucide-react-native/icons/tent';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/layout/row';
-import { formatCampLength, getCampPhase } from '@/domain/camps/camp';
+import { formatCampLength, getCampPhase, getWeighInDate } from '@/domain/camps/camp';
 import { formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatCountdown } from '@/domain/competitions/labels';
 import { formatDateRange } from '@/domain/dates/format';
@@ -11,16 +11,16 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { Camp } from '@/types/records';
 
-import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+import { useLastCountedWeighIn, useWeightUnit } from './camp-hooks';
 
 export function CampRow({ camp, title = camp.name }: { camp: Camp; title?: string }): ReactElement {
   const today = useAppSelector(selectToday);
   const unit = useWeightUnit();
-  const lastWeighIn = useCampWeighIns(camp).at(-1);
+  const lastWeighIn = useLastCountedWeighIn(camp);
   const phase = getCampPhase(camp, today);
   const isActive = phase === 'training' || phase === 'fightWeek';
   const subtitle =
-    phase === 'finished' && lastWeighIn
+    phase === 'finished' && lastWeighIn?.date === getWeighInDate(camp)
       ? `${formatCampLength(camp)}, weighed in at ${formatBodyWeight(lastWeighIn.weightKg, unit)}`
       : formatDateRange(camp.startDate, camp.eventDate, today);
   return (

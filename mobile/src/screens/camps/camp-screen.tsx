@@ -11,6 +11,7 @@ import { closeSheet, Sheet } from '@/components/sheet/sheet';
 import { getCampPhase, getLastElapsedDate } from '@/domain/camps/camp';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { buildDeletion } from '@/domain/records/changes';
+import { ActiveInjuriesSection } from '@/screens/injuries/active-injuries-section';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { FocusSkillsSection } from '@/screens/skills/focus-skills-section';
@@ -18,6 +19,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { Camp } from '@/types/records';
 
+import { CampAbsencesSection } from './camp-absences-section';
 import { CampPanel } from './camp-panel';
 import { ChecklistSection } from './checklist-section';
 import { FightWeekStrip } from './fight-week-strip';
@@ -76,8 +78,10 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
       <CampPanel camp={camp} />
       {phase === 'fightWeek' ? <FightWeekStrip camp={camp} onSelect={editWeighIn} /> : null}
       <WeightRateNotice camp={camp} />
+      {phase === 'finished' ? null : <ActiveInjuriesSection date={today} />}
       {phase === 'fightWeek' ? <ChecklistSection camp={camp} title="Checklist" /> : null}
       {phase === 'upcoming' ? null : <TrainingSection camp={camp} />}
+      <CampAbsencesSection camp={camp} />
       {phase === 'finished' ? null : <FocusSkillsSection art={camp.art} />}
       <WeighInsSection camp={camp} onAdd={addWeighIn} onSelect={editWeighIn} />
       {phase === 'upcoming' || phase === 'training' ? (

@@ -10,6 +10,7 @@ import { Section } from '@/components/layout/section';
 import { colors, radii, sizes } from '@/theme';
 import type { Camp } from '@/types/records';
 
+import { ChecklistItemLayout } from './checklist-item-layout';
 import { ChecklistSheet } from './checklist-sheet';
 import { useChecklistToggle } from './use-checklist-toggle';
 
@@ -36,9 +37,9 @@ export function ChecklistSection({ camp, title }: { camp: Camp; title: string })
             haptic="selection"
             onPress={() => toggleItem(id)}
           >
-            <Row
-              title={text}
-              titleColor={isDone ? 'muted' : 'text'}
+            <ChecklistItemLayout
+              text={text}
+              color={isDone ? 'muted' : 'text'}
               leading={
                 <View style={[styles.checkbox, isDone && styles.checked]}>
                   {isDone ? <Icon icon={Check} color="onLight" size={sizes.iconSmall} /> : null}

@@ -1,14 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/controls/button';
-import { IconButton } from '@/components/controls/icon-button';
 import { buildTextSchema } from '@/components/form/field-schemas';
-import { FormTextField } from '@/components/form/form-fields';
 import { ActionMenu } from '@/components/sheet/action-menu';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { buildChecklistItem, buildDefaultChecklist } from '@/domain/camps/checklist';
@@ -17,6 +14,8 @@ import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { LIMITS } from '@/types/limits.generated';
 import type { Camp } from '@/types/records';
+
+import { ChecklistItemField } from './checklist-item-field';
 
 const schema = z.object({
   items: z.array(z.object({ id: z.string(), text: buildTextSchema(LIMITS.ChecklistItem.text) })),
@@ -29,6 +28,7 @@ interface ChecklistSheetProps {
 
 export function ChecklistSheet({ camp, onDismiss }: ChecklistSheetProps): ReactElement {
   const writer = useRecordWriter();
+  const [editedId, setEditedId] = useState<string>();
   const { form, submit } = useDraftForm(`checklist:${camp.id}`, {
     schema,
     initialValues: { items: camp.checklist.map(({ id, text }) => ({ id, text })) },
@@ -46,12 +46,20 @@ export function ChecklistSheet({ camp, onDismiss }: ChecklistSheetProps): ReactE
   const { fields, append, remove, replace } = useFieldArray({
     control: form.control,
     name: 'items',
+    keyName: 'key',
   });
   const resetAction = {
     label: 'Use the default checklist',
     icon: RotateCcw,
     onPress: () => replace(buildDefaultChecklist(camp.art)),
   };
+
+  function addItem(): void {
+    const item = buildChecklistItem('');
+    setEditedId(item.id);
+    append(item, { shouldFocus: false });
+  }
+
   return (
     <FormProvider {...form}>
       <ModalSheet
@@ -62,22 +70,12 @@ export function ChecklistSheet({ camp, onDismiss }: ChecklistSheetProps): ReactE
         footer={<Button label="Save checklist" onPress={submit} />}
       >
         {fields.map((field, index) => (
-          <FormTextField
-            key={field.id}
-            name={`items.${index}.text`}
-            label={`Item ${index + 1}`}
-            isLabelHidden
-            placeholder="Something to do or pack"
-            maxLength={LIMITS.ChecklistItem.text.maxLength}
-            suffix={
-              <IconButton
-                icon={X}
-                label={`Remove item ${index + 1}`}
-                color="muted"
-                background="transparent"
-                onPress={() => remove(index)}
-              />
-            }
+          <ChecklistItemField
+            key={field.key}
+            index={index}
+            isEditing={field.id === editedId}
+            onEdit={() => setEditedId(field.id)}
+            onRemove={() => remove(index)}
           />
         ))}
         <Button
@@ -85,9 +83,7 @@ export function ChecklistSheet({ camp, onDismiss }: ChecklistSheetProps): ReactE
           icon={Plus}
           variant="secondary"
           isDisabled={fields.length >= LIMITS.Camp.checklist.maxItems}
-          onPress={() =>
-            append(buildChecklistItem(''), { focusName: `items.${fields.length}.text` })
-          }
+          onPress={addItem}
         />
       </ModalSheet>
     </FormProvider>

@@ -4,7 +4,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { ChipSelect } from '@/components/controls/chip-select';
 import { formatWeightInput } from '@/components/form/body-weight-schema';
 import { Section } from '@/components/layout/section';
-import { getDefaultStartDate, getWeightLimitKg } from '@/domain/camps/camp';
+import { getDefaultLeadDays, getDefaultStartDate, getWeightLimitKg } from '@/domain/camps/camp';
+import { resolveRuleset } from '@/domain/competitions/rulesets';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { Competition } from '@/types/records';
@@ -32,6 +33,7 @@ export function CompetitionField({ campId }: { campId?: string }): ReactElement 
     const { name, targetWeight } = getValues();
     setValue('competitionId', competition.id);
     setValue('art', competition.art);
+    setValue('weighInLeadDays', getDefaultLeadDays(resolveRuleset(competition)));
     if (!campId && startDate === today) {
       setValue('startDate', getDefaultStartDate(competition.date, today));
     }

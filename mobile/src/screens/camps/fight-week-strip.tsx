@@ -1,11 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/touchable';
-import { Icon } from '@/components/icons/icon';
+import { Icon, type IconComponent } from '@/components/icons/icon';
 import { Text } from '@/components/text/text';
-import { getFightWeekStart } from '@/domain/camps/camp';
+import { getFightWeekStart, getWeighInDate } from '@/domain/camps/camp';
 import { formatBodyWeight } from '@/domain/camps/weight-progress';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { listDates, type LocalDate } from '@/domain/dates/local-date';
@@ -22,6 +23,11 @@ interface FightWeekStripProps {
   onSelect: (date: LocalDate) => void;
 }
 
+function getMilestone(camp: Camp, date: LocalDate): { name: string; icon: IconComponent } | null {
+  if (date === camp.eventDate) return { name: 'event', icon: Flag };
+  return date === getWeighInDate(camp) ? { name: 'official weigh-in', icon: Scale } : null;
+}
+
 /** The weigh-in of each day of fight week. */
 export function FightWeekStrip({ camp, onSelect }: FightWeekStripProps): ReactElement {
   const today = useAppSelector(selectToday);
@@ -30,29 +36,30 @@ export function FightWeekStrip({ camp, onSelect }: FightWeekStripProps): ReactEl
 
   function renderDay(date: LocalDate): ReactElement {
     const weightKg = weighIns.find((weighIn) => weighIn.date === date)?.weightKg;
-    const isEventDate = date === camp.eventDate;
+    const milestone = getMilestone(camp, date);
+    const weightText = weightKg ? convertFromKg(weightKg, unit).toFixed(1) : '–';
     const weightLabel = weightKg ? formatBodyWeight(weightKg, unit) : 'no weigh-in';
-    const label = `${formatDay(date, today)}${isEventDate ? ', event' : ''}: ${weightLabel}`;
+    const label = `${formatDay(date, today)}${milestone ? `, ${milestone.name}` : ''}: ${weightLabel}`;
     const style = [styles.day, date === today && styles.today];
     const content = (
       <>
         <Text
           variant="caption"
-          color={isEventDate && weightKg ? 'amber' : 'muted'}
+          color={milestone && weightKg ? 'amber' : 'muted'}
           maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         >
           {formatDate(date, 'EEE')}
         </Text>
-        {isEventDate && !weightKg ? (
-          <Icon icon={Flag} color="amber" />
+        {milestone && !weightKg ? (
+          <Icon icon={milestone.icon} color="amber" />
         ) : (
+          // A seventh of a small phone's width holds "187.8" only at this size.
           <Text
-            variant={unit === 'lb' ? 'captionBold' : 'chip'}
+            variant={weightText.length > 4 ? 'captionBold' : 'chip'}
             color={weightKg ? 'text' : 'muted'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            allowFontScaling={false}
           >
-            {weightKg ? convertFromKg(weightKg, unit).toFixed(1) : '–'}
+            {weightText}
           </Text>
         )}
       </>

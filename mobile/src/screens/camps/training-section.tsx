@@ -34,6 +34,13 @@ export function TrainingSection({ camp }: { camp: Camp }): ReactElement {
     .map((_week, index) => ({ value: index, label: `Week ${index + 1}` }));
   const { absenceDayCount } = period;
 
+  if (weeks.every(({ sessionCount }) => sessionCount === 0)) {
+    return (
+      <Section title="Training">
+        <TrainingPeriodCard period={period} />
+      </Section>
+    );
+  }
   return (
     <Section title="Training" detail={formatDateRange(period.startDate, period.endDate, today)}>
       <ChartPanel

@@ -4,7 +4,7 @@ import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { formatBodyWeight } from '@/domain/camps/weight-progress';
-import { formatRelativeDay } from '@/domain/dates/format';
+import { formatDay, formatRelativeDay } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { formatChange } from '@/domain/text/numbers';
 import { convertFromKg } from '@/domain/units/weight';
@@ -12,7 +12,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { Camp } from '@/types/records';
 
-import { useCampWeighIns, useWeightUnit } from './camp-hooks';
+import { useCampWeighIns, useLastCountedWeighIn, useWeightUnit } from './camp-hooks';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
@@ -32,10 +32,22 @@ export function WeighInsSection({
   const unit = useWeightUnit();
   const weighIns = [...useCampWeighIns(camp)].reverse();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  if (weighIns.length === 0) return null;
+  const lastCounted = useLastCountedWeighIn(camp);
+  const first = weighIns.at(-1);
+  if (!first) return null;
+
+  const totalChangeKg = (lastCounted ?? first).weightKg - first.weightKg;
+  const totalChange = formatChange(convertFromKg(totalChangeKg, unit), 1);
   return (
     <Section title="Weigh-ins" detail="Add" onPressDetail={onAdd}>
       <Card>
+        {totalChange ? (
+          <Row
+            title={`Since ${formatDay(first.date, today)}`}
+            titleColor="muted"
+            value={`${totalChange} ${unit}`}
+          />
+        ) : null}
         {weighIns.slice(0, rowCount).map(({ id, date, weightKg }, index) => {
           const differenceKg = weightKg - (weighIns.at(index + 1)?.weightKg ?? weightKg);
           return (

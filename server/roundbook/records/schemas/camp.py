@@ -19,6 +19,9 @@ class Camp(ApiModel):
     start_date: LocalDate
     event_date: LocalDate
     target_weight_kg: BodyWeightKg | None
+    weigh_in_lead_days: int = Field(
+        ge=0, le=6, description="Days before eventDate on which targetWeightKg is due."
+    )
     competition_id: UUID | None
     checklist: list[ChecklistItem] = Field(max_length=50)
 
