@@ -133,6 +133,25 @@ test('after a lost response, the next launch takes account_deleted as the confir
   expect(await inspectDevice(phone, account)).toEqual(ERASED);
 });
 
+test('after a lost response, the screen does not offer to keep the account', async ({
+  openPhone,
+}) => {
+  const phone = await openDeleteScreen(openPhone, await createLoggedAccount());
+  await loseDeletionResponse(phone);
+  await phone.expectText('If the server already deleted your account');
+  await phone.expectNoText('Keep account');
+});
+
+test('Back during the request keeps the screen open for its failure', async ({ openPhone }) => {
+  const phone = await openDeleteScreen(openPhone, await createLoggedAccount());
+  const heldRoute = new Promise((resolve) => phone.page.route('**/account', resolve));
+  await confirmDeletion(phone);
+  await phone.expectText('Deleting');
+  await phone.tap('Back');
+  await (await heldRoute).abort();
+  await phone.expectText("Couldn't reach the server");
+});
+
 test('a launch after a kill during clearing finishes it without the server', async ({
   openPhone,
 }) => {

@@ -54,7 +54,7 @@ export function AccountDeletedScreen({ erasure }: { erasure: ErasureStatus }): R
           tone="info"
           icon={HeartPulse}
           title="Withdraw Health access"
-          message="In iPhone Settings, open Privacy & Security, then Health, then Roundbook, and choose Turn Off All."
+          message="In iPhone Settings, open Privacy & Security, Health, Roundbook, and tap Turn Off All."
         />
       ) : null}
     </StandaloneSheet>

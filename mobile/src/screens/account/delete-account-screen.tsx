@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { useCredentials } from '@/account/account-manager-context';
@@ -7,6 +8,7 @@ import { ButtonRow } from '@/components/controls/button-row';
 import { Dialog } from '@/components/feedback/dialog';
 import { Notice } from '@/components/feedback/notice';
 import { Card } from '@/components/layout/card';
+import { Section } from '@/components/layout/section';
 import { closeSheet, Sheet } from '@/components/sheet/sheet';
 import { PageTitle } from '@/components/text/page-title';
 import { useAppDispatch } from '@/store/hooks';
@@ -20,7 +22,7 @@ export function DeleteAccountScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const email = useCredentials()?.email;
   const dataExport = useDataExport((onProgress) => dispatch(exportData(onProgress)));
-  const { isDeleting, error, deleteAccount } = useAccountDeletion();
+  const { isDeleting, isUnconfirmed, error, deleteAccount } = useAccountDeletion();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion(): void {
@@ -34,7 +36,7 @@ export function DeleteAccountScreen(): ReactElement {
       {error ? <Notice {...error} /> : null}
       <ButtonRow>
         <Button
-          label="Keep account"
+          label={isUnconfirmed ? 'Close' : 'Keep account'}
           variant="secondary"
           isDisabled={isDeleting}
           onPress={closeSheet}
@@ -52,15 +54,19 @@ export function DeleteAccountScreen(): ReactElement {
   );
 
   return (
-    <Sheet title="Delete account" footer={footer}>
+    // A dismissal cannot recall the request, and would hide its failure.
+    <Sheet title="Delete account" footer={footer} onDismiss={isDeleting ? noop : undefined}>
       <PageTitle
         title="This can't be undone"
-        subtitle="Everything below is erased from the server first, then from this phone."
+        subtitle="Your account is erased from the server first, then from this phone."
       />
-      <ErasedDataCard />
+      {/* Above the list, which can fill a small screen. */}
       <Card>
-        <ExportRow title="Export my data first" dataExport={dataExport} />
+        <ExportRow title="Export my data first" dataExport={dataExport} isDisabled={isDeleting} />
       </Card>
+      <Section title="What is erased">
+        <ErasedDataCard />
+      </Section>
       <Dialog
         isVisible={isConfirming}
         title="Delete your account?"

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { useAccountManager } from '@/account/account-manager-context';
@@ -38,13 +39,15 @@ export function DeletedCopySheet({ identity, onClose }: DeletedCopySheetProps): 
 
   // The confirmation is a step, not a dialog: iOS cannot dismiss two modals at once.
   const isChoosing = step === 'choosing';
+  // The export holds the copy's database open, which would fail a later erasure.
+  const isExporting = dataExport.progress !== null;
   const footer = isChoosing ? (
     <ButtonRow>
-      <Button label="Keep for now" variant="secondary" onPress={onClose} />
+      <Button label="Keep for now" isDisabled={isExporting} variant="secondary" onPress={onClose} />
       <Button
         label="Erase copy"
         variant="danger"
-        isDisabled={dataExport.progress !== null}
+        isDisabled={isExporting}
         onPress={() => setStep('confirming')}
       />
     </ButtonRow>
@@ -67,7 +70,7 @@ export function DeletedCopySheet({ identity, onClose }: DeletedCopySheetProps): 
   );
 
   return (
-    <ModalSheet title="Deleted account" footer={footer} onDismiss={onClose}>
+    <ModalSheet title="Deleted account" footer={footer} onDismiss={isExporting ? noop : onClose}>
       {isChoosing ? (
         <>
           <PageTitle

@@ -6,13 +6,13 @@ export interface DeletionErrorText {
 }
 
 const DATA_KEPT = 'Your data is still on this phone.';
+const UNKNOWN_OUTCOME = 'If the server already deleted your account, this phone will clear itself.';
 
-/** Without a response the server's outcome is unknown, so no text claims that it kept the account. */
-export function describeDeletionError(error: unknown): DeletionErrorText {
+function describeCause(error: unknown): DeletionErrorText {
   if (!(error instanceof ApiError)) {
     return {
       title: "Couldn't send the request",
-      message: 'Nothing was deleted. Free up some space on this phone and try again.',
+      message: `${DATA_KEPT} Free up some space and try again.`,
     };
   }
   if (error.code === 'network') {
@@ -31,4 +31,10 @@ export function describeDeletionError(error: unknown): DeletionErrorText {
     title: 'The server had a problem',
     message: `${DATA_KEPT} Try again in a few minutes.`,
   };
+}
+
+/** `isUnconfirmed` means that a request was sent, so the server may have deleted the account. */
+export function describeDeletionError(error: unknown, isUnconfirmed: boolean): DeletionErrorText {
+  const { title, message } = describeCause(error);
+  return { title, message: isUnconfirmed ? `${message} ${UNKNOWN_OUTCOME}` : message };
 }

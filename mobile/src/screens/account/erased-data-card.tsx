@@ -36,7 +36,6 @@ export function ErasedDataCard(): ReactElement {
           title="Gym membership"
           subtitle={describeGymData(gym, reactionCount)}
           subtitleLineCount={0}
-          value="1"
         />
       ) : null}
       {unsyncedCount > 0 ? (

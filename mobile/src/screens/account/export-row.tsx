@@ -15,6 +15,7 @@ interface ExportRowProps {
   title: string;
   subtitle?: string;
   color?: ColorName;
+  isDisabled?: boolean;
   dataExport: DataExport;
 }
 
@@ -22,6 +23,7 @@ export function ExportRow({
   title,
   subtitle,
   color = 'accent',
+  isDisabled = false,
   dataExport,
 }: ExportRowProps): ReactElement {
   const { progress, hasFailed, start } = dataExport;
@@ -47,11 +49,12 @@ export function ExportRow({
   return (
     <Row
       title={title}
-      titleColor={color}
+      titleColor={isDisabled ? 'muted' : color}
       subtitle={hasFailed ? EXPORT_ERROR : subtitle}
+      subtitleLineCount={0}
       subtitleColor={hasFailed ? 'amber' : 'muted'}
-      trailing={<Icon icon={Share} color={color} />}
-      onPress={start}
+      trailing={<Icon icon={Share} color={isDisabled ? 'muted' : color} />}
+      onPress={isDisabled ? undefined : start}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAccountManager } from '@/account/account-manager-context';
 import { ApiError } from '@/api/api-error';
 import { useShowToast } from '@/components/feedback/toast-context';
+import { useAppSelector } from '@/store/hooks';
 
 import { type DeletionErrorText, describeDeletionError } from './describe-deletion-error';
 
@@ -10,6 +11,8 @@ const EXPIRED_MESSAGE = 'Nothing was deleted. Sign in again to delete your accou
 
 interface AccountDeletion {
   isDeleting: boolean;
+  /** A request was sent and failed, so the server may have deleted the account. */
+  isUnconfirmed: boolean;
   error: DeletionErrorText | null;
   deleteAccount: () => Promise<void>;
 }
@@ -19,11 +22,13 @@ export function useAccountDeletion(): AccountDeletion {
   const manager = useAccountManager();
   const showToast = useShowToast();
   const [isDeleting, setIsDeleting] = useState(false);
-  const [error, setError] = useState<DeletionErrorText | null>(null);
+  const isOnline = useAppSelector((state) => state.sync.isOnline);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
+  const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
 
   async function deleteAccount(): Promise<void> {
     setIsDeleting(true);
-    setError(null);
+    setFailure(null);
     try {
       await manager.deleteAccount();
     } catch (cause) {
@@ -31,10 +36,12 @@ export function useAccountDeletion(): AccountDeletion {
       // A 401 returns to sign-in, where only a toast is still visible.
       const isExpired = cause instanceof ApiError && cause.status === 401;
       if (isExpired) showToast({ message: EXPIRED_MESSAGE, isError: true });
-      else setError(describeDeletionError(cause));
+      else setFailure({ cause });
+      if (isOnline && cause instanceof ApiError) setIsUnconfirmed(true);
       setIsDeleting(false);
     }
   }
 
-  return { isDeleting, error, deleteAccount };
+  const error = failure && describeDeletionError(failure.cause, isUnconfirmed);
+  return { isDeleting, isUnconfirmed, error, deleteAccount };
 }
