@@ -21,6 +21,7 @@ import {
   selectEntities,
   selectEntity,
   selectTimestamps,
+  selectUpdateTimes,
   upsertVersions,
   type VersionKey,
 } from './record-table';
@@ -68,6 +69,10 @@ export class RecordRepository {
 
   readDeletedIds(type: RecordType): Promise<string[]> {
     return this.runExclusively(() => selectDeletedIds(this.database, type));
+  }
+
+  readUpdateTimes(type: RecordType): Promise<Record<string, number>> {
+    return this.runExclusively(() => selectUpdateTimes(this.database, type));
   }
 
   readQueue(): Promise<QueueEntry[]> {

@@ -52,6 +52,18 @@ export async function selectDeletedIds(database: SqlDatabase, type: RecordType):
   return rows.map(({ id }) => id);
 }
 
+/** Milliseconds since the epoch, by record id. */
+export async function selectUpdateTimes(
+  database: SqlDatabase,
+  type: RecordType,
+): Promise<Record<string, number>> {
+  const [{ times }] = await database.getAllAsync<{ times: string }>(
+    'SELECT json_group_object(id, updated_at) AS times FROM records WHERE type = ?',
+    [type],
+  );
+  return JSON.parse(times);
+}
+
 /** The result is keyed by `formatRecordKey`. */
 export async function selectTimestamps(
   database: SqlDatabase,

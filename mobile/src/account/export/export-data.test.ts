@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { addDays } from '@/domain/dates/local-date';
+import { buildHealthReading } from '@/domain/readiness/health-day';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import { saveRecords } from '@/store/records';
@@ -26,6 +27,8 @@ const ROUTE = {
   ],
 };
 const accounts = [];
+
+const addUpdateTime = (entity) => ({ ...entity, updatedAt: NOW.toISOString() });
 
 afterEach(async () => {
   jest.restoreAllMocks();
@@ -68,11 +71,26 @@ test('sessions of several batches are all written, unchanged and in date order',
     buildTestSession(addDays(TODAY, index - 249), { notes: '"Oss" \\ 柔術 🥋\n]}' }),
   );
   const file = await exportChanges(sessions.map((session) => buildUpsert('session', session)));
-  expect(file.records.session).toEqual(sessions);
+  expect(file.records.session).toEqual(sessions.map(addUpdateTime));
+});
+
+test('updatedAt is the time of the last change', async () => {
+  const session = buildTestSession();
+  const account = await createAccount([buildUpsert('session', session)]);
+  account.services.clock.now = () => new Date('2027-01-09T08:30:00Z');
+  await account.store.dispatch(
+    saveRecords([buildUpsert('session', { ...session, notes: 'Edit' })]),
+  );
+  await account.store.dispatch(exportData(() => undefined));
+  expect(JSON.parse(account.readFile()).records.session).toMatchObject([
+    { updatedAt: '2027-01-09T08:30:00.000Z' },
+  ]);
 });
 
 test('a route is written with its points', async () => {
-  expect((await exportChanges([buildUpsert('route', ROUTE)])).records.route).toEqual([ROUTE]);
+  expect((await exportChanges([buildUpsert('route', ROUTE)])).records.route).toEqual([
+    addUpdateTime(ROUTE),
+  ]);
 });
 
 test('a route that is deleted during the export leaves valid JSON', async () => {
@@ -83,7 +101,7 @@ test('a route that is deleted during the export leaves valid JSON', async () => 
   ]);
   jest.spyOn(account.repository, 'readEntity').mockResolvedValueOnce(null);
   await account.store.dispatch(exportData(() => undefined));
-  expect(JSON.parse(account.readFile()).records.route).toEqual([otherRoute]);
+  expect(JSON.parse(account.readFile()).records.route).toEqual([addUpdateTime(otherRoute)]);
 });
 
 test('unsynced writes are listed, deletions included', async () => {
@@ -102,9 +120,57 @@ test('personal records are derived from the sets', async () => {
   const exercises = [buildSessionExercise([buildSet()])];
   const session = buildTestSession(TODAY, { discipline: 'strength', exercises });
   const { derived } = await exportChanges([buildUpsert('session', session)]);
-  expect(derived.personalRecords).toContainEqual(
-    expect.objectContaining({ kind: 'e1rm', valueKg: 116.7, sessionId: session.id }),
-  );
+  expect(derived.personalRecords).toContainEqual({
+    exerciseId: exercises[0].exerciseId,
+    exerciseName: exercises[0].name,
+    kind: 'e1rm',
+    valueKg: 116.7,
+    set: exercises[0].sets[0],
+    previousSet: null,
+    sessionId: session.id,
+    achievedAt: session.startAt,
+    localDate: TODAY,
+  });
+});
+
+test('a readiness item has the documented fields', async () => {
+  const reading = buildHealthReading({
+    date: TODAY,
+    metric: 'resting_hr',
+    source: 'manual',
+    value: 50,
+  });
+  const { derived } = await exportChanges([
+    buildUpsert('session', buildTestSession(TODAY, { durationMin: 60, intensity: 5 })),
+    buildUpsert('healthReading', reading),
+    buildUpsert(
+      'healthReading',
+      buildHealthReading({ ...reading, metric: 'sleep_min', value: 240 }),
+    ),
+  ]);
+  expect(derived.readiness).toEqual([
+    {
+      date: TODAY,
+      score: 70,
+      band: 'easy',
+      isLoadOnly: false,
+      components: [
+        { name: 'sleep', points: 30, maxPoints: 60 },
+        { name: 'load', points: 40, maxPoints: 40 },
+      ],
+      injuryPenalty: 0,
+      cautions: ['shortSleep'],
+      health: { sleepMin: 240, hrv: null, restingHr: { value: 50, baseline: null } },
+      load: {
+        acute: 300,
+        chronic: 75,
+        ratio: 1,
+        calendarWeekLoad: 300,
+        isCalibrating: true,
+        isAbsenceDay: false,
+      },
+    },
+  ]);
 });
 
 test('readiness covers each day since the first session', async () => {
@@ -127,6 +193,6 @@ test('the copy of a deleted account is exported without a request', async () => 
   await account.close();
   const fetch = jest.spyOn(account.services, 'fetch');
   await exportDeletedCopy(account.services, CREDENTIALS, () => undefined);
-  expect(JSON.parse(account.readFile()).records.route).toEqual([ROUTE]);
+  expect(JSON.parse(account.readFile()).records.route).toEqual([addUpdateTime(ROUTE)]);
   expect(fetch).not.toHaveBeenCalled();
 });

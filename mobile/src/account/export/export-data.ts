@@ -6,7 +6,7 @@ import { openAccount } from '../account';
 import type { AccountIdentity } from '../local-accounts';
 import { listDerivedSections } from './derived-sections';
 import { buildGymExport } from './gym-export';
-import { listRecordSections } from './record-sections';
+import { readRecordSections } from './record-sections';
 import { SectionWriter } from './section-writer';
 
 /** Increase when a field is removed or changes its meaning. See docs/export-format.md. */
@@ -21,7 +21,7 @@ function buildHeader(state: RootState, { credentials, services }: AccountContext
     exportedAt: services.clock.now().toISOString(),
     appVersion: services.appVersion,
     account: { userId: credentials.userId, email: credentials.email },
-    unsyncedWrites: state.queue,
+    unsyncedWrites: state.queue.map(({ type, id, error }) => ({ type, id, error })),
     gym: buildGymExport(state),
   };
 }
@@ -32,7 +32,7 @@ async function writeExport(
   append: (text: string) => void,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const recordSections = listRecordSections(state.records, context.repository);
+  const recordSections = await readRecordSections(state.records, context.repository);
   const derivedSections = listDerivedSections(state);
   const writer = new SectionWriter(append, [...recordSections, ...derivedSections], onProgress);
   // The header's closing brace is dropped, so the streamed objects join it.

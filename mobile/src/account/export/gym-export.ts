@@ -1,4 +1,4 @@
-import { compact, omit, pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 
 import { findStanding } from '@/domain/gym/challenge';
 import { challengeCache, ownReactionsCache, selectGym } from '@/store/gym-cache';
@@ -12,7 +12,10 @@ export function buildGymExport(state: RootState): object | null {
   const challengeEntries = compact([weeks?.previous, weeks?.current]).flatMap((leaderboard) => {
     const standing = findStanding(leaderboard, gym.membership.id);
     if (!standing) return [];
-    return { ...omit(leaderboard, ['standings']), ...pick(standing, ['rank', 'total']) };
+    return {
+      ...pick(leaderboard, ['weekStart', 'metric', 'target']),
+      ...pick(standing, ['rank', 'total']),
+    };
   });
   return {
     ...pick(gym, ['id', 'name', 'membership']),
