@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useAccountManager } from '@/account/account-manager-context';
+import { useAccountManager, useCredentials } from '@/account/account-manager-context';
 import { Button } from '@/components/controls/button';
+import { Dialog } from '@/components/feedback/dialog';
 import { buildRequiredTextSchema } from '@/components/form/field-schemas';
 import { FormTextField } from '@/components/form/form-fields';
 import { Section } from '@/components/layout/section';
@@ -37,6 +38,8 @@ export function ProfileSetup(): ReactElement {
   const manager = useAccountManager();
   const writer = useRecordWriter();
   const [stepIndex, setStepIndex] = useState(0);
+  const email = useCredentials()?.email;
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const { form, submit } = useDraftForm('onboarding', {
     schema,
     initialValues: {
@@ -63,12 +66,14 @@ export function ProfileSetup(): ReactElement {
   const title = `Step ${stepIndex + 1} of ${STEPS.length}`;
 
   async function goToNextStep(): Promise<void> {
-    if (isLastStep) await submit();
-    else if (await form.trigger('displayName')) setStepIndex(stepIndex + 1);
+    // Discarding a restored draft can empty the name at any step.
+    if (!(await form.trigger('displayName'))) setStepIndex(0);
+    else if (isLastStep) await submit();
+    else setStepIndex(stepIndex + 1);
   }
 
   function goToPreviousStep(): void {
-    if (stepIndex === 0) void manager.signOut();
+    if (stepIndex === 0) setIsConfirmingSignOut(true);
     else setStepIndex(stepIndex - 1);
   }
 
@@ -92,6 +97,7 @@ export function ProfileSetup(): ReactElement {
               name="displayName"
               label="Name"
               autoComplete="name"
+              autoCapitalize="words"
               maxLength={LIMITS.Profile.displayName.maxLength}
             />
             <Section title="Units">
@@ -103,7 +109,7 @@ export function ProfileSetup(): ReactElement {
           <>
             <PageTitle
               title="What do you train?"
-              subtitle="These come first. You can log any of them."
+              subtitle="Your choices come first when you log."
             />
             <DisciplinesField />
           </>
@@ -117,6 +123,14 @@ export function ProfileSetup(): ReactElement {
             <ImportSourcesField />
           </>
         ) : null}
+        <Dialog
+          isVisible={isConfirmingSignOut}
+          title="Sign out?"
+          message={`You are signed in as ${email}. Signing in again needs a new code.`}
+          confirmLabel="Sign out"
+          onConfirm={() => manager.signOut()}
+          onCancel={() => setIsConfirmingSignOut(false)}
+        />
       </StandaloneSheet>
     </FormProvider>
   );

@@ -30,16 +30,16 @@ function HeartRateForm({ profile }: { profile: Profile }): ReactElement {
   return (
     <FormProvider {...form}>
       <Sheet title="Age and heart rate" footer={<Button label="Save" onPress={submit} />}>
-        <FormTextField name="birthYear" label="Birth year" inputMode="numeric" maxLength={4} />
         <ButtonRow>
+          <FormTextField name="birthYear" label="Birth year" inputMode="numeric" maxLength={4} />
           <FormTextField
             name="maxHr"
             label="Max heart rate"
             placeholder={estimatedMaxHr?.toString()}
             {...BPM_FIELD_PROPS}
           />
-          <FormTextField name="restingHr" label="Resting heart rate" {...BPM_FIELD_PROPS} />
         </ButtonRow>
+        <FormTextField name="restingHr" label="Resting heart rate" {...BPM_FIELD_PROPS} />
         <SettingsNote>
           Without a max, zones use 220 minus your age. The resting rate is your readiness baseline
           until there are three days of readings.

@@ -23,7 +23,13 @@ const PROFILE_FIELDS = {
     title: 'Your name',
     note: 'If you join a gym, its members see this name.',
     control: (
-      <FormTextField name="displayName" label="Display name" autoComplete="name" autoFocus />
+      <FormTextField
+        name="displayName"
+        label="Display name"
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+      />
     ),
   },
   unitSystem: {

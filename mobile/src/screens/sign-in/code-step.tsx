@@ -40,7 +40,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         />
       }
     >
-      <PageTitle title="Enter the code" subtitle={`Sent to ${email}. It works for 10 minutes.`} />
+      <PageTitle
+        title="Enter the code"
+        subtitle={`Sent to ${email}. It works for 10 minutes, and may be in your spam folder.`}
+      />
       <CodeInput code={code} hasError={error !== null} onChange={handleChange} />
       <FieldError message={error} />
       <Button label="Send a new code" variant="link" isDisabled={isBusy} onPress={resendCode} />

@@ -18,7 +18,7 @@ interface EmailStepProps {
   email: string;
   isSessionExpired: boolean;
   onChangeEmail: (email: string) => void;
-  onCodeSent: () => void;
+  onContinue: () => void;
   onBack: () => void;
 }
 
@@ -26,15 +26,24 @@ export function EmailStep({
   email,
   isSessionExpired,
   onChangeEmail,
-  onCodeSent,
+  onContinue,
   onBack,
 }: EmailStepProps): ReactElement {
   const { requestCode, isBusy, error, setError } = useSignIn();
 
+  function validateEmail(): boolean {
+    const { success } = emailSchema.safeParse(email.trim());
+    if (!success) setError(INVALID_EMAIL_MESSAGE);
+    return success;
+  }
+
   async function sendCode(): Promise<void> {
-    const { data: address } = emailSchema.safeParse(email.trim());
-    if (!address) setError(INVALID_EMAIL_MESSAGE);
-    else if (await requestCode(address)) onCodeSent();
+    if (validateEmail() && (await requestCode(email.trim()))) onContinue();
+  }
+
+  // The system can close the app while the athlete reads the email, and requests are rate limited.
+  function skipRequest(): void {
+    if (validateEmail()) onContinue();
   }
 
   return (
@@ -69,6 +78,12 @@ export function EmailStep({
           onChangeEmail(text);
         }}
         onSubmitEditing={sendCode}
+      />
+      <Button
+        label="I already have a code"
+        variant="link"
+        isDisabled={isBusy}
+        onPress={skipRequest}
       />
     </StandaloneSheet>
   );

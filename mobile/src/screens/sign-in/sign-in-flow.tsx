@@ -19,7 +19,7 @@ export function SignInFlow({ expiredEmail }: { expiredEmail?: string }): ReactEl
           email={email}
           isSessionExpired={expiredEmail !== undefined}
           onChangeEmail={setEmail}
-          onCodeSent={() => setStep('code')}
+          onContinue={() => setStep('code')}
           onBack={() => setStep('welcome')}
         />
       );

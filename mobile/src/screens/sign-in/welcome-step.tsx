@@ -1,16 +1,20 @@
 import Activity from 'lucide-react-native/icons/activity';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
+import { IconButton } from '@/components/controls/icon-button';
 import { ProgressRing } from '@/components/hardware/progress-ring';
 import { useIsCompact } from '@/components/hooks/use-is-compact';
 import { CATEGORY_ICONS } from '@/components/icons/discipline-icons';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
+import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
+import { PrivacyStatement } from '@/screens/settings/privacy-statement';
 import { StandaloneSheet } from '@/screens/shell/standalone-sheet';
 import { spacing } from '@/theme';
 
@@ -19,9 +23,13 @@ const LIT_FRACTION = 0.8;
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactElement {
   const isCompact = useIsCompact();
+  const [isPrivacyOpen, setIsPrivacyOpen] = useState(false);
   return (
     <StandaloneSheet
       title="Roundbook"
+      action={
+        <IconButton icon={ShieldCheck} label="Privacy" onPress={() => setIsPrivacyOpen(true)} />
+      }
       footer={<Button label="Continue with email" onPress={onContinue} />}
     >
       <View style={styles.hero}>
@@ -31,7 +39,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactEl
           </DisplayText>
         </ProgressRing>
         <Text variant="title" align="center">
-          Every round, lift and run in one log
+          {'Every round, lift and\nrun in one log'}
         </Text>
       </View>
       <Card>
@@ -54,6 +62,11 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactEl
           subtitle="Log now, and it syncs later"
         />
       </Card>
+      {isPrivacyOpen ? (
+        <ModalSheet title="Privacy" layout="scroll" onDismiss={() => setIsPrivacyOpen(false)}>
+          <PrivacyStatement />
+        </ModalSheet>
+      ) : null}
     </StandaloneSheet>
   );
 }
@@ -64,6 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.sm,
   },
 });
