@@ -3,8 +3,10 @@ import { computeReadiness } from '@/domain/readiness/readiness';
 import {
   buildInjury,
   changeStartDate,
+  deletePainEntry,
   getInjuryTitle,
   getMaxStartDate,
+  getMinResolutionDate,
   recordPain,
   reopenInjury,
   resolveInjury,
@@ -70,6 +72,19 @@ test.each([
   [resolveInjury(injury, '2027-01-05'), '2027-01-05'],
 ])('the start cannot pass a later event (%#)', (subject, expected) => {
   expect(getMaxStartDate(subject, '2027-01-08')).toBe(expected);
+});
+
+test('a resolution cannot precede the last pain entry', () => {
+  const updated = recordPain(injury, { date: '2027-01-04', pain: 5 });
+  expect(getMinResolutionDate(updated)).toBe('2027-01-04');
+});
+
+test('a resolution cannot precede a reopening whose pain entry was deleted', () => {
+  const reopened = reopenInjury(resolveInjury(injury, '2027-01-03'), {
+    date: '2027-01-06',
+    pain: 4,
+  });
+  expect(getMinResolutionDate(deletePainEntry(reopened, '2027-01-06'))).toBe('2027-01-06');
 });
 
 test.each([

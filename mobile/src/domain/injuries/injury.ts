@@ -78,3 +78,10 @@ export function getMaxStartDate(injury: Injury, today: LocalDate): LocalDate {
   const firstResolvedAt = injury.pastResolutions.at(0)?.resolvedAt ?? injury.resolvedAt;
   return [firstResolvedAt ?? today, secondEntry ? addDays(secondEntry.date, -1) : today].sort()[0];
 }
+
+/** An injury cannot end before its last pain entry or its last reopening. */
+export function getMinResolutionDate({ painHistory, pastResolutions }: Injury): LocalDate {
+  const lastEntryDate = painHistory[painHistory.length - 1].date;
+  const reopenedAt = pastResolutions.at(-1)?.reopenedAt ?? lastEntryDate;
+  return reopenedAt > lastEntryDate ? reopenedAt : lastEntryDate;
+}

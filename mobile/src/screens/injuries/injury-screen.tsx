@@ -30,6 +30,7 @@ import type { Injury } from '@/types/records';
 import { ConcussionGuidance } from './concussion-guidance';
 import { PainChart } from './pain-chart';
 import { PainSheet } from './pain-sheet';
+import { ResolutionDateCard } from './resolution-date-card';
 
 function describeDates(injury: Injury, today: LocalDate): string {
   const { startedAt, resolvedAt, pastResolutions } = injury;
@@ -45,6 +46,7 @@ function InjuryOverview({ injury, today }: { injury: Injury; today: LocalDate })
       <PageTitle title={getInjuryTitle(injury)} subtitle={describeDates(injury, today)} />
       {isHeadInjury(injury) && injury.resolvedAt === null ? <ConcussionGuidance /> : null}
       <PainChart injury={injury} today={today} />
+      {injury.resolvedAt ? <ResolutionDateCard injury={injury} today={today} /> : null}
       {injury.notes ? (
         <PaddedCard>
           <Text>{injury.notes}</Text>

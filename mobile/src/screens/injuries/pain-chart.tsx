@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
 import { LineChart } from '@/components/charts/line-chart';
 import { DisplayText } from '@/components/text/display-text';
+import { countRangeDays } from '@/domain/absences/absence';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
 import { PENALTY_PAIN_THRESHOLD } from '@/domain/readiness/score';
+import { formatCount } from '@/domain/text/numbers';
 import { LIMITS } from '@/types/limits.generated';
 import type { Injury } from '@/types/records';
 
@@ -15,6 +17,7 @@ export function PainChart({ injury, today }: { injury: Injury; today: LocalDate 
   const { painHistory, startedAt, resolvedAt } = injury;
   const [first, latest] = [painHistory[0], painHistory[painHistory.length - 1]];
   const endDate = resolvedAt ?? today;
+  const dayCount = countRangeDays({ startDate: startedAt, endDate });
   // The latest level holds until the end of the chart, as it does for readiness.
   const entries =
     latest.date < endDate ? [...painHistory, { ...latest, date: endDate }] : painHistory;
@@ -22,9 +25,11 @@ export function PainChart({ injury, today }: { injury: Injury; today: LocalDate 
     <ChartPanel
       title={resolvedAt ? 'Resolved' : 'Active'}
       titleColor={resolvedAt ? 'green' : 'amber'}
-      detail={latest.pain === first.pain ? undefined : `Started at ${first.pain}`}
+      detail={latest.pain === first.pain && !resolvedAt ? undefined : `Started at ${first.pain}`}
     >
-      <DisplayText size="large">{`Pain ${latest.pain}`}</DisplayText>
+      <DisplayText size="large">
+        {resolvedAt ? formatCount(dayCount, 'day') : `Pain ${latest.pain}`}
+      </DisplayText>
       <LineChart
         summary={`Pain from ${first.pain} on ${formatDay(first.date, today)} to ${latest.pain} on ${formatDay(latest.date, today)}`}
         points={entries.map(({ date, pain }) => ({
