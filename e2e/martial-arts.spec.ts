@@ -221,10 +221,39 @@ test("a boxer gets boxing's rounds and vocabulary", async ({ openPhone }) => {
   await phone.tap(/Callum/);
   await expectLabels(phone, ['Taken: 1']);
   await tapAll(phone, ['More actions', 'Edit partner']);
-  await expect(phone.getField('Rank')).toBeVisible();
+  await expect(phone.getField('Level')).toBeVisible();
+  await phone.expectNoText('BJJ');
 
   await phone.open('/sparring');
   await phone.expectText(/^Hit by$/);
   await phone.open('/martial-arts');
-  await expectLabels(phone, ['Hours trained: 1', 'Stoppages: 0']);
+  await phone.expectText('Hours trained');
+  await expectLabels(phone, ['Sessions: 1', 'Rounds: 1']);
+});
+
+test('a judoka gets hours, skills and sparring notes from the combat logger', async ({
+  openPhone,
+}) => {
+  const account = await createAccount({ profile: { disciplines: ['strength'] } });
+  const phone = await openPhone(account);
+  await tapAll(phone, ['Add a martial art', 'Judo', 'Add your belt', 'Brown']);
+  await saveForm(phone, 'Judo belts');
+  await tapAll(phone, ['Back', 'Log a session', 'Uchi mata']);
+  await phone.fill('Sparring partner', 'Kenji');
+  await tapAll(phone, ['Add partner', 'Scored: Uchi mata', 'Done']);
+  await saveForm(phone, 'Scored Uchi mata');
+
+  await tapAll(phone, ['More actions', 'Edit']);
+  await phone.fill('Duration', '90');
+  await saveForm(phone, 'Scored Uchi mata');
+  await phone.tap(/^Uchi mata$/);
+  await expectLabels(phone, ['Drilled: 1', 'Scored: 1']);
+  await tapAll(phone, ['Back', 'Back']);
+  await phone.expectText('Kenji');
+  await expect(phone.screen.getByRole('button', { name: /^Brown belt/ })).toContainText(
+    '1.5Mat hours',
+  );
+  await expect
+    .poll(() => pullEntities(account, 'session'))
+    .toMatchObject([{ discipline: 'other', activityName: 'Judo', durationMin: 90 }]);
 });

@@ -1,9 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { computeBreakdown, listOpponents } from '@/domain/competitions/breakdown';
 import { listMatches } from '@/domain/competitions/competition';
 import { computeMatchStats } from '@/domain/competitions/match-stats';
-import { filterArtSessions, listTrainedArts, PRESET_ARTS } from '@/domain/ranks/arts';
+import {
+  filterArtSessions,
+  findPrimaryArt,
+  listTrainedArts,
+  PRESET_ARTS,
+} from '@/domain/ranks/arts';
 import { listPromotions } from '@/domain/ranks/promotions';
 import { computeRankHistory } from '@/domain/ranks/rank-history';
 import { sumTraining } from '@/domain/ranks/training-totals';
@@ -27,19 +33,19 @@ export const selectTrainedArts = createSelector(
     listTrainedArts(profile?.disciplines ?? [], sessions, [...belts, ...competitions]),
 );
 
-/** The art on the dashboard: that of the latest promotion, or else the one trained last. */
+/** The art on the dashboard, and the default of every screen that takes one. */
 export const selectPrimaryArt = createSelector(
   [selectBelts, selectSessions, selectTrainedArts],
-  (belts, sessions, arts) =>
-    belts.at(-1)?.art ??
-    sessions.findLast(({ discipline }) => arts.includes(discipline))?.discipline ??
-    arts.at(0) ??
-    PRESET_ARTS[0],
+  (belts, sessions, arts) => findPrimaryArt(belts, sessions) ?? arts.at(0) ?? PRESET_ARTS[0],
 );
 
 const selectArtSessions = createSelector([selectSessions, selectArtArgument], filterArtSessions);
 
 export const selectArtTraining = createSelector([selectArtSessions], sumTraining);
+
+export const selectArtRoundCount = createSelector([selectArtSessions], (sessions) =>
+  sumBy(sessions, ({ rounds }) => rounds.length),
+);
 
 export const selectRecentNotes = createSelector(
   [selectArtSessions, selectPartnerIndex],

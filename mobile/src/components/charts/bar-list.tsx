@@ -43,14 +43,21 @@ function SegmentedBar({ fraction, color }: { fraction: number; color: ColorName 
   );
 }
 
+interface BarListProps {
+  bars: Bar[];
+  /** The bars of every list in the panel, which then share their columns and their scale. */
+  panelBars?: Bar[];
+  maxValue?: number;
+}
+
 /** Horizontal bars, scaled to `maxValue` or to the largest one. */
-export function BarList({ bars, maxValue = 0 }: { bars: Bar[]; maxValue?: number }): ReactElement {
-  const scaleMax = Math.max(maxValue, ...bars.map(({ value }) => value)) || 1;
+export function BarList({ bars, panelBars = bars, maxValue = 0 }: BarListProps): ReactElement {
+  const scaleMax = Math.max(maxValue, ...panelBars.map(({ value }) => value)) || 1;
   const labelLength = Math.min(
     MAX_LABEL_LENGTH,
-    Math.max(0, ...bars.map(({ label }) => label.length)),
+    Math.max(0, ...panelBars.map(({ label }) => label.length)),
   );
-  const valueLength = Math.max(0, ...bars.map(({ valueLabel }) => valueLabel.length));
+  const valueLength = Math.max(0, ...panelBars.map(({ valueLabel }) => valueLabel.length));
   const summary = bars.map(({ label, valueLabel }) => `${label}: ${valueLabel}`).join(', ');
   return (
     <View accessible role="img" aria-label={summary} style={styles.list}>

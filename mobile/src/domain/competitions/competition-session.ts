@@ -1,4 +1,4 @@
-import { getArtLabel, isCombatDiscipline } from '@/domain/ranks/arts';
+import { buildArtFields } from '@/domain/ranks/arts';
 import { deriveId } from '@/domain/records/ids';
 import { proposeStart } from '@/domain/sessions/prefill';
 import { buildSession } from '@/domain/sessions/session';
@@ -22,9 +22,9 @@ export function proposeCompetitionSession(competition: Competition, now: Date): 
     ...(recentStart.localDate === date ? recentStart : buildLocalStart(date, START_MINUTE_OF_DAY)),
     // Derived, so logging the day on two phones gives one session.
     id: deriveId('competition-session', id),
-    ...(isCombatDiscipline(art)
-      ? { discipline: art, sessionType: 'competition', attire: entries.at(0)?.attire ?? null }
-      : { discipline: 'other', activityName: getArtLabel(art) }),
+    ...buildArtFields(art),
+    sessionType: 'competition',
+    attire: entries.at(0)?.attire ?? null,
     routineName: name,
     competitionId: id,
     durationMin,

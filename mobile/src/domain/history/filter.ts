@@ -1,4 +1,5 @@
-import { type Category, DISCIPLINES, getCategory } from '@/domain/sessions/disciplines';
+import { getSessionCategory } from '@/domain/ranks/arts';
+import { type Category, DISCIPLINES } from '@/domain/sessions/disciplines';
 import { getSessionTitle, SESSION_TYPE_LABELS } from '@/domain/sessions/labels';
 import { createSearchMatcher, normalizeText } from '@/domain/text/search';
 import type { Discipline, TrainingSession } from '@/types/records';
@@ -47,7 +48,7 @@ export function filterSessions(
   const matchesQuery = createSearchMatcher(query);
   return sessions.filter(
     (session) =>
-      (!category || getCategory(session.discipline) === category) &&
+      (!category || getSessionCategory(session) === category) &&
       (!discipline || session.discipline === discipline) &&
       (!tag || session.tags.includes(tag)) &&
       (!query || matchesQuery(getSearchText(session))),

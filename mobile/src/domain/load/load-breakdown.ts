@@ -1,12 +1,8 @@
 import { groupBy, range } from 'es-toolkit';
 
 import { addDays, getWeekStart, listDates, type LocalDate } from '@/domain/dates/local-date';
-import {
-  ALL_DISCIPLINES,
-  CATEGORIES,
-  type Category,
-  getCategory,
-} from '@/domain/sessions/disciplines';
+import { getSessionCategory } from '@/domain/ranks/arts';
+import { ALL_DISCIPLINES, CATEGORIES, type Category } from '@/domain/sessions/disciplines';
 import { sliceSessions } from '@/domain/sessions/session';
 import type { Absence, Discipline, TrainingSession } from '@/types/records';
 
@@ -44,9 +40,7 @@ export function listWeekLoads(
       load: sumLoad(weekSessions),
       loadByCategory: CATEGORIES.map((category) => ({
         category,
-        load: sumLoad(
-          weekSessions.filter(({ discipline }) => getCategory(discipline) === category),
-        ),
+        load: sumLoad(weekSessions.filter((session) => getSessionCategory(session) === category)),
       })),
       chronic: computeLoadSummary(sessions, absences, lastDate).chronic,
       awayDayCount: listDates(weekStart, lastDate).filter((date) => findAbsence(absences, date))

@@ -7,6 +7,8 @@ import type { Rank } from './rank-catalog';
 import { resolveRank } from './ranks';
 import { sumTraining, type TrainingTotals } from './training-totals';
 
+const MAX_UNLOGGED_DAY_COUNT = 60;
+
 interface StripeAward {
   belt: Belt;
   /** Since the promotion before it. */
@@ -25,6 +27,8 @@ export interface RankPeriod {
   endDate: LocalDate;
   training: TrainingTotals;
   trainingSinceLatest: TrainingTotals;
+  /** The art's first session, when the rank began so long before it that the hours are partial. */
+  lateLogStartDate: LocalDate | null;
 }
 
 function isSameRank(first: Belt, second: Belt): boolean {
@@ -61,6 +65,9 @@ export function computeRankHistory(
   return groupByRank(promotions).map((belts, index, groups) => {
     const nextBelt = groups.at(index + 1)?.[0];
     const latestBelt = belts[belts.length - 1];
+    const logStartDate = sessions.at(0)?.localDate;
+    const isLogLate =
+      logStartDate && logStartDate > addDays(belts[0].awardedAt, MAX_UNLOGGED_DAY_COUNT);
     return {
       rank: resolveRank(latestBelt),
       firstBelt: belts[0],
@@ -72,6 +79,7 @@ export function computeRankHistory(
       endDate: nextBelt?.awardedAt ?? today,
       training: sumTrainingBetween(belts[0], nextBelt),
       trainingSinceLatest: sumTrainingBetween(latestBelt, nextBelt),
+      lateLogStartDate: isLogLate ? logStartDate : null,
     };
   });
 }

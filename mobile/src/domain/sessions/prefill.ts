@@ -2,9 +2,10 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { compact, uniqBy } from 'es-toolkit';
 
 import { addDays, type LocalDate } from '@/domain/dates/local-date';
+import { getSessionCategory } from '@/domain/ranks/arts';
 import type { Discipline, TrainingSession } from '@/types/records';
 
-import { type Category, getCategory, listDisciplines } from './disciplines';
+import { type Category, listDisciplines } from './disciplines';
 import { getSessionTitle } from './labels';
 import { buildSession, sliceSessions } from './session';
 import { buildSessionStart, type SessionStart } from './start-time';
@@ -52,7 +53,7 @@ export function proposeSession(
   now: Date,
 ): TrainingSession {
   const previous = sessions.findLast(
-    (session) => getCategory(session.discipline) === category && session.competitionId === null,
+    (session) => getSessionCategory(session) === category && session.competitionId === null,
   );
   if (previous && category !== 'strength') {
     const repeated = buildRepeatedSession(previous, now);

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/dates/local-date';
+import { getSessionArt } from '@/domain/ranks/arts';
 import type { NoteSide } from '@/domain/sparring/notes';
 import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
 import type { Competition, TrainingSession } from '@/types/records';
@@ -46,7 +47,7 @@ export function listTechniqueEvents(
   }
 
   const events = [
-    ...sessions.filter(({ discipline }) => discipline === index.art).map(buildSessionEvent),
+    ...sessions.filter((session) => getSessionArt(session) === index.art).map(buildSessionEvent),
     ...competitions.filter(({ art }) => art === index.art).map(buildCompetitionEvent),
   ].filter(({ isDrilled, landed, conceded }) => isDrilled || landed + conceded > 0);
   return events

@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { listMatches } from '@/domain/competitions/competition';
 import type { LocalDate } from '@/domain/dates/local-date';
+import { getSessionArt } from '@/domain/ranks/arts';
 import type { Technique, TechniqueIndex } from '@/domain/techniques/technique-index';
 import type { Competition, TrainingSession } from '@/types/records';
 
@@ -53,7 +54,7 @@ export function computeTechniqueStats(
   });
 
   for (const session of sessions) {
-    if (session.discipline !== index.art) continue;
+    if (getSessionArt(session) !== index.art) continue;
     for (const name of session.techniques) {
       const stats = getStats(name);
       // A session can list one technique under two names.

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 
 import type { LocalDate } from '@/domain/dates/local-date';
+import { getSessionArt } from '@/domain/ranks/arts';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
 import { normalizeText, splitQuery } from '@/domain/text/search';
 
@@ -55,7 +56,7 @@ function createWordMatcher(
     }),
   );
   return ({ note, session, partner }) => {
-    const matchesTechnique = getTechniqueMatcher(session.discipline);
+    const matchesTechnique = getTechniqueMatcher(getSessionArt(session));
     return (
       normalizeNoteText(note.text).includes(word) ||
       matchesName(partner?.name ?? note.partnerName) ||
@@ -72,17 +73,18 @@ export function filterNotes(
   getIndex: GetTechniqueIndex,
 ): NoteEntry[] {
   let matches = entries.filter(
-    ({ partner, session: { discipline, localDate } }) =>
-      (art === null || discipline === art) &&
+    ({ partner, session }) =>
+      (art === null || getSessionArt(session) === art) &&
       (partnerId === null || partner?.id === partnerId) &&
-      (period === null || (localDate >= period.startDate && localDate <= period.endDate)),
+      (period === null ||
+        (session.localDate >= period.startDate && session.localDate <= period.endDate)),
   );
   if (technique !== null) {
     const getMatcher = memoize((noteArt: string) =>
       createTechniqueMatcher(technique, getIndex(noteArt)),
     );
     matches = matches.filter(({ note, session }) => {
-      const isTechnique = getMatcher(session.discipline);
+      const isTechnique = getMatcher(getSessionArt(session));
       return note.landed.some(isTechnique) || note.conceded.some(isTechnique);
     });
   }

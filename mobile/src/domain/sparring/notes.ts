@@ -1,5 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 
+import { getSessionArt } from '@/domain/ranks/arts';
 import { createId } from '@/domain/records/ids';
 import { getArtCatalog } from '@/domain/techniques/catalog';
 import { resolveNames, type TechniqueIndex } from '@/domain/techniques/technique-index';
@@ -66,7 +67,7 @@ export function getRecentNotes(
 export function listRecentPartners(entries: readonly NoteEntry[], art?: string): Partner[] {
   const partners = new Set<Partner>();
   for (const { partner, session } of entries) {
-    if (partner && (art === undefined || session.discipline === art)) partners.add(partner);
+    if (partner && (art === undefined || getSessionArt(session) === art)) partners.add(partner);
   }
   return [...partners];
 }

@@ -1,6 +1,7 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 
 import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
+import { getSessionArt } from '@/domain/ranks/arts';
 import type { Technique } from '@/domain/techniques/technique-index';
 
 import { EMPTY_NOTE_FILTER, filterNotes, type GetTechniqueIndex, type Period } from './note-filter';
@@ -65,7 +66,7 @@ export function summarizeNotes(
 
   function rankTechniques(side: NoteSide): RankedName[] {
     return rankNames(({ note, session }) =>
-      note[side].map((name) => getIndex(session.discipline).resolveTechnique(name).name),
+      note[side].map((name) => getIndex(getSessionArt(session)).resolveTechnique(name).name),
     );
   }
 
@@ -83,7 +84,7 @@ export function listNoteTechniques(
   getIndex: GetTechniqueIndex,
 ): Technique[] {
   const techniques = entries.flatMap(({ note, session }) =>
-    [...note.landed, ...note.conceded].map(getIndex(session.discipline).resolveTechnique),
+    [...note.landed, ...note.conceded].map(getIndex(getSessionArt(session)).resolveTechnique),
   );
   return orderBy(
     uniqBy(techniques, ({ name }) => name),

@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit';
 
+import { getSessionArt } from '@/domain/ranks/arts';
 import { listRecentValues } from '@/domain/sessions/recent-values';
 import type { TrainingSession } from '@/types/records';
 
@@ -30,7 +31,9 @@ export function suggestTechniques(
   const recentNames = listRecentValues(
     sessions,
     (session) =>
-      session.discipline === index.art ? resolveNames(index, listUsedNames(session, use)) : null,
+      getSessionArt(session) === index.art
+        ? resolveNames(index, listUsedNames(session, use))
+        : null,
     count,
   );
   const { commonTechniques } = getArtCatalog(index.art);

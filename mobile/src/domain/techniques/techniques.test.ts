@@ -15,6 +15,9 @@ describe.each([
   ['muay_thai', 30],
   ['boxing', 30],
   ['wrestling', 30],
+  ['judo', 30],
+  ['karate', 30],
+  ['taekwondo', 30],
 ])('the %s catalogue', (art, minCount) => {
   const { techniques } = buildTechniqueIndex(art, []);
 

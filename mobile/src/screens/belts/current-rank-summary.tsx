@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { PaddedCard } from '@/components/layout/card';
 import { StatGroup } from '@/components/layout/stat-group';
 import { Text } from '@/components/text/text';
 import { formatElapsed } from '@/domain/dates/elapsed';
+import { formatDate } from '@/domain/dates/format';
 import { computeMinimumTime, type MinimumTime } from '@/domain/ranks/minimum-time';
 import type { RankPeriod } from '@/domain/ranks/rank-history';
 import { describeRank, formatRankInline } from '@/domain/ranks/ranks';
@@ -47,19 +49,31 @@ function MinimumTimeMeter({ label, unit, elapsedCount, requiredCount }: MinimumT
   );
 }
 
-export function CurrentRankSummary({ period }: { period: RankPeriod }): ReactElement {
-  const { rank, firstBelt, latestBelt, stripes, endDate, training, trainingSinceLatest } = period;
-  const minimumTime = computeMinimumTime(period);
-  const stats = [
+function TrainingCard({ period }: { period: RankPeriod }): ReactElement {
+  const { rank, stripes, training, trainingSinceLatest, lateLogStartDate } = period;
+  const stats = compact([
     { label: `Hours at ${formatRankInline(rank)}`, value: formatHours(training) },
     { label: 'Sessions', value: formatNumber(training.sessionCount) },
-  ];
-  if (stripes.length > 0) {
-    stats.push({
+    stripes.length > 0 && {
       label: `Hours since ${rank.stripeKind}`,
       value: formatHours(trainingSinceLatest),
-    });
-  }
+    },
+  ]);
+  return (
+    <PaddedCard>
+      <StatGroup stats={stats} />
+      {lateLogStartDate ? (
+        <Text variant="caption" color="muted">
+          {`Counted from your first logged session, ${formatDate(lateLogStartDate)}.`}
+        </Text>
+      ) : null}
+    </PaddedCard>
+  );
+}
+
+export function CurrentRankSummary({ period }: { period: RankPeriod }): ReactElement {
+  const { rank, firstBelt, latestBelt, endDate, training } = period;
+  const minimumTime = computeMinimumTime(period);
   return (
     <>
       <PaddedCard>
@@ -73,9 +87,7 @@ export function CurrentRankSummary({ period }: { period: RankPeriod }): ReactEle
           />
         )}
       </PaddedCard>
-      <PaddedCard>
-        <StatGroup stats={stats} />
-      </PaddedCard>
+      {training.sessionCount > 0 ? <TrainingCard period={period} /> : null}
     </>
   );
 }

@@ -79,7 +79,7 @@ function PromotionForm({ belt, mode, draftKey }: PromotionFormProps): ReactEleme
       </PaddedCard>
       {mode === 'stripe' ? null : <RankFields art={belt.art} />}
       <Card>
-        <FormDateRow name="awardedAt" label="Date" maxDate={today} />
+        <FormDateRow name="awardedAt" label="Awarded" maxDate={today} />
         <FormStepper
           name="stripeCount"
           label={STEPPER_LABELS[rank.stripeKind]}

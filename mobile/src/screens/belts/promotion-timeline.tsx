@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Text } from '@/components/text/text';
 import { joinLabels } from '@/domain/competitions/labels';
+import { countMonthsBetween } from '@/domain/dates/elapsed';
 import { formatDate } from '@/domain/dates/format';
 import { formatAward } from '@/domain/ranks/promotions';
 import type { RankPeriod } from '@/domain/ranks/rank-history';
@@ -15,6 +17,9 @@ import { describeRank, formatRankInline } from '@/domain/ranks/ranks';
 import { formatHours } from '@/domain/ranks/training-totals';
 import { spacing } from '@/theme';
 import type { Belt } from '@/types/records';
+
+const MIN_TICKET_MONTH_COUNT = 2;
+const MAX_TICKET_MONTH_COUNT = 35;
 
 function editPromotion({ id }: Belt): void {
   router.push(`/belts/edit?id=${id}`);
@@ -31,6 +36,25 @@ function formatStripeDetails(belt: Belt, firstBelt: Belt): string {
   return [formatDate(belt.awardedAt), details].filter(Boolean).join('\n');
 }
 
+/** What the promotion took: the hours at the rank before, or the time where the log has only part. */
+function getTicketFigure(
+  belt: Belt,
+  previousPeriod: RankPeriod | undefined,
+): { value: string; valueLabel: string } {
+  const yearFigure = { value: formatDate(belt.awardedAt, 'yyyy'), valueLabel: 'Year' };
+  if (!previousPeriod) return yearFigure;
+  const { rank, firstBelt, endDate, training, lateLogStartDate } = previousPeriod;
+  const rankLabel = `at ${formatRankInline(rank)}`;
+  if (training.sessionCount > 0 && !lateLogStartDate)
+    return { value: formatHours(training), valueLabel: `Hours ${rankLabel}` };
+
+  const monthCount = countMonthsBetween(firstBelt.awardedAt, endDate);
+  if (monthCount < MIN_TICKET_MONTH_COUNT) return yearFigure;
+  return monthCount > MAX_TICKET_MONTH_COUNT
+    ? { value: String(Math.floor(monthCount / monthsInYear)), valueLabel: `Years ${rankLabel}` }
+    : { value: String(monthCount), valueLabel: `Months ${rankLabel}` };
+}
+
 interface RankAwardsProps {
   period: RankPeriod;
   previousPeriod: RankPeriod | undefined;
@@ -40,13 +64,6 @@ interface RankAwardsProps {
 function RankAwards({ period, previousPeriod }: RankAwardsProps): ReactElement {
   const { rank, firstBelt, stripes } = period;
   const details = formatDetails(firstBelt);
-  // A rank from before the log has no hours, so its ticket shows the year.
-  const figure = previousPeriod?.training.sessionCount
-    ? {
-        value: formatHours(previousPeriod.training),
-        valueLabel: `Hours at ${formatRankInline(previousPeriod.rank)}`,
-      }
-    : { value: formatDate(firstBelt.awardedAt, 'yyyy'), valueLabel: 'Year' };
   return (
     <>
       {stripes.length > 0 ? (
@@ -68,7 +85,7 @@ function RankAwards({ period, previousPeriod }: RankAwardsProps): ReactElement {
         heading={previousPeriod || rank.key !== 'white' ? 'Promoted' : 'Started'}
         title={describeRank(rank, firstBelt.stripeCount)}
         subtitle={formatDate(firstBelt.awardedAt)}
-        {...figure}
+        {...getTicketFigure(firstBelt, previousPeriod)}
         onPress={() => editPromotion(firstBelt)}
       />
       {details ? (

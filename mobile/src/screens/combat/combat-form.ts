@@ -2,6 +2,8 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { buildTextSchema } from '@/components/form/field-schemas';
+import { getDefaultSessionType } from '@/domain/ranks/art-session';
+import { getSessionArt } from '@/domain/ranks/arts';
 import { buildUpsert, type RecordChange } from '@/domain/records/changes';
 import { buildSparringNote } from '@/domain/sparring/notes';
 import { linkPartners } from '@/domain/sparring/partners';
@@ -13,7 +15,7 @@ import { selectPartners } from '@/store/sparring';
 import type { RootState } from '@/store/state';
 import { selectTechniqueIndex } from '@/store/techniques';
 import { LIMITS } from '@/types/limits.generated';
-import type { Discipline, SparringNote, TrainingSession } from '@/types/records';
+import type { SparringNote, TrainingSession } from '@/types/records';
 
 const noteSchema = z.object({
   id: z.string(),
@@ -29,6 +31,7 @@ const noteSchema = z.object({
 
 // The steppers and chips keep their values within `LIMITS`.
 export const combatFormSchema = sessionFormSchema.extend({
+  activityName: z.string().nullable(),
   sessionType: z.custom<TrainingSession['sessionType']>(),
   attire: z.custom<TrainingSession['attire']>(),
   roundPlan: z.object({ roundCount: z.int(), workSec: z.int(), restSec: z.int() }),
@@ -40,17 +43,18 @@ export const combatFormSchema = sessionFormSchema.extend({
 
 export type CombatFormValues = z.input<typeof combatFormSchema>;
 
-export function hasAttire(discipline: Discipline): boolean {
-  return discipline === 'bjj';
+export function hasAttire(art: string): boolean {
+  return art === 'bjj';
 }
 
 export function getCombatFormValues(
   session: TrainingSession,
 ): Omit<CombatFormValues, keyof SessionFormValues> {
   return {
+    activityName: session.activityName,
     sessionType: session.sessionType,
     attire: session.attire,
-    roundPlan: getRoundPlan(session.rounds, getArtCatalog(session.discipline).roundSec),
+    roundPlan: getRoundPlan(session.rounds, getArtCatalog(getSessionArt(session)).roundSec),
     techniques: session.techniques,
     sparringNotes: session.sparringNotes.map((note) => buildSparringNote(note)),
     typedPartnerName: '',
@@ -62,8 +66,9 @@ export function getCombatResult(
   values: z.output<typeof combatFormSchema>,
   session: TrainingSession,
 ): { fields: Partial<TrainingSession>; relatedChanges: RecordChange[] } {
-  const { discipline, typedPartnerName } = values;
-  const { hasStriking } = getArtCatalog(discipline);
+  const { activityName, typedPartnerName } = values;
+  const art = getSessionArt(values);
+  const { hasStriking } = getArtCatalog(art);
   const typedNotes = typedPartnerName ? [buildSparringNote({ partnerName: typedPartnerName })] : [];
   const { notes, newPartners } = linkPartners(
     [...values.sparringNotes, ...typedNotes],
@@ -71,10 +76,11 @@ export function getCombatResult(
   );
   return {
     fields: {
-      sessionType: values.sessionType,
-      attire: hasAttire(discipline) ? values.attire : null,
+      activityName,
+      sessionType: values.sessionType ?? getDefaultSessionType(art),
+      attire: hasAttire(art) ? values.attire : null,
       rounds: applyRoundPlan(session.rounds, values.roundPlan),
-      techniques: uniq(resolveNames(selectTechniqueIndex(state, discipline), values.techniques)),
+      techniques: uniq(resolveNames(selectTechniqueIndex(state, art), values.techniques)),
       sparringNotes: hasStriking ? notes : notes.map((note) => ({ ...note, contactLevel: null })),
     },
     relatedChanges: newPartners.map((partner) => buildUpsert('partner', partner)),

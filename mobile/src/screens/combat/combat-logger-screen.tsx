@@ -24,7 +24,7 @@ export function CombatLoggerScreen(): ReactElement {
   const { session } = logger;
   return (
     <LoggerSheet title="Combat" logger={logger}>
-      <DisciplineField />
+      <DisciplineField session={session} isEdit={logger.isEdit} />
       {logger.isEdit ? null : <InjuryNotice />}
       <TimingCard recordedRounds={session.rounds} />
       <IntensityField hrZoneSec={session.hrZoneSec} />

@@ -6,6 +6,7 @@ import { Chip } from '@/components/controls/chip';
 import { ChipList } from '@/components/controls/chip-list';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
+import { getSessionArt } from '@/domain/ranks/arts';
 import { resolveNames } from '@/domain/techniques/technique-index';
 import { CompetitionRow } from '@/screens/competitions/competition-row';
 import { useRecord } from '@/screens/shared/use-record';
@@ -20,8 +21,9 @@ import { RoundsSection } from './rounds-section';
 
 /** The techniques, sparring notes and rounds in session detail. */
 export function CombatSessionSections({ session }: { session: TrainingSession }): ReactElement {
-  const { discipline, rounds, sparringNotes } = session;
-  const techniques = uniq(resolveNames(useTechniqueIndex(discipline), session.techniques));
+  const { rounds, sparringNotes } = session;
+  const art = getSessionArt(session);
+  const techniques = uniq(resolveNames(useTechniqueIndex(art), session.techniques));
   const partnerIndex = useAppSelector(selectPartnerIndex);
   const competition = useRecord('competition', session.competitionId);
   return (
@@ -37,11 +39,7 @@ export function CombatSessionSections({ session }: { session: TrainingSession })
         <Section title="Techniques">
           <ChipList>
             {techniques.map((name) => (
-              <Chip
-                key={name}
-                label={name}
-                onPress={() => router.push(getSkillHref(discipline, name))}
-              />
+              <Chip key={name} label={name} onPress={() => router.push(getSkillHref(art, name))} />
             ))}
           </ChipList>
         </Section>

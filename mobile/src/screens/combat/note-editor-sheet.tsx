@@ -24,7 +24,8 @@ const limits = LIMITS.SparringNote;
 
 interface NoteEditorSheetProps {
   note: SparringNote;
-  session: Pick<TrainingSession, 'id' | 'discipline' | 'localDate'>;
+  art: string;
+  session: Pick<TrainingSession, 'id' | 'localDate'>;
   /** Called on every change, so the logger's draft holds the note at all times. */
   onChange: (note: SparringNote) => void;
   onRemove: () => void;
@@ -33,13 +34,13 @@ interface NoteEditorSheetProps {
 
 export function NoteEditorSheet({
   note,
+  art,
   session,
   onChange,
   onRemove,
   onDismiss,
 }: NoteEditorSheetProps): ReactElement {
   const partner = useAppSelector(selectPartnerIndex).findForNote(note);
-  const art = session.discipline;
   const updateNote = (fields: Partial<SparringNote>): void => onChange({ ...note, ...fields });
   const partnerName = note.partnerId && partner ? partner.name : note.partnerName;
   return (

@@ -17,16 +17,16 @@ import type { SparringNote } from '@/types/records';
 import type { CombatFormValues } from './combat-form';
 import { NoteEditorSheet } from './note-editor-sheet';
 import { PartnerChooser } from './partner-chooser';
+import { useFormArt } from './use-form-art';
 
 const MAX_NOTE_COUNT = LIMITS.TrainingSession.sparringNotes.maxItems;
 
 export function SparringField({ sessionId }: { sessionId: string }): ReactElement {
   const { getValues } = useFormContext<CombatFormValues>();
   const { field } = useController<CombatFormValues, 'sparringNotes'>({ name: 'sparringNotes' });
-  const [discipline, start] = useWatch<CombatFormValues, ['discipline', 'start']>({
-    name: ['discipline', 'start'],
-  });
-  const techniqueIndex = useTechniqueIndex(discipline);
+  const art = useFormArt();
+  const start = useWatch<CombatFormValues, 'start'>({ name: 'start' });
+  const techniqueIndex = useTechniqueIndex(art);
   const partnerIndex = useAppSelector(selectPartnerIndex);
   const showToast = useShowToast();
   const [openNoteId, setOpenNoteId] = useState<string | null>(null);
@@ -73,14 +73,15 @@ export function SparringField({ sessionId }: { sessionId: string }): ReactElemen
         </Card>
       ) : null}
       {notes.length < MAX_NOTE_COUNT ? (
-        <PartnerChooser art={discipline} onChoose={addNote} />
+        <PartnerChooser art={art} onChoose={addNote} />
       ) : (
         <FieldError message={`A session holds up to ${MAX_NOTE_COUNT} sparring notes.`} />
       )}
       {openNote ? (
         <NoteEditorSheet
           note={openNote}
-          session={{ id: sessionId, discipline, localDate: start.localDate }}
+          art={art}
+          session={{ id: sessionId, localDate: start.localDate }}
           onChange={replaceNote}
           onRemove={() => removeNote(openNote)}
           onDismiss={() => setOpenNoteId(null)}

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Section } from '@/components/layout/section';
 import { LIMITS } from '@/types/limits.generated';
 
 import type { CombatFormValues } from './combat-form';
 import { TechniqueChips } from './technique-chips';
+import { useFormArt } from './use-form-art';
 
 export function TechniquesField(): ReactElement {
   const { field } = useController<CombatFormValues, 'techniques'>({ name: 'techniques' });
-  const discipline = useWatch<CombatFormValues, 'discipline'>({ name: 'discipline' });
+  const art = useFormArt();
   return (
     <Section title="Techniques">
       <TechniqueChips
-        art={discipline}
+        art={art}
         use="drilled"
         values={field.value}
         maxCount={LIMITS.TrainingSession.techniques.maxItems}

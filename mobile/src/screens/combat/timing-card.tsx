@@ -12,6 +12,7 @@ import { DurationField, StartField } from '@/screens/logger/timing-fields';
 import { LIMITS } from '@/types/limits.generated';
 
 import { type CombatFormValues, hasAttire } from './combat-form';
+import { useFormArt } from './use-form-art';
 
 const MIN_WORK_SEC = 10;
 const WORK_STEP_SEC = 30;
@@ -19,9 +20,8 @@ const REST_STEP_SEC = 15;
 
 /** Start, duration and rounds. `recordedRounds` are the rounds that the logger opened with. */
 export function TimingCard({ recordedRounds }: { recordedRounds: Round[] }): ReactElement {
-  const [discipline, roundPlan] = useWatch<CombatFormValues, ['discipline', 'roundPlan']>({
-    name: ['discipline', 'roundPlan'],
-  });
+  const art = useFormArt();
+  const roundPlan = useWatch<CombatFormValues, 'roundPlan'>({ name: 'roundPlan' });
   const rounds = applyRoundPlan(recordedRounds, roundPlan);
   const attireField = (
     <FormChipSelect name="attire" label="Attire" options={buildOptions(ATTIRE_LABELS)} isOptional />
@@ -29,7 +29,7 @@ export function TimingCard({ recordedRounds }: { recordedRounds: Round[] }): Rea
   return (
     <>
       <Card>
-        <StartField trailing={hasAttire(discipline) ? attireField : undefined} />
+        <StartField trailing={hasAttire(art) ? attireField : undefined} />
         <DurationField />
         <FormStepper
           name="roundPlan.roundCount"

@@ -5,6 +5,7 @@ import { ChipMultiSelect } from '@/components/controls/chip-select';
 import { FieldError } from '@/components/controls/field-error';
 import { TextField } from '@/components/controls/text-field';
 import { Section } from '@/components/layout/section';
+import { getSessionArt } from '@/domain/ranks/arts';
 import { listRecentValues } from '@/domain/sessions/recent-values';
 import { getArtCatalog } from '@/domain/techniques/catalog';
 import { sanitizeText } from '@/domain/text/sanitize';
@@ -33,8 +34,10 @@ export function TroublePositionsField({
   const chosenPositions = values.filter((position) => position !== typed.position);
   const recentPositions = listRecentValues(
     sessions,
-    ({ discipline, sparringNotes }) =>
-      discipline === art ? sparringNotes.flatMap((note) => note.troublePositions) : null,
+    (session) =>
+      getSessionArt(session) === art
+        ? session.sparringNotes.flatMap((note) => note.troublePositions)
+        : null,
     RECENT_POSITION_COUNT,
   );
   const positions = union(getArtCatalog(art).positions, [...recentPositions, ...chosenPositions]);

@@ -33,24 +33,23 @@ interface MethodPanelProps {
 
 function MethodPanel({ title, color, methods, techniques }: MethodPanelProps): ReactElement | null {
   if (methods.length === 0) return null;
-  const renderBars = (groups: ResultGroup[]): ReactElement => (
-    <BarList
-      maxValue={methods[0].results.length}
-      bars={groups.map(({ label, results }) => ({
+  const [methodBars, techniqueBars] = [methods, techniques.slice(0, MAX_TECHNIQUE_COUNT)].map(
+    (groups) =>
+      groups.map(({ label, results }) => ({
         label,
         color,
         value: results.length,
         valueLabel: String(results.length),
-      }))}
-    />
+      })),
   );
+  const panelBars = [...methodBars, ...techniqueBars];
   return (
     <ChartPanel title={title}>
-      {renderBars(methods)}
+      <BarList bars={methodBars} panelBars={panelBars} />
       {techniques.length > 0 ? (
         <>
           <PanelCaption title="Finishing techniques" />
-          {renderBars(techniques.slice(0, MAX_TECHNIQUE_COUNT))}
+          <BarList bars={techniqueBars} panelBars={panelBars} />
         </>
       ) : null}
     </ChartPanel>

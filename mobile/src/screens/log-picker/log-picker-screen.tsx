@@ -8,7 +8,8 @@ import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/sheet/sheet';
 import { formatRelativeDay } from '@/domain/dates/format';
-import { CATEGORIES, CATEGORY_LABELS, getCategory } from '@/domain/sessions/disciplines';
+import { getSessionCategory } from '@/domain/ranks/arts';
+import { CATEGORIES, CATEGORY_LABELS } from '@/domain/sessions/disciplines';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { listRepeatCandidates } from '@/domain/sessions/prefill';
 import { formatCount } from '@/domain/text/numbers';
@@ -44,7 +45,7 @@ export function LogPickerScreen(): ReactElement {
             key={session.id}
             icon={PencilLine}
             iconColor="amber"
-            title={`Continue ${CATEGORY_LABELS[getCategory(session.discipline)].toLowerCase()} draft`}
+            title={`Continue ${CATEGORY_LABELS[getSessionCategory(session)].toLowerCase()} draft`}
             subtitle={`${formatRelativeDay(session.localDate, today)}, not saved yet`}
             onPress={() => router.replace(getLoggerHref(session))}
           />

@@ -1,16 +1,13 @@
 import type { Href } from 'expo-router';
 
-import { getCategory } from '@/domain/sessions/disciplines';
+import { getSessionCategory } from '@/domain/ranks/arts';
 import { useAppDispatch } from '@/store/hooks';
 import { saveSessionDraft } from '@/store/session-drafts';
 import type { TrainingSession } from '@/types/records';
 
 /** Opens the session's draft if it has one, and otherwise edits the stored session. */
-export function getLoggerHref({
-  discipline,
-  id,
-}: Pick<TrainingSession, 'discipline' | 'id'>): Href {
-  return `/log/${getCategory(discipline)}?id=${id}`;
+export function getLoggerHref(session: TrainingSession): Href {
+  return `/log/${getSessionCategory(session)}?id=${session.id}`;
 }
 
 /**
@@ -26,6 +23,6 @@ export function useProposeSession(): (session: TrainingSession) => Promise<Href>
 }
 
 /** Opens a new session with the plan of this one. */
-export function getRepeatHref({ discipline, id }: TrainingSession): Href {
-  return `/log/${getCategory(discipline)}?repeatId=${id}`;
+export function getRepeatHref(session: TrainingSession): Href {
+  return `/log/${getSessionCategory(session)}?repeatId=${session.id}`;
 }

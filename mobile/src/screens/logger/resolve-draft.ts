@@ -1,4 +1,6 @@
-import { type Category, getCategory } from '@/domain/sessions/disciplines';
+import { proposeArtSession } from '@/domain/ranks/art-session';
+import { getSessionArt, getSessionCategory, sanitizeArt } from '@/domain/ranks/arts';
+import type { Category } from '@/domain/sessions/disciplines';
 import { buildRepeatedSession, proposeSession } from '@/domain/sessions/prefill';
 import { pickChangedValues } from '@/screens/shared/changed-values';
 import { selectProfile, selectRecordById, selectSessions } from '@/store/selectors';
@@ -6,13 +8,13 @@ import { selectSessionDrafts, type SessionDraft } from '@/store/session-drafts';
 import type { RootState } from '@/store/state';
 import type { TrainingSession } from '@/types/records';
 
-export type LoggerParams = { id?: string; repeatId?: string };
+export type LoggerParams = { id?: string; repeatId?: string; art?: string };
 
 /** What a logger opens with, given its route parameters. */
 export function resolveDraft(
   state: RootState,
   category: Category,
-  { id, repeatId }: LoggerParams,
+  { id, repeatId, ...params }: LoggerParams,
   now: Date,
   getEditValues: (session: TrainingSession) => object,
 ): SessionDraft {
@@ -32,12 +34,19 @@ export function resolveDraft(
   if (repeated)
     return { session: buildRepeatedSession(repeated, now), formValues: null, isEdit: false };
 
+  const art = category === 'combat' && sanitizeArt(params.art);
   const unfinishedDraft = drafts.findLast(
-    (draft) => !draft.isEdit && getCategory(draft.session.discipline) === category,
+    (draft) =>
+      !draft.isEdit &&
+      getSessionCategory(draft.session) === category &&
+      (!art || getSessionArt(draft.session) === art),
   );
   if (unfinishedDraft) return unfinishedDraft;
 
   const disciplines = selectProfile(state)?.disciplines ?? [];
-  const session = proposeSession(category, selectSessions(state), disciplines, now);
+  const sessions = selectSessions(state);
+  const session = art
+    ? proposeArtSession(art, sessions, now)
+    : proposeSession(category, sessions, disciplines, now);
   return { session, formValues: null, isEdit: false };
 }

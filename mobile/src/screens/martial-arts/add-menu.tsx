@@ -1,11 +1,11 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '@/components/controls/icon-button';
-import { DISCIPLINE_ICONS } from '@/components/icons/discipline-icons';
+import { getArtIcon } from '@/components/icons/art-icon';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
@@ -29,9 +29,9 @@ export function AddMenu({ art }: { art: string }): ReactElement {
     router.setParams({ art: nextArt });
   }
 
-  function openRoute(href: Href): void {
+  function openRoute(pathname: string): void {
     closeMenu();
-    router.push(href);
+    router.push(getArtHref(pathname, art));
   }
 
   return (
@@ -44,20 +44,21 @@ export function AddMenu({ art }: { art: string }): ReactElement {
           ) : (
             <Card>
               <Row
-                icon={Award}
-                title={`New ${getRankNoun(art)}`}
-                onPress={() => openRoute(getArtHref('/belts/edit', art))}
+                icon={getArtIcon(art)}
+                title="Log a session"
+                onPress={() => openRoute('/log/combat')}
               />
               <Row
                 icon={Trophy}
                 title="New competition"
-                onPress={() => openRoute(getArtHref('/competitions/edit', art))}
+                onPress={() => openRoute('/competitions/edit')}
               />
               <Row
-                icon={DISCIPLINE_ICONS.bjj}
-                title="Another art"
-                onPress={() => setIsPickingArt(true)}
+                icon={Award}
+                title={`New ${getRankNoun(art)}`}
+                onPress={() => openRoute('/belts/edit')}
               />
+              <Row icon={Plus} title="Another art" onPress={() => setIsPickingArt(true)} />
             </Card>
           )}
         </ModalSheet>

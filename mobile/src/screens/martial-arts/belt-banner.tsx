@@ -16,6 +16,7 @@ import {
   selectArtTraining,
   selectPrimaryArt,
   selectPromotions,
+  selectTrainedArts,
 } from '@/store/martial-arts';
 import { radii, shadows, sizes, spacing } from '@/theme';
 import { BELT_COLORS, BELT_SHADING } from '@/theme/belt-colors';
@@ -27,14 +28,16 @@ function openProfile(): void {
 function EmptyChannel({ art }: { art: string }): ReactElement {
   const training = useAppSelector((state) => selectArtTraining(state, art));
   const stats = useAppSelector((state) => selectArtMatchStats(state, art));
+  const hasArt = useAppSelector(selectTrainedArts).length > 0;
   const summary = joinLabels([
     getArtLabel(art),
     hasRecord(stats) && formatRecord(stats),
     training.sessionCount > 0 && `${formatHours(training)} h`,
   ]);
+  const artLabel = getRankNoun(art) === 'belt' ? 'Add your belt' : summary;
   return (
     <Touchable haptic="press" onPress={openProfile} style={[styles.banner, styles.channel]}>
-      <EngravedLabel>{getRankNoun(art) === 'belt' ? 'Add your belt' : summary}</EngravedLabel>
+      <EngravedLabel>{hasArt ? artLabel : 'Add a martial art'}</EngravedLabel>
     </Touchable>
   );
 }

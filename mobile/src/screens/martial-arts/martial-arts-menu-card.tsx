@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { BeltGraphic } from '@/components/belt/belt-graphic';
 import { Touchable } from '@/components/controls/touchable';
-import { DISCIPLINE_ICONS } from '@/components/icons/discipline-icons';
+import { getArtIcon } from '@/components/icons/art-icon';
 import { Row } from '@/components/layout/row';
-import { getRankNoun, isCombatDiscipline } from '@/domain/ranks/arts';
+import { getRankNoun } from '@/domain/ranks/arts';
 import { resolveRank } from '@/domain/ranks/ranks';
 import { useAppSelector } from '@/store/hooks';
 import { selectPrimaryArt, selectPromotions } from '@/store/martial-arts';
@@ -33,7 +33,7 @@ export function MartialArtsMenuCard(): ReactElement {
         </View>
       ) : null}
       <Row
-        icon={hasBelts ? undefined : DISCIPLINE_ICONS[isCombatDiscipline(art) ? art : 'bjj']}
+        icon={hasBelts ? undefined : getArtIcon(art)}
         iconColor="accent"
         title="Martial arts"
         subtitle={`${hasBelts ? `${capitalize(getRankNoun(art))}s` : 'Record'}, skills, competitions, sparring`}

@@ -1,9 +1,8 @@
 import { type Href, useLocalSearchParams } from 'expo-router';
 
-import { sanitizeText } from '@/domain/text/sanitize';
+import { sanitizeArt } from '@/domain/ranks/arts';
 import { useAppSelector } from '@/store/hooks';
 import { selectPrimaryArt } from '@/store/martial-arts';
-import { LIMITS } from '@/types/limits.generated';
 
 export function getArtHref(
   pathname: string,
@@ -13,9 +12,9 @@ export function getArtHref(
   return { pathname, params: { art, ...params } };
 }
 
-/** The route's `art`, limited to what a record can store, or else the athlete's primary art. */
+/** The route's `art`, or else the athlete's primary art. */
 export function useArt(): string {
-  const { art = '' } = useLocalSearchParams<{ art?: string }>();
+  const { art } = useLocalSearchParams();
   const primaryArt = useAppSelector(selectPrimaryArt);
-  return sanitizeText(String(art).slice(0, LIMITS.Belt.art.maxLength)) || primaryArt;
+  return sanitizeArt(art) || primaryArt;
 }

@@ -3,10 +3,12 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getArtIcon } from '@/components/icons/art-icon';
 import { DISCIPLINE_ICONS } from '@/components/icons/discipline-icons';
 import { Icon } from '@/components/icons/icon';
 import { Row } from '@/components/layout/row';
 import { formatDay } from '@/domain/dates/format';
+import { isCombatSession } from '@/domain/ranks/arts';
 import { formatSessionAmount, getSessionTitle } from '@/domain/sessions/labels';
 import { formatNumber } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
@@ -27,7 +29,11 @@ export function SessionRow({ session }: { session: TrainingSession }): ReactElem
   );
   return (
     <Row
-      icon={DISCIPLINE_ICONS[session.discipline]}
+      icon={
+        isCombatSession(session)
+          ? getArtIcon(session.discipline)
+          : DISCIPLINE_ICONS[session.discipline]
+      }
       title={getSessionTitle(session)}
       subtitle={`${formatDay(session.localDate, today)}, ${formatSessionAmount(session, unitSystem)}`}
       trailing={isUnsynced ? unsyncedMark : null}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { getArtHref } from '@/screens/martial-arts/use-art';
 import { useAppSelector } from '@/store/hooks';
 import { selectSkillItems } from '@/store/techniques';
 
@@ -15,7 +16,7 @@ const MAX_ROW_COUNT = 5;
 export function FocusSkillsSection({ art }: { art: string }): ReactElement {
   const items = useAppSelector((state) => selectSkillItems(state, art));
   const focusItems = items.filter(({ technique }) => technique.skill?.isFocus);
-  const openSkills = (): void => router.push({ pathname: '/skills', params: { art } });
+  const openSkills = (): void => router.push(getArtHref('/skills', art));
   return (
     <Section
       title="Focus skills"

@@ -63,7 +63,7 @@ function SkillEditor({ index, technique, skill }: RouteSkill): ReactElement {
         name="notes"
         label="Notes"
         multiline
-        placeholder="Grips, steps and common mistakes"
+        placeholder="Setups, steps and common mistakes"
       />
     </FormSheet>
   );

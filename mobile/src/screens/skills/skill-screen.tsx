@@ -43,8 +43,7 @@ function EventRow({ art, event }: { art: string; event: TechniqueEvent }): React
   return (
     <Row
       title={isSession ? getSessionTitle(event.record) : event.record.name}
-      subtitle={describeEvent(art, event)}
-      detail={formatRelativeDay(event.date, today)}
+      subtitle={`${formatRelativeDay(event.date, today)} · ${describeEvent(art, event)}`}
       onPress={() => router.push(`/${isSession ? 'sessions' : 'competitions'}/${event.record.id}`)}
     />
   );

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Chip } from '@/components/controls/chip';
 import { ChipList } from '@/components/controls/chip-list';
 import { formatDateRange } from '@/domain/dates/format';
-import { getArtLabel } from '@/domain/ranks/arts';
+import { getArtLabel, getSessionArt } from '@/domain/ranks/arts';
 import type { NoteFilter } from '@/domain/sparring/note-filter';
 import { listRecentPartners, type NoteEntry } from '@/domain/sparring/notes';
 import { listNoteTechniques } from '@/domain/sparring/summary';
@@ -42,10 +42,12 @@ export function NoteFilterBar({ entries, filter, onChange }: NoteFilterBarProps)
   };
 
   function listOptions(key: Exclude<FilterKey, 'period'>): ListOption[] {
-    const artEntries = entries.filter(({ session }) => art === null || session.discipline === art);
+    const artEntries = entries.filter(
+      ({ session }) => art === null || getSessionArt(session) === art,
+    );
     switch (key) {
       case 'art':
-        return uniq(entries.map(({ session }) => session.discipline)).map((value) => ({
+        return uniq(entries.map(({ session }) => getSessionArt(session))).map((value) => ({
           value,
           label: getArtLabel(value),
         }));
@@ -62,7 +64,7 @@ export function NoteFilterBar({ entries, filter, onChange }: NoteFilterBarProps)
 
   return (
     <>
-      <ChipList>
+      <ChipList isScrollable>
         {(Object.keys(FILTER_LABELS) as FilterKey[]).map((key) =>
           valueLabels[key] ? (
             <Chip
@@ -73,12 +75,7 @@ export function NoteFilterBar({ entries, filter, onChange }: NoteFilterBarProps)
               onPress={() => onChange({ ...filter, [key]: null })}
             />
           ) : (
-            <Chip
-              key={key}
-              label={FILTER_LABELS[key]}
-
-              onPress={() => setOpenKey(key)}
-            />
+            <Chip key={key} label={FILTER_LABELS[key]} onPress={() => setOpenKey(key)} />
           ),
         )}
       </ChipList>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/text/text';
 import { formatRelativeDay } from '@/domain/dates/format';
+import { getSessionArt } from '@/domain/ranks/arts';
 import {
   describeNoteDetails,
   formatNoteScore,
@@ -29,7 +30,7 @@ interface NoteRowProps {
 export function NoteRow({ entry, heading, textLineCount, onPress }: NoteRowProps): ReactElement {
   const { note, session, partner } = entry;
   const today = useAppSelector(selectToday);
-  const details = describeNoteDetails(note, useTechniqueIndex(session.discipline));
+  const details = describeNoteDetails(note, useTechniqueIndex(getSessionArt(session)));
   const score = formatNoteScore(note);
   const hasPartner = heading !== 'date';
   const content = (

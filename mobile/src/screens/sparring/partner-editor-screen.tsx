@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ChipSelect } from '@/components/controls/chip-select';
+import { type ChipOption, ChipSelect } from '@/components/controls/chip-select';
 import {
   buildNullableTextSchema,
   buildRequiredTextSchema,
@@ -14,6 +14,7 @@ import { FormChipSelect, FormTextField } from '@/components/form/form-fields';
 import { Section } from '@/components/layout/section';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { closeSheet } from '@/components/sheet/sheet';
+import { getRankNoun, getSessionArt } from '@/domain/ranks/arts';
 import { RANK_SYSTEMS } from '@/domain/ranks/rank-catalog';
 import { CUSTOM_RANK_SYSTEM, getDefaultRankSystem, listRanks } from '@/domain/ranks/ranks';
 import { buildUpsert } from '@/domain/records/changes';
@@ -23,28 +24,38 @@ import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
-import { selectPrimaryArt } from '@/store/martial-arts';
+import { selectPrimaryArt, selectTrainedArts } from '@/store/martial-arts';
 import { selectNoteEntries, selectPartnerIndex } from '@/store/sparring';
 import { LIMITS } from '@/types/limits.generated';
 import type { Partner } from '@/types/records';
 
-const SYSTEM_OPTIONS = [
-  ...RANK_SYSTEMS.map(({ key, label }) => ({ value: key, label })),
-  { value: CUSTOM_RANK_SYSTEM, label: 'Custom' },
-];
+/** The rank systems of the athlete's arts and the partner's own, then free text. */
+function useRankSystemOptions(partner: Partner | undefined): ChipOption<string>[] {
+  const arts = useAppSelector(selectTrainedArts);
+  const systems = RANK_SYSTEMS.filter(
+    ({ key, art }) => arts.includes(art) || key === partner?.rankSystem,
+  );
+  return [
+    ...systems.map(({ key, label }) => ({ value: key, label })),
+    { value: CUSTOM_RANK_SYSTEM, label: 'Custom' },
+  ];
+}
 
-/** The partner's own system, or that of the art last sparred: free text for an art without ranks. */
+/** The partner's own system, or that of the art last sparred: free text for an art without belts. */
 function useDefaultRankSystem(partner: Partner | undefined): string {
   const primaryArt = useAppSelector(selectPrimaryArt);
   const entries = useAppSelector(selectNoteEntries);
   const lastEntry = partner && entries.find((entry) => entry.partner?.id === partner.id);
-  return partner?.rankSystem ?? getDefaultRankSystem(lastEntry?.session.discipline ?? primaryArt);
+  const art = lastEntry ? getSessionArt(lastEntry.session) : primaryArt;
+  const artSystem = getRankNoun(art) === 'belt' ? getDefaultRankSystem(art) : CUSTOM_RANK_SYSTEM;
+  return partner?.rankSystem ?? artSystem;
 }
 
 function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
   const writer = useRecordWriter();
   const partnerIndex = useAppSelector(selectPartnerIndex);
   const defaultSystem = useDefaultRankSystem(partner);
+  const systemOptions = useRankSystemOptions(partner);
   const isNameFree = (name: string): boolean =>
     name === partner?.name || [undefined, partner].includes(partnerIndex.findByName(name));
   const { form, submit } = useDraftForm(`partner:${partner?.id ?? 'new'}`, {
@@ -88,20 +99,27 @@ function PartnerEditor({ partner }: { partner?: Partner }): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Section title="Rank system">
-        <ChipSelect
-          label="Rank system"
-          options={partition(SYSTEM_OPTIONS, ({ value }) => value === defaultSystem).flat()}
-          value={rankSystem}
-          onChange={changeRankSystem}
-          isScrollable
-        />
-      </Section>
-      <Section title="Rank" detail="Optional">
+      {systemOptions.length > 1 ? (
+        <Section title="Rank system">
+          <ChipSelect
+            label="Rank system"
+            options={partition(systemOptions, ({ value }) => value === defaultSystem).flat()}
+            value={rankSystem}
+            onChange={changeRankSystem}
+            isScrollable
+          />
+        </Section>
+      ) : null}
+      <Section title={rankOptions.length > 0 ? 'Rank' : 'Level'} detail="Optional">
         {rankOptions.length > 0 ? (
           <FormChipSelect name="rank" label="Rank" options={rankOptions} isOptional />
         ) : (
-          <FormTextField name="rank" label="Rank" isLabelHidden placeholder="Amateur, 6 fights" />
+          <FormTextField
+            name="rank"
+            label="Level"
+            isLabelHidden
+            placeholder="Amateur, 3 years in"
+          />
         )}
       </Section>
       <FormTextField

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/sheet/sheet';
 import { PageTitle } from '@/components/text/page-title';
 import { Text } from '@/components/text/text';
 import { formatDay } from '@/domain/dates/format';
+import { getSessionArt } from '@/domain/ranks/arts';
 import { findRank } from '@/domain/ranks/ranks';
 import { getSideCountLabel, type NoteEntry } from '@/domain/sparring/notes';
 import { computeMonthlyTrend, computeNoteTotals } from '@/domain/sparring/partner-stats';
@@ -35,7 +36,7 @@ const SUMMARY_DAY_COUNT = 365;
 function PartnerFigures({ entries }: { entries: NoteEntry[] }): ReactElement {
   const today = useAppSelector(selectToday);
   const getIndex = useAppSelector(selectTechniqueIndexGetter);
-  const art = entries[0].session.discipline;
+  const art = getSessionArt(entries[0].session);
   const { roundCount, landedCount, concededCount } = computeNoteTotals(entries);
   const summary = summarizeNotes(entries, getRecentPeriod(today, SUMMARY_DAY_COUNT), getIndex);
   return (

@@ -8,6 +8,7 @@ import { Section } from '@/components/layout/section';
 import { formatRelativeDay } from '@/domain/dates/format';
 import { describeNoteDetails, getPartnerName } from '@/domain/sparring/notes';
 import { formatNumber } from '@/domain/text/numbers';
+import { getArtHref } from '@/screens/martial-arts/use-art';
 import { useTechniqueIndex } from '@/screens/skills/use-technique-index';
 import { useAppSelector } from '@/store/hooks';
 import { selectRecentNotes } from '@/store/martial-arts';
@@ -19,7 +20,7 @@ export function RecentNotesSection({ art }: { art: string }): ReactElement {
   const today = useAppSelector(selectToday);
   const index = useTechniqueIndex(art);
   const { entries, totalCount } = useAppSelector((state) => selectRecentNotes(state, art));
-  const openNotes = (): void => router.push({ pathname: '/sparring', params: { art } });
+  const openNotes = (): void => router.push(getArtHref('/sparring', art));
   return (
     <Section
       title="Sparring notes"
@@ -44,7 +45,7 @@ export function RecentNotesSection({ art }: { art: string }): ReactElement {
             icon={NotebookPen}
             title="No sparring notes yet"
             subtitle="Add a partner when you log"
-            onPress={openNotes}
+            onPress={() => router.push(getArtHref('/log/combat', art))}
           />
         ) : null}
       </Card>

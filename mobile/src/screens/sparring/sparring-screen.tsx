@@ -8,6 +8,7 @@ import { IconButton } from '@/components/controls/icon-button';
 import { SearchField } from '@/components/controls/search-field';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Sheet } from '@/components/sheet/sheet';
+import { getSessionArt } from '@/domain/ranks/arts';
 import { EMPTY_NOTE_FILTER, filterNotes, type NoteFilter } from '@/domain/sparring/note-filter';
 import type { NoteEntry } from '@/domain/sparring/notes';
 import { countPeriodDays, getRecentPeriod, summarizeNotes } from '@/domain/sparring/summary';
@@ -43,7 +44,7 @@ function FilteredSummary({
   }, [entries, art, partnerId, period, getIndex]);
   const periodLabel = formatCount(countPeriodDays(period), 'day');
   // Notes from several arts take the vocabulary of the latest one.
-  const vocabularyArt = art ?? entries[0].session.discipline;
+  const vocabularyArt = art ?? getSessionArt(entries[0].session);
   return <SummaryPanel summary={summary} art={vocabularyArt} periodLabel={periodLabel} />;
 }
 

@@ -32,21 +32,24 @@ export function SummaryPanel({
       { title: getSideLabel(art, 'conceded'), names: summary.conceded, color: 'amber' },
       { title: 'Trouble', names: summary.positions, color: 'muted' },
     ] as const
-  ).filter(({ names }) => names.length > 0);
+  )
+    .filter(({ names }) => names.length > 0)
+    .map(({ title, names, color }) => ({
+      title,
+      bars: names.map((item) => ({
+        label: item.name,
+        value: item.count,
+        valueLabel: summary.hasPreviousNotes ? formatRankedCount(item) : String(item.count),
+        color,
+      })),
+    }));
   if (groups.length === 0) return null;
   return (
     <ChartPanel>
-      {groups.map(({ title, names, color }, index) => (
+      {groups.map(({ title, bars }, index) => (
         <Fragment key={title}>
           <PanelCaption title={title} detail={index === 0 ? periodLabel : ''} />
-          <BarList
-            bars={names.map((item) => ({
-              label: item.name,
-              value: item.count,
-              valueLabel: summary.hasPreviousNotes ? formatRankedCount(item) : String(item.count),
-              color,
-            }))}
-          />
+          <BarList bars={bars} panelBars={groups.flatMap((group) => group.bars)} />
         </Fragment>
       ))}
       {summary.hasPreviousNotes ? (

@@ -1,12 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
 import { ColumnChart } from '@/components/charts/column-chart';
+import { StatGroup } from '@/components/layout/stat-group';
 import { Text } from '@/components/text/text';
 import { formatDate } from '@/domain/dates/format';
 import { getSideCountLabel } from '@/domain/sparring/notes';
 import type { MonthTotals } from '@/domain/sparring/partner-stats';
+import { spacing } from '@/theme';
 
 const CHART_HEIGHT = 70;
 const COMPARED_MONTH_COUNT = 3;
@@ -52,16 +55,22 @@ export function TrendPanel({
         title={formatMonth(months[0])}
         detail={formatMonth(months[months.length - 1])}
       />
-      <Text variant="caption" color="muted">
+      <View style={styles.legend}>
         <Text variant="captionBold" color="green">
           {getSideCountLabel(art, 'landed')}
         </Text>
-        {' – '}
         <Text variant="captionBold" color="amber">
-          {getSideCountLabel(art, 'conceded').toLowerCase()}
+          {getSideCountLabel(art, 'conceded')}
         </Text>
-        {`: ${recentScore} in the last ${COMPARED_MONTH_COUNT} months, ${previousScore} in the ${COMPARED_MONTH_COUNT} before.`}
-      </Text>
+      </View>
+      <StatGroup
+        stats={[
+          { label: `Last ${COMPARED_MONTH_COUNT} months`, value: recentScore },
+          { label: `${COMPARED_MONTH_COUNT} months before`, value: previousScore },
+        ]}
+      />
     </ChartPanel>
   );
 }
+
+const styles = StyleSheet.create({ legend: { flexDirection: 'row', gap: spacing.lg } });

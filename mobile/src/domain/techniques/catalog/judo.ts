@@ -1,0 +1,103 @@
+import type { ArtCatalog } from './art-catalog';
+
+export const JUDO_CATALOG: ArtCatalog = {
+  landedLabel: 'Scored',
+  concededLabel: 'Caught by',
+  concededCountLabel: 'Caught',
+  hasStriking: false,
+  hasGroundwork: true,
+  roundSec: 240,
+  commonTechniques: [
+    'Seoi nage',
+    'O soto gari',
+    'Uchi mata',
+    'O uchi gari',
+    'Tai otoshi',
+    'Kesa gatame',
+  ],
+  positions: [
+    'Grip fighting',
+    'Same stance',
+    'Opposite stance',
+    'Edge of the mat',
+    'Turtle',
+    'Pinned',
+  ],
+  categories: [
+    {
+      key: 'hand',
+      label: 'Hand',
+      techniques: [
+        ['Seoi nage', 'morote seoi nage', 'shoulder throw'],
+        ['Ippon seoi nage', 'one-arm shoulder throw'],
+        ['Seoi otoshi', 'drop seoi'],
+        ['Tai otoshi', 'body drop'],
+        ['Kata guruma', 'shoulder wheel'],
+        ['Sumi otoshi', 'corner drop'],
+      ],
+    },
+    {
+      key: 'hip',
+      label: 'Hip',
+      techniques: [
+        ['O goshi', 'major hip throw'],
+        ['Uki goshi', 'floating hip'],
+        ['Harai goshi', 'sweeping hip'],
+        ['Koshi guruma', 'hip wheel'],
+        ['Tsurikomi goshi'],
+        ['Sode tsurikomi goshi', 'sode'],
+        ['Hane goshi', 'spring hip'],
+      ],
+    },
+    {
+      key: 'foot',
+      label: 'Foot',
+      techniques: [
+        ['O soto gari', 'major outer reap'],
+        ['O uchi gari', 'major inner reap'],
+        ['Ko soto gari', 'minor outer reap'],
+        ['Ko uchi gari', 'minor inner reap'],
+        ['Uchi mata', 'inner thigh throw'],
+        ['De ashi barai', 'de ashi harai', 'foot sweep'],
+        ['Okuri ashi barai', 'okuri ashi harai'],
+        ['Sasae tsurikomi ashi', 'sasae'],
+        ['Hiza guruma', 'knee wheel'],
+      ],
+    },
+    {
+      key: 'sacrifice',
+      label: 'Sacrifice',
+      techniques: [
+        ['Tomoe nage', 'circle throw'],
+        ['Sumi gaeshi', 'corner reversal'],
+        ['Tani otoshi', 'valley drop'],
+        ['Ura nage', 'rear throw'],
+        ['Soto makikomi'],
+        ['Yoko otoshi', 'side drop'],
+      ],
+    },
+    {
+      key: 'pins',
+      label: 'Pins',
+      techniques: [
+        ['Kesa gatame', 'scarf hold'],
+        ['Yoko shiho gatame', 'side control'],
+        ['Kami shiho gatame', 'north-south'],
+        ['Tate shiho gatame', 'mount'],
+        ['Kata gatame', 'shoulder hold'],
+      ],
+    },
+    {
+      key: 'finishes',
+      label: 'Finishes',
+      techniques: [
+        ['Juji gatame', 'armbar'],
+        ['Ude garami', 'kimura', 'americana'],
+        ['Hadaka jime', 'rear naked choke', 'RNC'],
+        ['Okuri eri jime', 'sliding collar choke'],
+        ['Sankaku jime', 'sangaku', 'triangle'],
+        ['Kata juji jime', 'cross choke'],
+      ],
+    },
+  ],
+};
