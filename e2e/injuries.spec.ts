@@ -130,9 +130,9 @@ test('overlapping time away is refused with the conflicting range', async ({ ope
   };
   const account = await createAccount({ changes: [buildUpsert('absence', absence)] });
   const phone = await openPhone(account, { path: '/time-away' });
-  await phone.expectText('11 Jan to 17 Jan');
+  await phone.expectText('11 to 17 Jan');
   await addAbsence(phone, 'Sunday 17 January', 'Wednesday 20 January');
-  await phone.expectText('This overlaps 11 Jan to 17 Jan (vacation).');
+  await phone.expectText('This overlaps 11 to 17 Jan (vacation).');
 
   await phone.tap('Monday 18 January');
   await phone.tap('Wednesday 20 January');

@@ -193,7 +193,7 @@ test('the notes list searches text and filters by partner, art, technique and da
     { taps: [/^Partner$/, /^Ana$/], chip: /^Ana$/, expected: 'New round' },
     { taps: ['Art', 'BJJ'], chip: 'BJJ', expected: 'Old roll' },
     { taps: ['Technique', 'Kimura'], chip: 'Kimura', expected: 'Old roll' },
-    { taps: ['Date', '7 days', 'Show notes'], chip: '2 Jan to 8 Jan', expected: 'New round' },
+    { taps: ['Date', '7 days', 'Show notes'], chip: '2 to 8 Jan', expected: 'New round' },
   ];
   for (const { taps, chip, expected } of filters) {
     await tapAll(phone, taps);

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { LocalDate } from '@/domain/dates/local-date';
 import { computeReadiness, type ReadinessSources } from '@/domain/readiness/readiness';
-import type { Collections } from '@/domain/records/collections';
+import { type Collections, findRecordById } from '@/domain/records/collections';
 import type { Profile, RecordType, UnitSystem } from '@/types/records';
 
 import { healthAccess } from './health-access';
@@ -18,13 +18,12 @@ export function selectUnitSystem(state: RootState): UnitSystem {
   return selectProfile(state)?.unitSystem ?? 'metric';
 }
 
-/** Searches from the newest record, which screens ask for most. */
 export function selectRecordById<T extends RecordType>(
   state: RootState,
   type: T,
   id: string | null | undefined,
 ): Collections[T][number] | undefined {
-  return state.records[type].findLast((entity) => entity.id === id);
+  return findRecordById(state.records[type], id);
 }
 
 export const selectReadinessSources = createSelector(

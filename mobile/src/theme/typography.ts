@@ -10,7 +10,7 @@ export const fonts = {
 } as const;
 
 export const MAX_FONT_SCALE = 1.6;
-/** The display and the hardware have fixed sizes, so their text grows less. */
+/** The display and the hardware have fixed sizes, and titles are large already, so they grow less. */
 export const MAX_DISPLAY_FONT_SCALE = 1.15;
 
 export const textStyles = {

@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { type ColorName, colors, radii, spacing } from '@/theme';
 
+import { ScrubArea } from '../controls/scrub-area';
 import { useFillAnimation } from '../hooks/use-fill-animation';
 
 const SEGMENT_HEIGHT = 5;
@@ -48,7 +49,10 @@ export function ColumnChart({
   );
   const scale = (useFillAnimation(1) * height) / ((maxValue ?? Math.max(0, ...peaks)) || 1);
   return (
-    <View
+    <ScrubArea
+      cellCount={columns.length}
+      selectedIndex={columns.findIndex(({ key }) => key === selectedKey)}
+      onSelectIndex={onSelect && ((index) => onSelect(columns[index].key))}
       accessible={!onSelect}
       role={onSelect ? 'group' : 'img'}
       aria-label={summary}
@@ -88,7 +92,7 @@ export function ColumnChart({
           </View>
         );
       })}
-    </View>
+    </ScrubArea>
   );
 }
 

@@ -53,7 +53,8 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     flexDirection: 'row',
     alignItems: 'center',

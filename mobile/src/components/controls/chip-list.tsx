@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -9,9 +9,23 @@ interface ChipListProps {
   isScrollable?: boolean;
   /** Marks the chips as one exclusive choice with this name. */
   radioGroupLabel?: string;
+  /** The right edge of the selected chip, which a scrollable list brings into view. */
+  selectedEndX?: number;
 }
 
-export function ChipList({ children, isScrollable, radioGroupLabel }: ChipListProps): ReactElement {
+export function ChipList({
+  children,
+  isScrollable,
+  radioGroupLabel,
+  selectedEndX = 0,
+}: ChipListProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const overflowX = selectedEndX + 2 * spacing.lg - useWindowDimensions().width;
+  useEffect(() => {
+    // The extra distance shows the start of the next chip.
+    if (overflowX > 0) scrollRef.current?.scrollTo({ x: overflowX + spacing.xl, animated: false });
+  }, [overflowX]);
+
   const list = (
     <View
       role={radioGroupLabel ? 'radiogroup' : undefined}
@@ -24,6 +38,7 @@ export function ChipList({ children, isScrollable, radioGroupLabel }: ChipListPr
   if (!isScrollable) return list;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

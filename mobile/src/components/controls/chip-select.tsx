@@ -1,5 +1,6 @@
 import { xor } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Chip } from './chip';
 import { ChipList } from './chip-list';
@@ -35,14 +36,21 @@ export function ChipSelect<Value>({
   onClear,
   isScrollable,
 }: ChipSelectProps<Value>): ReactElement {
+  const [selectedEndX, setSelectedEndX] = useState(0);
+
+  function handleSelectedLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setSelectedEndX(layout.x + layout.width);
+  }
+
   return (
-    <ChipList radioGroupLabel={label} isScrollable={isScrollable}>
+    <ChipList radioGroupLabel={label} isScrollable={isScrollable} selectedEndX={selectedEndX}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           label={option.label}
           isExclusive
           isSelected={option.value === value}
+          onLayout={isScrollable && option.value === value ? handleSelectedLayout : undefined}
           onPress={() => (option.value === value ? onClear?.() : onChange(option.value))}
         />
       ))}

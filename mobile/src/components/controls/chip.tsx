@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 
@@ -16,6 +16,7 @@ interface ChipProps {
   isSelected?: boolean;
   isExclusive?: boolean;
   icon?: IconComponent;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function Chip({
@@ -25,6 +26,7 @@ export function Chip({
   isSelected,
   isExclusive,
   icon,
+  onLayout,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'onAccent' : 'text';
   const style = [styles.chip, isSelected && styles.selected];
@@ -46,6 +48,7 @@ export function Chip({
       aria-checked={isSelected}
       haptic="selection"
       hitSlop={(sizes.touchTarget - sizes.chip) / 2}
+      onLayout={onLayout}
       onPress={onPress}
       style={style}
     >

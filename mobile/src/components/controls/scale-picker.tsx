@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type ColorName, colors, MAX_DISPLAY_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 import { Text } from '../text/text';
+import { ScrubArea } from './scrub-area';
 import { Touchable } from './touchable';
 
 interface ScalePickerProps {
@@ -22,9 +23,17 @@ function getCellColors(level: number, value: number | null): [ColorName, ColorNa
 
 /** A row of numbers that fills up to the chosen one, for intensity or pain. */
 export function ScalePicker({ label, min, max, value, onChange }: ScalePickerProps): ReactElement {
+  const levels = range(min, max + 1);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
-      {range(min, max + 1).map((level) => {
+    <ScrubArea
+      role="radiogroup"
+      aria-label={label}
+      cellCount={levels.length}
+      selectedIndex={value === null ? -1 : value - min}
+      onSelectIndex={(index) => onChange(levels[index])}
+      style={styles.row}
+    >
+      {levels.map((level) => {
         const [background, foreground] = getCellColors(level, value);
         return (
           <Touchable
@@ -43,7 +52,7 @@ export function ScalePicker({ label, min, max, value, onChange }: ScalePickerPro
           </Touchable>
         );
       })}
-    </View>
+    </ScrubArea>
   );
 }
 

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
   value: { minWidth: VALUE_WIDTH },
   input: {
     ...textStyles.label,

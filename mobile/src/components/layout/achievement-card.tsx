@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, type DisplaySize, radii, spacing } from '@/theme';
 
 import { Touchable } from '../controls/touchable';
 import { DisplayText } from '../text/display-text';
@@ -17,6 +17,11 @@ interface AchievementCardProps {
   value: string;
   valueLabel: string;
   onPress?: () => void;
+}
+
+function getValueSize(value: string): DisplaySize {
+  if (value.length > 8) return 'heading';
+  return value.length > 6 ? 'value' : 'large';
 }
 
 /** The paper ticket for a promotion, a medal or a record. */
@@ -34,7 +39,7 @@ export function AchievementCard({
         <Text variant="monoBold" color="paperHeading" style={styles.uppercase}>
           {heading}
         </Text>
-        <Text variant="monoLarge" color="paperText" numberOfLines={2} style={styles.uppercase}>
+        <Text variant="monoLarge" color="paperText" numberOfLines={3} style={styles.uppercase}>
           {title}
         </Text>
         <Text variant="mono" color="paperMuted" style={styles.uppercase}>
@@ -43,7 +48,8 @@ export function AchievementCard({
       </View>
       <View style={styles.figure}>
         <DisplayText
-          size={value.length > 6 ? 'value' : 'large'}
+          size={getValueSize(value)}
+          allowFontScaling={false}
           color="paperText"
           numberOfLines={1}
         >

@@ -30,7 +30,11 @@ export function SectionHeader({
           <DisplayText color="accent">{detail}</DisplayText>
         </Touchable>
       ) : null}
-      {detail && !onPressDetail ? <DisplayText color={detailColor}>{detail}</DisplayText> : null}
+      {detail && !onPressDetail ? (
+        <DisplayText color={detailColor} align="right" style={styles.detail}>
+          {detail}
+        </DisplayText>
+      ) : null}
     </View>
   );
 }
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  detail: { maxWidth: '66%' },
 });

@@ -24,7 +24,7 @@ export function Tile({ title, subtitle, icon, iconColor, onPress }: TileProps): 
       <Text variant="label" style={styles.title}>
         {title}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={2}>
         {subtitle}
       </Text>
     </Touchable>

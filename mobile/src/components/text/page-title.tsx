@@ -5,6 +5,8 @@ import { spacing } from '@/theme';
 
 import { Text } from './text';
 
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 interface PageTitleProps {
   title: string;
   subtitle?: string;
@@ -12,26 +14,22 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ title, subtitle, trailing }: PageTitleProps): ReactElement {
+  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'stat' : 'title';
   return (
     <View style={styles.container}>
-      <View style={styles.text}>
-        <Text variant="title" role="heading">
+      <View style={styles.titleRow}>
+        <Text variant={variant} role="heading" style={styles.title}>
           {title}
         </Text>
-        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {trailing}
       </View>
-      {trailing}
+      {subtitle ? <Text color="muted">{subtitle}</Text> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  text: { flex: 1, gap: spacing.xxs },
+  container: { gap: spacing.xxs, paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
 });

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, colors, MAX_FONT_SCALE, textStyles, type TextVariant } from '@/theme';
+import {
+  type ColorName,
+  colors,
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_FONT_SCALE,
+  textStyles,
+  type TextVariant,
+} from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,9 +23,10 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const isLarge = variant === 'title' || variant === 'stat';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -121,7 +121,7 @@ test('includes the current rank, skill progress and planned time away', () => {
   });
   expect(text).toMatch(/# Current ranks\nBJJ · Adept[^\n]*\n\n/);
   expect(text).toMatch(/Armbar \(BJJ\) · .+ since Mon 4 Jan, was /);
-  expect(text).toContain('1 Feb to 7 Feb · Vacation');
+  expect(text).toContain('1 to 7 Feb · Vacation');
 });
 
 test('stays within the request limit and storable when every section overflows', () => {

@@ -19,7 +19,7 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatDay(date, today);
 }
 
-/** "28 Dec to 3 Jan", with the year when it ends outside `today`'s year or spans a year. */
+/** "28 Dec to 3 Jan" or "4 to 10 Jan", with the year outside `today`'s year or across a year. */
 export function formatDateRange(
   startDate: LocalDate,
   endDate: LocalDate,
@@ -29,7 +29,8 @@ export function formatDateRange(
   if (startDate === endDate) return end;
   const spansYear = countDaysBetween(startDate, endDate) >= 365;
   if (spansYear) return `${formatDate(startDate)} to ${formatDate(endDate)}`;
-  return `${formatDate(startDate, 'd MMM')} to ${end}`;
+  const isOneMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  return `${formatDate(startDate, isOneMonth ? 'd' : 'd MMM')} to ${end}`;
 }
 
 function padTwoDigits(value: number): string {

@@ -9,6 +9,14 @@ type CollectionItem<T extends RecordType> = T extends 'route' ? { id: string } :
 /** Every record of an account, each type sorted as the registry defines. */
 export type Collections = { [T in RecordType]: readonly CollectionItem<T>[] };
 
+/** Searches from the newest record, which screens ask for most. */
+export function findRecordById<Collection extends readonly { id: string }[]>(
+  collection: Collection,
+  id: string | null | undefined,
+): Collection[number] | undefined {
+  return collection.findLast((entity) => entity.id === id);
+}
+
 function getSortKey<T extends RecordType>(type: T, entity: Entity<T>): string {
   return (RECORD_REGISTRY[type].getSortKey?.(entity) ?? '') + entity.id;
 }

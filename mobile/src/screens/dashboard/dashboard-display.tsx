@@ -36,7 +36,7 @@ export function DashboardDisplay(): ReactElement {
           <RecentSessions />
         ) : (
           <DisplayText size="heading" align="center" allowFontScaling={false} style={styles.prompt}>
-            Log your first session.
+            {'Log your\nfirst session.'}
           </DisplayText>
         )}
       </View>
@@ -47,5 +47,5 @@ export function DashboardDisplay(): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
-  prompt: { alignSelf: 'center', maxWidth: 244, marginBottom: spacing.xl },
+  prompt: { marginBottom: spacing.xl },
 });

@@ -10,9 +10,10 @@ import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions, selectToday } from '@/store/selectors';
-import { colors, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 const SESSION_COUNT = 3;
+const COMPACT_ROW_HEIGHT = 32;
 
 function formatShortDay(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';
@@ -22,7 +23,7 @@ function formatShortDay(date: LocalDate, today: LocalDate): string {
 export function RecentSessions(): ReactElement {
   const sessions = useAppSelector(selectSessions).slice(-SESSION_COUNT).reverse();
   const today = useAppSelector(selectToday);
-  const height = useIsCompact() ? 32 : 42;
+  const height = useIsCompact() ? COMPACT_ROW_HEIGHT : sizes.touchTarget;
   return (
     <View style={styles.list}>
       {sessions.map((session, index) => (

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Collections } from '@/domain/records/collections';
+import { type Collections, findRecordById } from '@/domain/records/collections';
 import { useAppSelector } from '@/store/hooks';
 import type { RecordType } from '@/types/records';
 
@@ -10,5 +10,5 @@ export function useRecord<T extends RecordType>(
   id: string | null | undefined,
 ): Collections[T][number] | undefined {
   const collection = useAppSelector((state) => state.records[type]);
-  return useMemo(() => collection.findLast((entity) => entity.id === id), [collection, id]);
+  return useMemo(() => findRecordById(collection, id), [collection, id]);
 }

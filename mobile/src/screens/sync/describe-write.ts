@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import { formatDay } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
-import type { Collections } from '@/domain/records/collections';
+import { type Collections, findRecordById } from '@/domain/records/collections';
 import { RECORD_REGISTRY } from '@/domain/records/registry';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { getLoggerHref } from '@/screens/logger/logger-links';
@@ -39,7 +39,7 @@ export function describeWrite(
   today: LocalDate,
 ): WriteDescription {
   const { label } = RECORD_REGISTRY[type];
-  const entity = records[type].findLast((item) => item.id === id) as Entity | undefined;
+  const entity = findRecordById(records[type], id) as Entity | undefined;
   if (!entity) return { title: label, subtitle: 'Deleted' };
   if ('localDate' in entity) {
     return {
