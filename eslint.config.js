@@ -20,6 +20,12 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
   from: [...LAYERS.slice(0, index + 1).flat(), 'native'].map((name) => `${SOURCE}/${name}`),
 }));
 
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/(Text|Label|Note)$/]';
+const BARE_TEXT_SELECTORS = [
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer > :matches(TemplateLiteral, Literal[value=type(string)])',
+];
+
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 
 module.exports = defineConfig([
@@ -102,6 +108,10 @@ module.exports = defineConfig([
           selector:
             'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
           message: `Iterator helpers: ${HERMES_MESSAGE}`,
+        },
+        {
+          selector: `:matches(${BARE_TEXT_SELECTORS.map((text) => `${NON_TEXT_ELEMENT} > ${text}`)})`,
+          message: 'React Native throws on a string outside <Text>.',
         },
       ],
       'no-restricted-imports': [

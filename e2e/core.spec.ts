@@ -140,6 +140,14 @@ test.describe('logging', () => {
       .toMatchObject([usual, { ...usual, localDate: TODAY }]);
   });
 
+  test('a drag across the scale sets the intensity', async ({ openPhone }) => {
+    const phone = await openPhone(await createAccount(), { path: '/log/mobility' });
+    const getCell = (level) =>
+      phone.screen.getByRole('radio', { name: `Intensity ${level}`, exact: true });
+    await getCell(2).dragTo(getCell(8), { steps: 12 });
+    await expect(getCell(8)).toBeChecked();
+  });
+
   test('a backdated draft survives a restart and appears on a second phone', async ({
     openPhone,
   }) => {

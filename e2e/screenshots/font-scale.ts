@@ -14,7 +14,9 @@ export function applyFontScale(fontScale) {
     return fontScale;
   }
 
-  const targets = [...document.querySelectorAll('[dir="auto"], input, textarea')].map((element) => {
+  const targets = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const inlineStyle = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
     return { element, fontSize, lineHeight, inlineStyle };

@@ -1,11 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { type ColorName, colors, radii, spacing } from '@/theme';
 
 import { ScrubArea } from '../controls/scrub-area';
+import { Touchable } from '../controls/touchable';
 import { useFillAnimation } from '../hooks/use-fill-animation';
 
 const SEGMENT_HEIGHT = 5;
@@ -77,15 +78,14 @@ export function ColumnChart({
           </>
         );
         return onSelect ? (
-          <Pressable
+          <Touchable
             key={key}
-            role="button"
             aria-label={label}
             onPress={() => onSelect(key)}
             style={styles.column}
           >
             {content}
-          </Pressable>
+          </Touchable>
         ) : (
           <View key={key} style={styles.column}>
             {content}
