@@ -76,3 +76,17 @@ test.each([401, 429, 503])('a %i leaves the whole queue pending', async (status)
   });
   expect((await repository.readQueue()).map(({ error }) => error)).toEqual(Array(8).fill(null));
 });
+
+test('a pull that times out is retried with smaller pages until it completes', async () => {
+  const engine = new SyncEngine(repository, {
+    ...server,
+    async pull(cursor, limit) {
+      if (limit > 50) throw new ApiError(null, { code: 'timeout' });
+      return server.pull(cursor);
+    },
+  });
+  await expect(engine.run()).rejects.toMatchObject({ code: 'timeout' });
+  await expect(engine.run()).rejects.toMatchObject({ code: 'timeout' });
+  await engine.run();
+  expect(await repository.readSyncState()).toEqual({ cursor: 8, hasCompletedPull: true });
+});

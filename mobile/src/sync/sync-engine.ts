@@ -1,10 +1,10 @@
-import { ApiError } from '@/api/api-error';
+import { ApiError, getErrorCode } from '@/api/api-error';
 import type { RecordRepository } from '@/storage/record-repository';
 import type { RecordVersion } from '@/storage/record-table';
 import { LIMITS } from '@/types/limits.generated';
 
 import { getRejectionReasons } from './rejections';
-import type { SyncTransport } from './sync-transport';
+import type { PulledPage, SyncTransport } from './sync-transport';
 
 const MAX_BATCH_SIZE = LIMITS.PushRequest.writes.maxItems;
 // Leaves room for the envelopes within the server's 5 MB.
@@ -13,6 +13,7 @@ const MAX_BATCH_BYTES = 4_500_000;
 /** One sync run: push the queue, then pull. The caller runs one at a time. */
 export class SyncEngine {
   private batchSize: number = MAX_BATCH_SIZE;
+  private pageSize: number = MAX_BATCH_SIZE;
   private didLastPushReturn500 = false;
 
   constructor(
@@ -75,12 +76,26 @@ export class SyncEngine {
   }
 
   private async pullChanges(): Promise<void> {
-    let { cursor } = await this.repository.readSyncState();
-    for (;;) {
-      const page = await this.transport.pull(cursor);
-      await this.repository.applyPulledPage(page.versions, page.cursor, !page.hasMore);
-      if (!page.hasMore) return;
-      cursor = page.cursor;
+    const { cursor } = await this.repository.readSyncState();
+    let page = await this.pullPage(cursor);
+    while (page.hasMore) {
+      // The next page downloads while this one is stored.
+      [page] = await Promise.all([
+        this.pullPage(page.cursor),
+        this.repository.applyPulledPage(page.versions, page.cursor, false),
+      ]);
+    }
+    await this.repository.applyPulledPage(page.versions, page.cursor, true);
+    this.pageSize = MAX_BATCH_SIZE;
+  }
+
+  private async pullPage(cursor: number): Promise<PulledPage> {
+    try {
+      return await this.transport.pull(cursor, this.pageSize);
+    } catch (error) {
+      // On a slow connection, a full page would time out on every retry.
+      if (getErrorCode(error) === 'timeout') this.pageSize = Math.ceil(this.pageSize / 4);
+      throw error;
     }
   }
 }

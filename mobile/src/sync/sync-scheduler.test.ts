@@ -38,6 +38,14 @@ test('a retry waits for the time that a 429 names', async () => {
   expect(runSync).toHaveBeenCalledTimes(2);
 });
 
+test('a request does not start a run before the time that a 429 names', async () => {
+  const runSync = jest.fn().mockRejectedValueOnce(new ApiError(429, { retryAfterSec: 30 }));
+  const scheduler = new SyncScheduler(runSync);
+  await scheduler.requestRun();
+  await scheduler.requestRun();
+  expect(runSync).toHaveBeenCalledTimes(1);
+});
+
 test('stop cancels the pending retry', async () => {
   const runSync = jest.fn().mockRejectedValue(new ApiError(503, {}));
   const scheduler = new SyncScheduler(runSync);

@@ -7,12 +7,14 @@ export class SyncScheduler {
   private activeRun: Promise<void> | null = null;
   private isRunRequested = false;
   private isStopped = false;
+  /** True until the time that the server's `retryAfterSec` names. */
+  private isThrottled = false;
   private failureCount = 0;
   private retryTimeout?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly runSync: () => Promise<void>) {}
 
-  /** Resolves when a run that started after this call has ended, successfully or not. */
+  /** Resolves when a run that started after this call has ended, or at once while throttled. */
   requestRun(): Promise<void> {
     this.isRunRequested = true;
     this.activeRun ??= this.runWhileRequested();
@@ -27,7 +29,7 @@ export class SyncScheduler {
   private async runWhileRequested(): Promise<void> {
     // Yields first, so `activeRun` is assigned before it can be cleared.
     await Promise.resolve();
-    while (this.isRunRequested && !this.isStopped) {
+    while (this.isRunRequested && !this.isStopped && !this.isThrottled) {
       this.isRunRequested = false;
       clearTimeout(this.retryTimeout);
       try {
@@ -44,6 +46,10 @@ export class SyncScheduler {
     if (this.isStopped) return;
     const retryAfterMs = error instanceof ApiError ? (error.retryAfterSec ?? 0) * 1000 : 0;
     const delayMs = Math.max(retryAfterMs, getBackoffDelayMs(this.failureCount++));
-    this.retryTimeout = setTimeout(() => this.requestRun(), delayMs);
+    this.isThrottled = retryAfterMs > 0;
+    this.retryTimeout = setTimeout(() => {
+      this.isThrottled = false;
+      void this.requestRun();
+    }, delayMs);
   }
 }

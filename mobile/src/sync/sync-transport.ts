@@ -2,10 +2,16 @@ import type { ApiClient } from '@/api/api-client';
 import type { RecordVersion } from '@/storage/record-table';
 import type { Entity, SyncRecord } from '@/types/records';
 
+export interface PulledPage {
+  versions: RecordVersion[];
+  cursor: number;
+  hasMore: boolean;
+}
+
 export interface SyncTransport {
   /** Resolves to the server's records for the writes that were stale. */
   push(versions: RecordVersion[]): Promise<RecordVersion[]>;
-  pull(cursor: number): Promise<{ versions: RecordVersion[]; cursor: number; hasMore: boolean }>;
+  pull(cursor: number, limit?: number): Promise<PulledPage>;
 }
 
 export function encodeRecord({ type, id, updatedAt, entity }: RecordVersion): SyncRecord {
@@ -25,9 +31,9 @@ export function createSyncTransport(api: ApiClient): SyncTransport {
       return results.flatMap(({ current }) => (current ? decodeRecord(current as SyncRecord) : []));
     },
 
-    async pull(cursor) {
+    async pull(cursor, limit) {
       const page = await api.send((client) =>
-        client.GET('/sync', { params: { query: { cursor } } }),
+        client.GET('/sync', { params: { query: { cursor, limit } } }),
       );
       const versions = (page.changes as SyncRecord[]).map(decodeRecord);
       return { versions, cursor: page.cursor, hasMore: page.hasMore };

@@ -6,7 +6,13 @@ from roundbook.auth.authentication import ClaimsDependency
 from roundbook.database import DatabaseDependency
 from roundbook.sync.pull import pull_changes
 from roundbook.sync.push import push_writes
-from roundbook.sync.schemas import MAX_SAFE_INTEGER, PullResponse, PushRequest, PushResponse
+from roundbook.sync.schemas import (
+    MAX_BATCH_RECORDS,
+    MAX_SAFE_INTEGER,
+    PullResponse,
+    PushRequest,
+    PushResponse,
+)
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -25,8 +31,9 @@ def pull_records(
     claims: ClaimsDependency,
     database: DatabaseDependency,
     cursor: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
+    limit: Annotated[int, Query(ge=1, le=MAX_BATCH_RECORDS)] = MAX_BATCH_RECORDS,
 ) -> Response:
-    """Returns the records changed after `cursor`, oldest first."""
+    """Returns up to `limit` records changed after `cursor`, oldest first."""
     with database.begin() as session:
-        page = pull_changes(session, claims.user_id, cursor)
+        page = pull_changes(session, claims.user_id, cursor, limit)
     return Response(page, media_type="application/json")

@@ -108,6 +108,12 @@ def test_page_holds_at_most_500_records(user):
     assert (len(second_page["changes"]), second_page["hasMore"]) == (1, False)
 
 
+def test_limit_shortens_the_page(user):
+    user.push(*(build_session_write() for _ in range(3)))
+    page = user.request("GET", "/sync", params={"limit": 2}).json()
+    assert (len(page["changes"]), page["hasMore"]) == (2, True)
+
+
 def test_page_stays_within_the_byte_limit(user):
     for _ in range(4):
         user.push(build_route_write(50_000)).raise_for_status()

@@ -2,7 +2,7 @@ import { findPartitionIndex } from '@/domain/collections/sorted-search';
 import type { Entity, RecordType } from '@/types/records';
 
 import type { CommittedChange } from './changes';
-import { RECORD_REGISTRY } from './registry';
+import { RECORD_REGISTRY, RECORD_TYPES } from './registry';
 
 type CollectionItem<T extends RecordType> = T extends 'route' ? { id: string } : Entity<T>;
 
@@ -43,7 +43,9 @@ function insertEntities(type: RecordType, sorted: Entity[], additions: Entity[])
 /** Collections without a change keep their identity, so their selectors stay memoized. */
 export function applyChanges(collections: Collections, changes: CommittedChange[]): Collections {
   const updated: Record<RecordType, readonly { id: string }[]> = { ...collections };
-  for (const type of new Set(changes.map((change) => change.type))) {
+  const changedTypes = new Set(changes.map((change) => change.type));
+  // A newer app may sync a type that is not registered here. It stays in SQLite until an update.
+  for (const type of RECORD_TYPES.filter((knownType) => changedTypes.has(knownType))) {
     const typeChanges = changes.filter((change) => change.type === type);
     const entitiesById = new Map(typeChanges.map(({ id, entity }) => [id, entity]));
     const unchanged = typeChanges.every(({ isNew }) => isNew)
