@@ -51,14 +51,15 @@ def delete_reaction(session: Session, user_id: UUID, item_id: int) -> None:
 
 
 def read_own_reactions(session: Session, membership: Membership) -> list[OwnReaction]:
+    # A subquery, because the planner answers a join by scanning the feeds of all gyms.
+    session_date = select(FeedItem.local_date).where(FeedItem.id == Reaction.feed_item_id)
     rows = session.execute(
         select(
             Reaction.feed_item_id,
-            FeedItem.local_date.label("session_date"),
+            session_date.label("session_date"),
             Reaction.emoji,
             Reaction.created_at,
         )
-        .join_from(Reaction, FeedItem)
         .where(Reaction.membership_id == membership.id)
         .order_by(Reaction.created_at)
     )
