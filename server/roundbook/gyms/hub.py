@@ -57,7 +57,8 @@ class EventHub:
         while True:
             try:
                 await self.dispatch_notifications()
-            except psycopg.OperationalError as error:
+            # Any error, such as an event from a newer worker, would otherwise end this task.
+            except Exception as error:
                 logger.error("LISTEN connection failed: %s", type(error).__name__)
             self.is_listening = False
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -2,10 +2,11 @@ import json
 from contextlib import ExitStack
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
+from roundbook.gyms.events import CHANNEL
 from roundbook.settings import Settings
 from tests.factories import build_write
 from tests.live_server import run_production_server
@@ -130,4 +131,11 @@ def test_lost_listen_connection_ends_in_a_full_refresh(creator, database, subscr
     )
     with database() as session:
         session.execute(statement)
+    assert receive_message(socket) == FULL_REFRESH
+
+
+def test_unreadable_event_ends_in_a_full_refresh(creator, database, subscribe):
+    socket = subscribe(creator.user)
+    with database.begin() as session:
+        session.execute(select(func.pg_notify(CHANNEL, '{"fieldOfANewerVersion": 1}')))
     assert receive_message(socket) == FULL_REFRESH
