@@ -13,6 +13,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from roundbook.coach.language_model import ChatMessage, LanguageModelError
 
 logger = logging.getLogger(__name__)
+# At the DEBUG level, the client library logs each request's messages.
+logging.getLogger("openai").setLevel(logging.INFO)
 
 # The app gives up after 15 seconds.
 TIMEOUT_SECONDS = 13.0

@@ -1,4 +1,5 @@
 import json
+import logging
 from threading import Thread
 
 import pytest
@@ -109,6 +110,12 @@ def test_failure_logs_no_prompt(user, chat_api, caplog):
     chat_api.status, chat_api.body = 400, json.dumps({"error": {"message": MESSAGE}}).encode()
     ask_coach(user)
     assert "BadRequestError" in caplog.text
+    assert "Review my week" not in caplog.text
+
+
+def test_debug_logging_has_no_prompt(user, caplog):
+    caplog.set_level(logging.DEBUG)
+    ask_coach(user).raise_for_status()
     assert "Review my week" not in caplog.text
 
 
