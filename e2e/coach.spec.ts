@@ -114,3 +114,24 @@ test('explains a server without a model', async ({ openPhone }) => {
   await phone.expectText('Coach is not available');
   await phone.expectText('has not connected an AI model');
 });
+
+test('a late reply to a cleared conversation leaves the next question waiting', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(await createAccount(), { path: '/coach' });
+  const releaseFirst = await delayRequest(phone, '/coach');
+  await captureRequestBody(phone, '/coach', () => phone.tap('Review my week'));
+  await phone.tap('More actions');
+  await phone.tap('Clear conversation');
+  const releaseSecond = await delayRequest(phone, '/coach');
+  await captureRequestBody(phone, '/coach', () => phone.tap('Review my sparring'));
+  const firstResponse = phone.page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('/coach'),
+  );
+  releaseFirst();
+  await firstResponse;
+  await phone.fill('Message', 'And my guard?');
+  await phone.expectText('Reading your log');
+  releaseSecond();
+  await phone.expectText(REPLY);
+});

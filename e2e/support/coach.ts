@@ -7,12 +7,17 @@ export async function failRequests(phone, path, status, code) {
   return () => phone.page.unroute(url, respond);
 }
 
-/** Delays the next POST to `path` until the returned function is called. */
+/** Delays the next request to `path` until the returned function is called. */
 export async function delayRequest(phone, path) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  const respond = (route) => released.then(() => route.continue());
-  await phone.page.route(process.env.E2E_API_URL + path, respond, { times: 1 });
+  let isClaimed = false;
+  // Not `times: 1`: when such a route expires, Playwright lets every delayed request go.
+  await phone.page.route(process.env.E2E_API_URL + path, (route) => {
+    if (isClaimed) return route.fallback();
+    isClaimed = true;
+    return released.then(() => route.continue());
+  });
   return release;
 }
 

@@ -61,6 +61,8 @@ function saveRequest(question: CoachMessage, failure: ModelFailure | null): AppT
 export function askCoach(question: CoachMessage): AppThunk {
   return async (dispatch, getState, { api }) => {
     const isStored = (): boolean => !!selectRecordById(getState(), 'coachMessage', question.id);
+    // After the thread was cleared, a newer question may be waiting.
+    const isLatest = (): boolean => lastRequest.select(getState())?.questionId === question.id;
     void dispatch(saveRequest(question, null));
     if (!isStored()) await dispatch(saveRecords([buildUpsert('coachMessage', question)]));
     try {
@@ -71,10 +73,11 @@ export function askCoach(question: CoachMessage): AppThunk {
       };
       const { text } = await api.send((client) => client.POST('/coach', { body }));
       // The thread may have been cleared meanwhile, and Undo may yet restore `question`.
-      if (!isStored()) return await dispatch(lastRequest.save(null));
-      await dispatch(saveRecords([buildUpsert('coachMessage', buildReply(question, text))]));
+      if (isStored()) {
+        await dispatch(saveRecords([buildUpsert('coachMessage', buildReply(question, text))]));
+      } else if (isLatest()) await dispatch(lastRequest.save(null));
     } catch (error) {
-      await dispatch(saveRequest(question, describeModelError(error)));
+      if (isLatest()) await dispatch(saveRequest(question, describeModelError(error)));
     }
   };
 }

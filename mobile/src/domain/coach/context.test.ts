@@ -94,10 +94,10 @@ test("gives the camp and the records in the athlete's units", () => {
   expect(text).toMatch(/Back squat · .*220\.\d+ lb/);
 });
 
-test('flags a possible minor only during a camp', () => {
+test('flags a possible minor, with or without a camp', () => {
   expect(buildText({ birthYear: 2009, camps: [CAMP] })).toContain('May be under 18');
-  expect(buildText({ birthYear: 2008, camps: [CAMP] })).not.toContain('May be under 18');
-  expect(buildText({ birthYear: 2009 })).not.toContain('May be under 18');
+  expect(buildText({ birthYear: 2009 })).toContain('May be under 18');
+  expect(buildText({ birthYear: 2008 })).not.toContain('May be under 18');
 });
 
 test('lists active injuries, head injuries first', () => {

@@ -11,10 +11,11 @@ import type { Belt, Camp, UnitSystem, WeighIn } from '@/types/records';
 
 import { listCampLines, listRankLines, listRecordLines, listSkillLines } from './progress-lines';
 import { listAbsenceLines, listInjuryLines, listReadinessLines } from './recovery-lines';
-import { buildSection, type ContextSection, formatFullDay } from './section';
+import { buildSection, type ContextSection, formatFullDay, joinFacts } from './section';
 import { listSessionLines, listSparringLines } from './session-lines';
 
 const CONTEXT_DAY_COUNT = 14;
+const ADULT_AGE = 18;
 
 export interface ContextSources extends ReadinessSources {
   today: LocalDate;
@@ -33,13 +34,22 @@ export function getContextStartDate(today: LocalDate): LocalDate {
   return addDays(today, 1 - CONTEXT_DAY_COUNT);
 }
 
+function describeToday({ today, unitSystem, birthYear }: ContextSources): string {
+  // The system prompt forbids weight-cutting advice to a minor.
+  const mayBeMinor = birthYear !== null && Number(today.slice(0, 4)) - birthYear <= ADULT_AGE;
+  return joinFacts([
+    `${formatFullDay(today)}, ${unitSystem} units`,
+    mayBeMinor && 'May be under 18',
+  ]);
+}
+
 /** The sections' maximum lengths add up to less than `LIMITS.CoachRequest.context`. */
 export function buildContext(sources: ContextSources): ContextSection[] {
-  const { today, unitSystem } = sources;
+  const { today } = sources;
   const startDate = getContextStartDate(today);
   const sessions = sliceSessions(sources.sessions, startDate, today);
   return [
-    buildSection('Today', 100, [`${formatFullDay(today)}, ${unitSystem} units`]),
+    buildSection('Today', 100, [describeToday(sources)]),
     buildSection('Active injuries', 900, listInjuryLines(sources.injuries, today)),
     buildSection('Readiness', 1_700, listReadinessLines(sources, startDate, today)),
     buildSection('Sessions, last 14 days', 5_400, listSessionLines(sessions, sources)),

@@ -22,10 +22,8 @@ import { getWeightUnit } from '@/domain/units/weight';
 import type { ContextSources } from './context';
 import { formatFullDay, joinFacts } from './section';
 
-const ADULT_AGE = 18;
-
 export function listCampLines(sources: ContextSources): string[] {
-  const { today, birthYear } = sources;
+  const { today } = sources;
   const camp = findActiveCamp(sources.camps, today);
   if (!camp) return [];
   const unit = getWeightUnit(sources.unitSystem);
@@ -38,8 +36,6 @@ export function listCampLines(sources: ContextSources): string[] {
     `${formatCount(countDaysBetween(today, camp.eventDate), 'day')} left`,
     camp.targetWeightKg !== null && `Target ${formatBodyWeight(camp.targetWeightKg, unit)}`,
     weeklyRate && `Needs ${formatNumber(weeklyRate.percent, 1)}% of body weight a week`,
-    // The system prompt forbids weight-cutting advice to a minor.
-    birthYear !== null && Number(today.slice(0, 4)) - birthYear <= ADULT_AGE && 'May be under 18',
   ]);
   return [
     overview,

@@ -30,7 +30,8 @@ export function CoachIntro({ onSendPreset, onViewContext }: CoachIntroProps): Re
       <RecentTrainingPanel>
         <Text variant="caption" color="muted">
           Each message goes to an AI model with the recent conversation, these sessions and their
-          notes, and your readiness, injuries, camp, skills, ranks, records and time away.
+          notes, and your sleep, heart readings, injuries, camp and weight, skills, ranks, records
+          and time away.
         </Text>
         <Touchable hitSlop={spacing.md} onPress={onViewContext} style={styles.link}>
           <Text variant="chip" color="accent">

@@ -12,7 +12,6 @@ export function WarningSignsSheet({ onDismiss }: { onDismiss: () => void }): Rea
         <ConcussionGuidance />
       </Section>
       <Section title="After a choke">
-        {' '}
         <Notice
           title="Watch for signs of a stroke"
           message="Call an ambulance for a drooping face, slurred speech, vertigo or weakness on one side, even days later."
