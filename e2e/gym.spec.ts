@@ -6,6 +6,7 @@ import { addDays } from '@/domain/dates/local-date';
 
 import { readGym, seedDemoGym } from '../mobile/dev/demo/gym';
 import { buildTestSession, TODAY } from '../mobile/testing/builders';
+import { delayRequest } from './support/coach';
 import { createAccount, expect, test } from './support/fixtures';
 import { chooseMenuAction, createGymMember, shareSessions } from './support/gym';
 
@@ -58,6 +59,7 @@ test('two members see reactions, the leaderboard and a removal live', async ({ o
   await anaPhone.tap('Remove Marcus');
   await anaPhone.tapOverlay('Remove');
   await marcusPhone.expectText("You're not in a gym");
+  await marcusPhone.expectText("You're no longer in Northside");
 });
 
 test('an athlete who leaves and rejoins starts with nothing shared', async ({ openPhone }) => {
@@ -69,6 +71,8 @@ test('an athlete who leaves and rejoins starts with nothing shared', async ({ op
   await phone.expectText('Open mat');
   await chooseMenuAction(phone, 'Leave gym');
   await phone.tapOverlay('Leave');
+  await phone.expectText("You're not in a gym");
+  await phone.expectNoText('no longer in');
 
   await phone.tap('Join with a code');
   await phone.fill('Gym code', '000000');
@@ -128,6 +132,28 @@ test('offline, the cached feed shows and a reaction is reverted', async ({ openP
   await expect(phone.page.getByText("Couldn't reach the server")).toBeVisible();
   await phone.expectNoText('🔥');
   await phone.expectText('Open mat');
+});
+
+test('a refresh that was under way does not undo a reaction', async ({ openPhone }) => {
+  const sessions = ['Open mat', 'Drills'].map((routineName) =>
+    buildTestSession(TODAY, { routineName }),
+  );
+  const ana = await createGymMember('Ana', { sessions });
+  await shareSessions(ana, sessions.slice(0, 1));
+  const [{ id }] = (await ana.api.send((client) => client.GET('/gyms/current/feed'))).items;
+  const phone = await openPhone(ana, { path: '/gym' });
+  await phone.tap('React');
+  const releaseFeed = await delayRequest(phone, '/gyms/current/feed');
+  const releaseReaction = await delayRequest(phone, `/gyms/current/feed/${id}/reaction`);
+  const feedRequest = phone.page.waitForRequest(/\/feed$/);
+  await shareSessions(ana, sessions.slice(1));
+  await feedRequest;
+  await phone.tap('Fire');
+  const reactionRequest = phone.page.waitForRequest(/\/reaction$/);
+  releaseFeed();
+  await reactionRequest;
+  await phone.expectLabel('Fire: 1');
+  releaseReaction();
 });
 
 test('the offline export and the deletion cover the gym', async ({ openPhone }) => {

@@ -1,9 +1,10 @@
 import { buildUpsert } from '@/domain/records/changes';
 
-import { seedDemoGym } from '../../mobile/dev/demo/gym';
+import { readGym, seedDemoGym } from '../../mobile/dev/demo/gym';
 import { buildTestSession, TODAY } from '../../mobile/testing/builders';
+import { failRequests } from '../support/coach';
 import { createAccount, expect, test } from '../support/fixtures';
-import { chooseMenuAction } from '../support/gym';
+import { chooseMenuAction, createGymMember, shareSessions } from '../support/gym';
 import { captureScreen, captureScrolled } from './capture';
 
 test('a gym with members', async ({ openPhone }) => {
@@ -51,6 +52,10 @@ test('joining and creating a gym', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount(), { path: '/gym' });
   await phone.expectText("You're not in a gym");
   await captureScreen(phone, 'gym-none');
+  await phone.setOffline(true);
+  await phone.expectText('Gyms need a connection');
+  await captureScreen(phone, 'gym-none-offline');
+  await phone.setOffline(false);
   await phone.tap('Join with a code');
   await phone.fill('Gym code', '000000');
   await phone.tap('Join gym');
@@ -63,6 +68,10 @@ test('joining and creating a gym', async ({ openPhone }) => {
   await phone.tap('Create gym');
   await phone.expectText('Nothing shared yet');
   await captureScreen(phone, 'gym-empty');
+  await chooseMenuAction(phone, 'Weekly challenge');
+  await phone.expectText('No challenge yet');
+  await captureScreen(phone, 'gym-challenge-empty');
+  await phone.tap('Back');
   await phone.tap('Set a weekly challenge');
   await phone.tap('Set challenge');
   await phone.tap('Join the challenge');
@@ -73,4 +82,55 @@ test('joining and creating a gym', async ({ openPhone }) => {
   await phone.open('/gym');
   await phone.expectText('This may be out of date');
   await captureScreen(phone, 'gym-error');
+});
+
+test('long names, a failed first load and a removal', async ({ openPhone }) => {
+  test.slow();
+  const session = buildTestSession(TODAY, {
+    routineName: 'Competition class with shark tank and positional rounds from bad spots',
+    durationMin: 1_240,
+    intensity: 10,
+    rounds: Array(24).fill({ workSec: 300, restSec: 60, avgHr: null }),
+    techniques: ['Berimbolo', 'Single-leg X sweep', 'Bow and arrow choke', 'Knee cut', 'Arm drag'],
+  });
+  const creator = await createGymMember('Maximiliana Featherstonehaugh-Cholmondeley', {
+    sessions: [session],
+  });
+  const member = await createGymMember('Tom', { gymMember: creator });
+  const name = 'Northside Brazilian Jiu-Jitsu and Mixed Martial Arts Academy';
+  const weekStart = '2027-01-04';
+  await creator.api.send((client) => client.PATCH('/gyms/current', { body: { name } }));
+  await creator.api.send((client) =>
+    client.PUT('/gyms/current/challenge', { body: { weekStart, metric: 'load', target: 12_000 } }),
+  );
+  for (const { api } of [creator, member]) {
+    await api.send((client) =>
+      client.PUT('/gyms/current/challenge/entry', { body: { weekStart } }),
+    );
+  }
+  await shareSessions(creator, [session]);
+
+  const phone = await openPhone(member, { path: '/gym' });
+  await phone.expectText('Berimbolo');
+  await phone.expectText('3 days left');
+  await captureScreen(phone, 'gym-long-feed');
+  await chooseMenuAction(phone, 'Members and code');
+  await captureScreen(phone, 'gym-long-members');
+  await phone.open('/gym/challenge');
+  await phone.expectText('target reached');
+  await captureScreen(phone, 'gym-long-challenge');
+
+  // Next week's leaderboard has no cached copy.
+  await failRequests(phone, '/gyms/current/challenge?weekStart=2027-01-11', 503, 'unavailable');
+  await phone.page.clock.setSystemTime('2027-01-11T09:00:00Z');
+  await phone.open('/gym/challenge');
+  await phone.expectText("Couldn't load the leaderboard");
+  await captureScreen(phone, 'gym-challenge-error');
+
+  const params = { path: { membership_id: (await readGym(member)).membership.id } };
+  await creator.api.send((client) =>
+    client.DELETE('/gyms/current/members/{membership_id}', { params }),
+  );
+  await phone.expectText("You're no longer in");
+  await captureScreen(phone, 'gym-removed');
 });

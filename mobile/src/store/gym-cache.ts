@@ -13,6 +13,8 @@ type CachedChallenge = Schemas['ChallengeWeeks'] & { weekStart: LocalDate };
 
 /** null until the first response. */
 export const gymCache = defineLocalValue<Schemas['CurrentGymResponse'] | null>('gym', null);
+/** Set while the athlete has no gym, if the last membership did not end on this phone. */
+export const formerGymName = defineLocalValue<string | null>('gym:formerName', null);
 /** Empty until the first response. */
 export const feedCache = defineLocalValue<FeedPage[]>('gym:feed', []);
 export const challengeCache = defineLocalValue<CachedChallenge | null>('gym:challenge', null);

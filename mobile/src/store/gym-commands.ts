@@ -3,21 +3,33 @@ import { noop } from 'es-toolkit';
 import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import { getWeekStart } from '@/domain/dates/local-date';
-import { findOwnEmoji, replaceOwnReaction } from '@/domain/gym/reactions';
+import { replaceOwnReaction } from '@/domain/gym/reactions';
 import type { ChallengeMetric, FeedEntry, ReactionEmoji } from '@/types/gym';
 
-import { feedCache } from './gym-cache';
-import { GYM_TOPICS, type GymTopic, refreshGym, runExclusively } from './gym-refresh';
+import { feedCache, formerGymName, ownReactionsCache } from './gym-cache';
+import { type GymTopic, refreshGym, runExclusively, saveGym } from './gym-refresh';
 import type { AppThunk } from './state';
 
-/** Sends `request`, then refreshes `topics`. Rejects only when `request` fails. */
+interface CommandOptions {
+  /** By default, everything that the screens show. */
+  topics?: readonly GymTopic[];
+  /** Runs after a success and before any other gym request. */
+  updateCache?: AppThunk;
+}
+
+/** Sends `request`, then refreshes `topics`. A failed refresh does not reject. */
 function sendCommand(
   request: Parameters<ApiClient['send']>[0],
-  topics: readonly GymTopic[] = GYM_TOPICS,
+  { topics, updateCache }: CommandOptions = {},
 ): AppThunk {
   return async (dispatch, _getState, { api }) => {
     try {
-      await dispatch(runExclusively(async () => void (await api.send(request))));
+      await dispatch(
+        runExclusively(async () => {
+          await api.send(request);
+          if (updateCache) await dispatch(updateCache);
+        }),
+      );
     } catch (error) {
       // A refusal can mean that the cache is out of date.
       if (error instanceof ApiError && error.status) await dispatch(refreshGym()).catch(noop);
@@ -36,15 +48,21 @@ export function joinGym(code: string): AppThunk {
 }
 
 export function renameGym(name: string): AppThunk {
-  return sendCommand((client) => client.PATCH('/gyms/current', { body: { name } }), ['gym']);
+  return sendCommand((client) => client.PATCH('/gyms/current', { body: { name } }), {
+    topics: ['gym'],
+  });
 }
 
 export function replaceJoinCode(): AppThunk {
-  return sendCommand((client) => client.POST('/gyms/current/code'), ['gym']);
+  return sendCommand((client) => client.POST('/gyms/current/code'), { topics: ['gym'] });
 }
 
 export function leaveGym(): AppThunk {
-  return sendCommand((client) => client.DELETE('/gyms/current/membership'));
+  return sendCommand((client) => client.DELETE('/gyms/current/membership'), {
+    async updateCache(dispatch) {
+      await Promise.all([dispatch(saveGym({ gym: null })), dispatch(formerGymName.save(null))]);
+    },
+  });
 }
 
 export function removeMember(membershipId: string): AppThunk {
@@ -72,36 +90,35 @@ export function leaveChallenges(): AppThunk {
   return sendCommand((client) => client.DELETE('/gyms/current/challenge/entry'));
 }
 
-function cacheOwnReaction(entryId: number, emoji: ReactionEmoji | null): AppThunk {
-  return (dispatch, getState) => {
+function cacheOwnReaction({ id, session }: FeedEntry, emoji: ReactionEmoji | null): AppThunk {
+  return async (dispatch, getState, { services }) => {
     const pages = feedCache.select(getState()).map((page) => ({
       ...page,
       items: page.items.map((entry) =>
-        entry.id === entryId
+        entry.id === id
           ? { ...entry, reactions: replaceOwnReaction(entry.reactions, emoji) }
           : entry,
       ),
     }));
-    return dispatch(feedCache.save(pages));
+    const reactions = ownReactionsCache
+      .select(getState())
+      .filter(({ feedItemId }) => feedItemId !== id);
+    const createdAt = services.clock.now().toISOString();
+    if (emoji) reactions.push({ feedItemId: id, sessionDate: session.localDate, emoji, createdAt });
+    await Promise.all([
+      dispatch(feedCache.save(pages)),
+      dispatch(ownReactionsCache.save(reactions)),
+    ]);
   };
 }
 
-/** Shows the reaction at once, and reverts it if the request fails. null removes it. */
+/** null removes the reaction. The socket's event refreshes the feed afterwards. */
 export function setReaction(entry: FeedEntry, emoji: ReactionEmoji | null): AppThunk {
   const path = '/gyms/current/feed/{item_id}/reaction';
   const params = { path: { item_id: entry.id } };
-  const command = sendCommand(
+  return sendCommand(
     (client) =>
       emoji ? client.PUT(path, { params, body: { emoji } }) : client.DELETE(path, { params }),
-    ['feed', 'ownReactions'],
+    { topics: [], updateCache: cacheOwnReaction(entry, emoji) },
   );
-  return async (dispatch) => {
-    await dispatch(cacheOwnReaction(entry.id, emoji));
-    try {
-      await dispatch(command);
-    } catch (error) {
-      await dispatch(cacheOwnReaction(entry.id, findOwnEmoji(entry.reactions)));
-      throw error;
-    }
-  };
 }

@@ -6,10 +6,19 @@ import type { FeedPage } from '@/types/gym';
 import type { Schemas } from '@/types/records';
 
 import type { AccountContext } from './account-context';
-import { challengeCache, feedCache, gymCache, ownReactionsCache, selectGym } from './gym-cache';
+import {
+  challengeCache,
+  feedCache,
+  formerGymName,
+  gymCache,
+  ownReactionsCache,
+  selectGym,
+} from './gym-cache';
 import type { AppThunk } from './state';
 
-export const GYM_TOPICS = ['gym', 'feed', 'challenge', 'ownReactions'] as const;
+const SCREEN_TOPICS = ['gym', 'feed', 'challenge'] as const;
+/** `ownReactions` grows without limit and serves only the export, so no screen waits for it. */
+export const GYM_TOPICS = [...SCREEN_TOPICS, 'ownReactions'] as const;
 export type GymTopic = (typeof GYM_TOPICS)[number];
 
 const mutexesByAccount = new WeakMap<AccountContext, Mutex>();
@@ -29,14 +38,19 @@ export function runExclusively(thunk: AppThunk): AppThunk {
 }
 
 /** Also drops everything cached under an earlier membership. */
-function saveGym(response: Schemas['CurrentGymResponse']): AppThunk {
+export function saveGym(response: Schemas['CurrentGymResponse']): AppThunk {
   return async (dispatch, getState) => {
-    const isSameMembership = selectGym(getState())?.membership.id === response.gym?.membership.id;
-    const staleCaches = isSameMembership ? [] : [feedCache, challengeCache, ownReactionsCache];
-    await Promise.all([
-      ...staleCaches.map((cache) => dispatch(cache.save(null))),
-      dispatch(gymCache.save(response)),
-    ]);
+    const previousGym = selectGym(getState());
+    const membershipWrites =
+      previousGym?.membership.id === response.gym?.membership.id
+        ? []
+        : [
+            ...[feedCache, challengeCache, ownReactionsCache].map((cache) => cache.save(null)),
+            formerGymName.save(previousGym && !response.gym ? previousGym.name : null),
+          ];
+    await Promise.all(
+      [...membershipWrites, gymCache.save(response)].map((write) => dispatch(write)),
+    );
   };
 }
 
@@ -67,7 +81,7 @@ const MEMBER_LOADERS: Record<Exclude<GymTopic, 'gym'>, AppThunk> = {
   },
 };
 
-export function refreshGym(topics: readonly GymTopic[] = GYM_TOPICS): AppThunk {
+export function refreshGym(topics: readonly GymTopic[] = SCREEN_TOPICS): AppThunk {
   return runExclusively(async (dispatch, getState, { api }) => {
     if (topics.includes('gym')) {
       await dispatch(saveGym(await api.send((client) => client.GET('/gyms/current'))));

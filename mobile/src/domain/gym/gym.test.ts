@@ -1,6 +1,6 @@
 import { buildTestSession } from '../../../testing/builders';
 import { describeResult, formatDaysLeft, listPanelStandings } from './challenge';
-import { joinCodeSchema } from './join-code';
+import { formatInvitation, joinCodeSchema } from './join-code';
 import { replaceOwnReaction } from './reactions';
 import { buildSharedSession } from './shared-session';
 import { parseSocketMessage } from './socket-messages';
@@ -39,6 +39,10 @@ test('a viewer below the leaders takes the last panel row', () => {
 
 test('a pasted join code is normalised', () => {
   expect(joinCodeSchema.parse(' k7m-2qx ')).toBe('K7M2QX');
+});
+
+test('a pasted invitation gives its code', () => {
+  expect(joinCodeSchema.parse(formatInvitation('Crack the code MMA', 'K7M2QX'))).toBe('K7M2QX');
 });
 
 test.each(['', 'K7M2Q', 'K7M2QXX', 'K7M2Q?'])('join code "%s" is rejected', (code) => {

@@ -44,7 +44,8 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
 
   function changeMetric(nextMetric: ChallengeMetric): void {
     form.setValue('metric', nextMetric);
-    form.setValue('target', TARGET_RANGES[nextMetric].defaultValue);
+    const { defaultValue } = TARGET_RANGES[nextMetric];
+    form.setValue('target', nextMetric === current?.metric ? current.target : defaultValue);
   }
 
   return (
@@ -67,7 +68,13 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
           onChange={changeMetric}
         />
         <Card>
-          <FormStepper name="target" label="Target" min={min} max={range.max} step={range.step} />
+          <FormStepper
+            name="target"
+            label={`${METRIC_LABELS[metric]} a week`}
+            min={min}
+            max={range.max}
+            step={range.step}
+          />
         </Card>
       </ModalSheet>
     </FormProvider>

@@ -6,7 +6,6 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { LoadingState } from '@/components/feedback/loading-state';
 import { Avatar } from '@/components/layout/avatar';
 import { Row } from '@/components/layout/row';
 import { ActionMenu } from '@/components/sheet/action-menu';
@@ -25,6 +24,7 @@ import { ChallengePanel } from './challenge-panel';
 import { ConnectionNotice } from './connection-notice';
 import { GymGate, type GymScreenProps } from './gym-gate';
 import { JoinChallengeButton } from './join-challenge-button';
+import { UnloadedState } from './unloaded-state';
 import { useCommandDialog } from './use-command-dialog';
 
 interface StandingItem {
@@ -74,7 +74,8 @@ function ChallengeSheet({ gym: { membership }, status }: GymScreenProps): ReactE
   }
 
   function renderFooter(): ReactElement | null {
-    if (weeks?.current) return hasJoined ? null : <JoinChallengeButton />;
+    if (!weeks) return null;
+    if (weeks.current) return hasJoined ? null : <JoinChallengeButton />;
     return membership.isCreator ? <Button label="Set a challenge" onPress={openForm} /> : null;
   }
 
@@ -95,15 +96,16 @@ function ChallengeSheet({ gym: { membership }, status }: GymScreenProps): ReactE
       action={hasMenu ? <ActionMenu title="Weekly challenge" actions={actions} /> : undefined}
       footer={renderFooter()}
     >
-      <ConnectionNotice status={status} />
-      {!weeks && status.isOnline && !status.errorMessage ? (
-        <LoadingState title="Loading the leaderboard" />
-      ) : null}
+      {weeks ? (
+        <ConnectionNotice status={status} />
+      ) : (
+        <UnloadedState subject="the leaderboard" status={status} />
+      )}
       {weeks && !weeks.current ? (
         <EmptyState
           icon={Trophy}
           title="No challenge yet"
-          message="The gym's creator sets a weekly target of sessions, minutes or load."
+          message={`${membership.isCreator ? 'Set' : "The gym's creator sets"} a weekly target of sessions, minutes or load.`}
         />
       ) : null}
       {weeks?.current ? (

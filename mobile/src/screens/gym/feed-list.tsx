@@ -5,7 +5,6 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { LoadingState } from '@/components/feedback/loading-state';
 import { SheetList } from '@/components/sheet/sheet-list';
 import { feedCache, selectFeedEntries } from '@/store/gym-cache';
 import { dropLaterFeedPages, loadNextFeedPage } from '@/store/gym-refresh';
@@ -15,6 +14,7 @@ import type { FeedEntry } from '@/types/gym';
 
 import { ReactionBar } from './reaction-bar';
 import { SharedSessionCard } from './shared-session-card';
+import { UnloadedState } from './unloaded-state';
 import { useGymCommand } from './use-gym-command';
 import type { GymRefresh } from './use-gym-refresh';
 
@@ -33,13 +33,9 @@ function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
   );
 }
 
-function EmptyFeed({ status }: { status: GymRefresh }): ReactElement | null {
+function EmptyFeed({ status }: { status: GymRefresh }): ReactElement {
   const isLoaded = useAppSelector(feedCache.select).length > 0;
-  if (!isLoaded) {
-    return status.isOnline && !status.errorMessage ? (
-      <LoadingState title="Loading the feed" />
-    ) : null;
-  }
+  if (!isLoaded) return <UnloadedState subject="the feed" status={status} />;
   return (
     <EmptyState
       icon={Users}

@@ -4,13 +4,14 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { LoadingState } from '@/components/feedback/loading-state';
+import { Notice } from '@/components/feedback/notice';
 import { Sheet } from '@/components/sheet/sheet';
-import { gymCache } from '@/store/gym-cache';
+import { formerGymName, gymCache } from '@/store/gym-cache';
 import { useAppSelector } from '@/store/hooks';
 import type { Gym } from '@/types/gym';
 
 import { CreateGymSheet, JoinGymSheet } from './gym-form-sheets';
+import { UnloadedState } from './unloaded-state';
 import { type GymRefresh, useGymRefresh } from './use-gym-refresh';
 
 export interface GymScreenProps {
@@ -18,19 +19,37 @@ export interface GymScreenProps {
   status: GymRefresh;
 }
 
-function NoGymSheet(): ReactElement {
+function NoGymSheet({ isOnline }: { isOnline: boolean }): ReactElement {
   const [openForm, setOpenForm] = useState<'join' | 'create' | null>(null);
+  const formerName = useAppSelector(formerGymName.select);
   const closeForm = (): void => setOpenForm(null);
   return (
     <Sheet
       title="Gym"
       footer={
         <>
-          <Button label="Join with a code" onPress={() => setOpenForm('join')} />
-          <Button label="Create a gym" variant="secondary" onPress={() => setOpenForm('create')} />
+          <Button
+            label="Join with a code"
+            isDisabled={!isOnline}
+            onPress={() => setOpenForm('join')}
+          />
+          <Button
+            label="Create a gym"
+            variant="secondary"
+            isDisabled={!isOnline}
+            onPress={() => setOpenForm('create')}
+          />
         </>
       }
     >
+      {isOnline ? null : <Notice tone="info" icon={WifiOff} title="Gyms need a connection" />}
+      {formerName ? (
+        <Notice
+          tone="info"
+          title={`You're no longer in ${formerName}`}
+          message="Its creator removed you, or you left on another phone. Your log is unchanged."
+        />
+      ) : null}
       <EmptyState
         icon={Users}
         title="You're not in a gym"
@@ -39,27 +58,6 @@ function NoGymSheet(): ReactElement {
       {openForm === 'join' ? <JoinGymSheet onClose={closeForm} /> : null}
       {openForm === 'create' ? <CreateGymSheet onClose={closeForm} /> : null}
     </Sheet>
-  );
-}
-
-function UnavailableState({ status }: { status: GymRefresh }): ReactElement {
-  if (!status.isOnline) {
-    return (
-      <EmptyState
-        icon={WifiOff}
-        title="Gyms need a connection"
-        message="Reconnect to join, create or load your gym."
-      />
-    );
-  }
-  if (!status.errorMessage) return <LoadingState title="Loading your gym" />;
-  return (
-    <EmptyState
-      icon={WifiOff}
-      title="Couldn't load your gym"
-      message={status.errorMessage}
-      action={{ label: 'Try again', onPress: status.refresh }}
-    />
   );
 }
 
@@ -72,10 +70,10 @@ export function GymGate({
   const response = useAppSelector(gymCache.select);
   const status = useGymRefresh();
   if (response?.gym) return <Screen gym={response.gym} status={status} />;
-  if (response && status.isOnline) return <NoGymSheet />;
+  if (response) return <NoGymSheet isOnline={status.isOnline} />;
   return (
     <Sheet title="Gym">
-      <UnavailableState status={status} />
+      <UnloadedState subject="your gym" status={status} />
     </Sheet>
   );
 }

@@ -13,7 +13,9 @@ import { SectionHeader } from '@/components/layout/section';
 import { ActionMenu } from '@/components/sheet/action-menu';
 import { Sheet } from '@/components/sheet/sheet';
 import { formatCount } from '@/domain/text/numbers';
+import { feedCache } from '@/store/gym-cache';
 import { leaveGym } from '@/store/gym-commands';
+import { useAppSelector } from '@/store/hooks';
 import type { Gym } from '@/types/gym';
 
 import { ChallengeSummary } from './challenge-summary';
@@ -35,6 +37,7 @@ function describeLeaving({ members, membership }: Gym): string {
 }
 
 function GymSheet({ gym, status }: GymScreenProps): ReactElement {
+  const hasFeed = useAppSelector(feedCache.select).length > 0;
   const [isRenaming, setIsRenaming] = useState(false);
   const { dialog, confirmCommand } = useCommandDialog();
 
@@ -60,7 +63,7 @@ function GymSheet({ gym, status }: GymScreenProps): ReactElement {
   ]);
   return (
     <Sheet title={gym.name} layout="fill" action={<ActionMenu title="Gym" actions={actions} />}>
-      <ConnectionNotice status={status} />
+      {hasFeed ? <ConnectionNotice status={status} /> : null}
       <FeedList
         status={status}
         header={

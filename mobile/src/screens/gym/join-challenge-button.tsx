@@ -12,7 +12,7 @@ export function JoinChallengeButton(): ReactElement {
     confirmCommand({
       title: 'Join the weekly challenges?',
       message:
-        'Your total counts every session in the week, shared or not. The gym sees only that total. You stay in each week until you leave.',
+        'Your total counts every session in the week, shared or not. The gym sees only that total. You take part every week until you leave.',
       confirmLabel: 'Join',
       command: joinChallenges(),
     });

@@ -15,6 +15,7 @@ import { Row } from '@/components/layout/row';
 import { GroupedList } from '@/components/sheet/grouped-list';
 import { Sheet } from '@/components/sheet/sheet';
 import { Text } from '@/components/text/text';
+import { formatInvitation } from '@/domain/gym/join-code';
 import { formatCount } from '@/domain/text/numbers';
 import { removeMember, replaceJoinCode } from '@/store/gym-commands';
 import { fonts, spacing } from '@/theme';
@@ -29,8 +30,8 @@ function MembersSheet({ gym, status }: GymScreenProps): ReactElement {
   const { dialog, confirmCommand } = useCommandDialog();
 
   function shareCode(): void {
-    Share.share({ message: `Join ${gym.name} on Roundbook with the code ${gym.joinCode}` }).catch(
-      () => showToast({ message: `Couldn't share. The code is ${gym.joinCode}.`, isError: true }),
+    Share.share({ message: formatInvitation(gym.name, gym.joinCode) }).catch(() =>
+      showToast({ message: `Couldn't share. The code is ${gym.joinCode}.`, isError: true }),
     );
   }
 
@@ -90,6 +91,9 @@ function MembersSheet({ gym, status }: GymScreenProps): ReactElement {
               <Text variant="title" align="center" selectable style={styles.code}>
                 {gym.joinCode}
               </Text>
+              <Text variant="caption" color="muted" align="center">
+                Anyone with this code can join {gym.name} and see its feed.
+              </Text>
             </ChartPanel>
             {gym.membership.isCreator ? (
               <Card>
@@ -112,5 +116,5 @@ export function MembersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: fonts.monoBold, letterSpacing: spacing.sm, paddingBottom: spacing.sm },
+  code: { fontFamily: fonts.monoBold, letterSpacing: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { ChipList } from '@/components/controls/chip-list';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icons/icon';
 import { Text } from '@/components/text/text';
-import { findOwnEmoji, REACTION_LABELS } from '@/domain/gym/reactions';
+import { findOwnEmoji, REACTION_LABELS, replaceOwnReaction } from '@/domain/gym/reactions';
 import { setReaction } from '@/store/gym-commands';
 import { colors, radii, sizes, spacing } from '@/theme';
 import type { FeedEntry, ReactionEmoji } from '@/types/gym';
@@ -18,18 +18,29 @@ import { useGymCommand } from './use-gym-command';
 const ALL_EMOJI = Object.keys(REACTION_LABELS) as ReactionEmoji[];
 const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 
+interface PendingReaction {
+  /** null for a removal. */
+  emoji: ReactionEmoji | null;
+}
+
 /** The counts so far. The last button replaces them with every emoji to choose from. */
 export function ReactionBar({ entry }: { entry: FeedEntry }): ReactElement {
   const runCommand = useGymCommand();
   const [isChoosing, setIsChoosing] = useRecyclingState(false, [entry.id]);
-  const ownEmoji = findOwnEmoji(entry.reactions);
+  // Shown at once but never cached, so neither a refresh nor a failure can leave a wrong count.
+  const [pending, setPending] = useRecyclingState<PendingReaction | null>(null, [entry.id]);
+  const reactions = pending ? replaceOwnReaction(entry.reactions, pending.emoji) : entry.reactions;
+  const ownEmoji = findOwnEmoji(reactions);
   const chips: { emoji: ReactionEmoji; count?: number }[] = isChoosing
     ? ALL_EMOJI.map((emoji) => ({ emoji }))
-    : entry.reactions;
+    : reactions;
 
-  function toggleReaction(emoji: ReactionEmoji): void {
+  async function toggleReaction(emoji: ReactionEmoji): Promise<void> {
+    const reaction = { emoji: emoji === ownEmoji ? null : emoji };
     setIsChoosing(false);
-    void runCommand(setReaction(entry, emoji === ownEmoji ? null : emoji));
+    setPending(reaction);
+    await runCommand(setReaction(entry, reaction.emoji));
+    setPending((latest) => (latest === reaction ? null : latest));
   }
 
   return (

@@ -27,6 +27,10 @@ interface SharedSessionCardProps {
   children?: ReactNode;
 }
 
+function hasAmount({ roundCount, distanceM }: SharedSession): boolean {
+  return roundCount > 0 || distanceM !== null;
+}
+
 function listStats(session: SharedSession, unitSystem: UnitSystem): Stat[] {
   const { distanceM, roundCount, intensity } = session;
   const unit = getDefaultDistanceUnit(session.discipline, unitSystem);
@@ -37,7 +41,7 @@ function listStats(session: SharedSession, unitSystem: UnitSystem): Stat[] {
       label: unit,
       value: formatDistance(distanceM, unit).replace(` ${unit}`, ''),
     },
-    intensity !== null && { label: 'Intensity', value: String(intensity) },
+    !hasAmount(session) && intensity !== null && { label: 'Intensity', value: String(intensity) },
     { label: 'Load', value: formatNumber(session.load) },
   ]);
 }
@@ -56,6 +60,11 @@ export function SharedSessionCard({
     session.routineName && DISCIPLINES[session.discipline].label,
     formatRelativeDay(session.localDate, today),
   ]);
+  // As a fourth figure, the intensity would not fit with large text.
+  const footnote = compact([
+    hasAmount(session) && session.intensity !== null && `Intensity ${session.intensity}`,
+    session.techniques.join(', '),
+  ]).join(' · ');
   return (
     <PaddedCard>
       <View style={styles.header}>
@@ -71,9 +80,9 @@ export function SharedSessionCard({
         {onOpen ? <IconButton icon={ChevronRight} label="Open session" onPress={onOpen} /> : null}
       </View>
       <StatGroup stats={listStats(session, unitSystem)} />
-      {session.techniques.length > 0 ? (
+      {footnote ? (
         <Text variant="caption" color="muted">
-          {session.techniques.join(', ')}
+          {footnote}
         </Text>
       ) : null}
       {children}

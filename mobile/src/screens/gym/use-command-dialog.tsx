@@ -35,6 +35,8 @@ export function useCommandDialog(): CommandDialog {
         isVisible={isVisible}
         onCancel={() => setIsVisible(false)}
         onConfirm={() => {
+          // A second tap can arrive while the dialog fades out.
+          if (!isVisible) return;
           setIsVisible(false);
           void runCommand(confirmation.command);
         }}
