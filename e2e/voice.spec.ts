@@ -3,6 +3,7 @@ import { buildPartner } from '@/domain/sparring/partners';
 
 import { captureRequestBody, configureSpeech, failRequests } from './support/coach';
 import { createAccount, expect, pullEntities, test } from './support/fixtures';
+import { advanceTime, openTimer } from './support/timer';
 
 function expectStoredSessions(account, sessions) {
   return expect
@@ -95,10 +96,13 @@ test('keeps the transcript through failures and a restart, and opens the manual 
   const restore = await failRequests(phone, '/coach/draft', 503, 'coach_unavailable');
   await phone.tap('Create draft');
   await phone.expectText('Drafts are not available');
+  await phone.expectNoText('Try again');
   await restore();
   await failRequests(phone, '/coach/draft', 502, 'model_output_invalid');
-  await phone.tap('Try again');
+  await phone.open('/speak');
+  await phone.tap('Create draft');
   await phone.expectText("Couldn't create the draft");
+  await captureRequestBody(phone, '/coach/draft', () => phone.tap('Try again'));
 
   await phone.open('/speak');
   await phone.setOffline(true);
@@ -109,4 +113,73 @@ test('keeps the transcript through failures and a restart, and opens the manual 
   await phone.tap('Save');
   await phone.setOffline(false);
   await expectStoredSessions(account, [{ discipline: 'mobility', notes: 'Hips and shoulders' }]);
+});
+
+test('deleting a spoken session does not bring its transcript back', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount(), { path: '/speak' });
+  await phone.tap('Type');
+  await phone.fill('Transcript', 'No-gi for 90 minutes');
+  await phone.tap('Create draft');
+  await phone.tap('Save');
+  await phone.tap('More actions');
+  await phone.tap('Delete');
+  await phone.tap('Speak');
+  await phone.expectText('Say what you trained');
+});
+
+async function finishTimerWithMarcus(openPhone, account) {
+  const phone = await openTimer(openPhone, account);
+  await phone.tap('Fewer');
+  await phone.tap('Start');
+  await phone.expectText('Get ready');
+  await advanceTime(phone, 1500);
+  await phone.tap('Add partner');
+  await phone.fill("Partner's name", 'Marcus Silva');
+  await phone.tap('Add partner');
+  return phone;
+}
+
+test('speaking after the last bell gives one session with the timed rounds', async ({
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const phone = await finishTimerWithMarcus(openPhone, account);
+  await phone.tap('Speak');
+  await phone.expectText('4 BJJ rounds from the timer');
+  await phone.tap('Type');
+  await phone.fill('Transcript', 'No-gi for 90 minutes. Got Marcus with an RNC.');
+  await phone.tap('Create draft');
+  await phone.tap('Save');
+  await expectStoredSessions(account, [
+    {
+      source: 'voice',
+      durationMin: 90,
+      rounds: Array(4).fill({ workSec: 300 }),
+      sparringNotes: [{ partnerName: 'Marcus Silva', landed: ['Rear naked choke'] }],
+    },
+  ]);
+  await phone.open('/timer');
+  await phone.expectText('Ready');
+});
+
+test("offline, the manual form takes over the timer's closed draft", async ({ openPhone }) => {
+  const account = await createAccount();
+  const phone = await finishTimerWithMarcus(openPhone, account);
+  await phone.setOffline(true);
+  await phone.tap('Log');
+  await phone.expectText('Round length');
+  await phone.tap('Close');
+  await phone.tap('Speak');
+  await phone.tap('Type');
+  await phone.fill('Transcript', 'Gassed in the last round');
+  await phone.tap('Open manual form');
+  await phone.tap('Combat');
+  await phone.tap('Save');
+  await phone.setOffline(false);
+  await expectStoredSessions(account, [
+    { notes: 'Gassed in the last round', rounds: Array(4).fill({ workSec: 300 }) },
+  ]);
+  await phone.open('/speak');
+  await phone.expectText('Say what you trained');
+  await phone.expectNoText('from the timer');
 });

@@ -1,5 +1,5 @@
 import { configureSpeech, delayRequest, failRequests } from '../support/coach';
-import { createDemoAccount, test } from '../support/fixtures';
+import { createAccount, createDemoAccount, test } from '../support/fixtures';
 import { captureScreen, captureScrolled } from './capture';
 
 test('coach', async ({ openPhone }) => {
@@ -74,4 +74,36 @@ test('voice capture', async ({ openPhone }) => {
   await phone.tap('Try again');
   await phone.expectText('Knee cut');
   await captureScreen(phone, 'voice-draft');
+});
+
+test('the coach with an empty log, and a long message', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount(), { path: '/coach' });
+  await phone.expectText('0 sessions');
+  await captureScreen(phone, 'coach-empty-log');
+  await phone.setOffline(true);
+  await phone.expectText('Coach needs a connection.');
+  await captureScreen(phone, 'coach-empty-offline');
+  await phone.setOffline(false);
+  await phone.fill('Message', 'I keep losing the underhook from half guard. '.repeat(12));
+  await captureScreen(phone, 'coach-long-input');
+  await failRequests(phone, '/coach', 504, 'model_timeout');
+  await phone.tap('Send');
+  await phone.expectText('Coach did not answer');
+  await captureScreen(phone, 'coach-failed');
+});
+
+test('voice capture without recognition or a model', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount(), { path: '/speak' });
+  await configureSpeech(phone, { failure: 'unsupported' });
+  await phone.tap('Record');
+  await phone.expectText("This phone can't transcribe");
+  await captureScreen(phone, 'voice-unsupported');
+  await phone.fill(
+    'Transcript',
+    'Six rounds of pads, then clinch work until the bell. '.repeat(14),
+  );
+  await failRequests(phone, '/coach/draft', 503, 'coach_unavailable');
+  await phone.tap('Create draft');
+  await phone.expectText('Drafts are not available');
+  await captureScreen(phone, 'voice-long-unavailable');
 });

@@ -23,6 +23,10 @@ test('round timer', async ({ openPhone }) => {
   await advanceTime(phone, 2000);
   await phone.expectText('Worked');
   await captureScreen(phone, 'timer-finished');
+  await phone.tap('Speak');
+  await phone.expectText('from the timer');
+  await captureScreen(phone, 'timer-speak');
+  await phone.open('/timer');
   await phone.tap('Log');
   await phone.expectText('Round length');
   await captureScreen(phone, 'timer-logger');

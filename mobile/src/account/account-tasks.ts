@@ -5,6 +5,7 @@ import { startGymUpdates } from './tasks/gym-updates';
 import { startHealthSync } from './tasks/health-sync';
 import { startSyncTriggers } from './tasks/sync-triggers';
 import { startTimerCues } from './tasks/timer-cues';
+import { startVoiceNoteCleanup } from './tasks/voice-note-cleanup';
 import { startWatchSync } from './tasks/watch-sync';
 
 const ACCOUNT_TASKS: AccountTask[] = [
@@ -15,6 +16,7 @@ const ACCOUNT_TASKS: AccountTask[] = [
   startWatchSync,
   startTimerCues,
   startGymUpdates,
+  startVoiceNoteCleanup,
 ];
 
 /** Returns the function that stops them all. */

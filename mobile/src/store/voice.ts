@@ -7,7 +7,7 @@ import type { Category } from '@/domain/sessions/disciplines';
 import { proposeSession } from '@/domain/sessions/prefill';
 import { listRecentPartners } from '@/domain/sparring/notes';
 import { sanitizeText } from '@/domain/text/sanitize';
-import { buildVoiceSession } from '@/domain/voice/draft';
+import { buildVoiceSession, describesTimedSession } from '@/domain/voice/draft';
 import { listSpeechHints } from '@/domain/voice/hints';
 import type { Discipline, TrainingSession } from '@/types/records';
 
@@ -18,6 +18,7 @@ import { selectProfile, selectRecordById, selectSessions, selectUnitSystem } fro
 import { selectNoteEntries, selectPartners } from './sparring';
 import type { AppThunk, RootState } from './state';
 import { selectTechniqueIndex, selectTechniqueIndexGetter } from './techniques';
+import { discardTimedSession, findTimedSession } from './timed-session';
 
 export interface VoiceNote {
   transcript: string;
@@ -25,6 +26,8 @@ export interface VoiceNote {
   spokenAt: string;
   /** Shared by every draft of this note, so a second attempt replaces the first. */
   sessionId: string;
+  /** Whether the latest draft holds the round timer's session. */
+  hasTimedRounds: boolean;
 }
 
 export const voiceNote = defineLocalValue<VoiceNote | null>('voiceNote', null);
@@ -35,11 +38,24 @@ export function selectPendingVoiceNote(state: RootState): VoiceNote | null {
   return note && !selectRecordById(state, 'session', note.sessionId) ? note : null;
 }
 
+/** Erases the note once its session is saved. Deleting that session must not bring it back. */
+export function eraseLoggedVoiceNote(): AppThunk {
+  return async (dispatch, getState) => {
+    const note = voiceNote.select(getState());
+    if (!note || selectPendingVoiceNote(getState())) return;
+    await Promise.all([
+      dispatch(voiceNote.save(null)),
+      note.hasTimedRounds && dispatch(discardTimedSession(new Date(note.spokenAt))),
+    ]);
+  };
+}
+
 export function saveTranscript(transcript: string): AppThunk {
   return (dispatch, getState, { services }) => {
     const note = selectPendingVoiceNote(getState()) ?? {
       spokenAt: services.clock.now().toISOString(),
       sessionId: createId(),
+      hasTimedRounds: false,
     };
     return dispatch(voiceNote.save(transcript === '' ? null : { ...note, transcript }));
   };
@@ -59,8 +75,14 @@ function selectDisciplines(state: RootState): Discipline[] {
   return selectProfile(state)?.disciplines ?? [];
 }
 
-/** Resolves to an unsaved session, or null if the note describes none. Rejects with `ApiError`. */
-export function requestDraft(note: VoiceNote): AppThunk<Promise<TrainingSession | null>> {
+export interface VoiceDraft {
+  /** Unsaved. */
+  session: TrainingSession;
+  hasTimedRounds: boolean;
+}
+
+/** Resolves to null if the note describes no session. Rejects with `ApiError`. */
+export function requestDraft(note: VoiceNote): AppThunk<Promise<VoiceDraft | null>> {
   return async (_dispatch, getState, { api }) => {
     const state = getState();
     const spokenAt = new Date(note.spokenAt);
@@ -75,25 +97,35 @@ export function requestDraft(note: VoiceNote): AppThunk<Promise<TrainingSession 
       spokenAt: format(spokenAt, 'HH:mm'),
     };
     const spoken = await api.send((client) => client.POST('/coach/draft', { body }));
+    const timed = findTimedSession(state, spokenAt);
+    const timedSession = timed && describesTimedSession(spoken, timed) ? timed : null;
     const session = buildVoiceSession(spoken, {
       ...preferences,
       spokenAt,
+      timedSession,
       sessions: selectSessions(state),
       partners: selectPartners(state),
       customExercises: selectCustomExercises(state),
       getTechniqueIndex: selectTechniqueIndexGetter(state),
     });
-    return session && { ...session, id: note.sessionId };
+    if (!session) return null;
+    return { session: { ...session, id: note.sessionId }, hasTimedRounds: timedSession !== null };
   };
 }
 
-/** The logger's usual proposal, with the transcript in its notes. */
-export function buildManualSession(
+/** The round timer's session or the logger's usual proposal, with the transcript in its notes. */
+export function buildManualDraft(
   state: RootState,
-  { transcript, spokenAt, sessionId }: VoiceNote,
+  note: VoiceNote,
   category: Category,
-): TrainingSession {
-  const sessions = selectSessions(state);
-  const session = proposeSession(category, sessions, selectDisciplines(state), new Date(spokenAt));
-  return { ...session, id: sessionId, notes: sanitizeText(transcript) };
+): VoiceDraft {
+  const spokenAt = new Date(note.spokenAt);
+  const timedSession = category === 'combat' ? findTimedSession(state, spokenAt) : null;
+  const session =
+    timedSession ??
+    proposeSession(category, selectSessions(state), selectDisciplines(state), spokenAt);
+  return {
+    session: { ...session, id: note.sessionId, notes: sanitizeText(note.transcript) },
+    hasTimedRounds: timedSession !== null,
+  };
 }

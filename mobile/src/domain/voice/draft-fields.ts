@@ -17,7 +17,10 @@ function capitalizeFirst(name: string): string {
 }
 
 /** The partner with this name, or the only one with this first name. */
-function matchPartner(name: string, partners: readonly Partner[]): Partner | undefined {
+export function matchPartner<Item extends { name: string }>(
+  name: string,
+  partners: readonly Item[],
+): Item | undefined {
   const key = normalizeText(name);
   const namesakes = partners.filter((partner) => normalizeText(partner.name).split(' ')[0] === key);
   return (

@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit';
 
 import { deriveExerciseId } from '@/domain/exercises/custom-exercise';
+import { buildSparringNote } from '@/domain/sparring/notes';
 import { buildPartner } from '@/domain/sparring/partners';
 import { buildTechniqueIndex } from '@/domain/techniques/technique-index';
 
 import { buildTestSession, NOW, TODAY } from '../../../testing/builders';
-import { buildVoiceSession } from './draft';
+import { buildVoiceSession, describesTimedSession } from './draft';
 import { listSpeechHints } from './hints';
 
 function buildDraft(spoken, overrides = {}) {
@@ -14,6 +15,7 @@ function buildDraft(spoken, overrides = {}) {
     unitSystem: 'metric',
     disciplines: ['boxing'],
     sessions: [],
+    timedSession: null,
     partners: [],
     customExercises: [],
     getTechniqueIndex: (art) => buildTechniqueIndex(art, []),
@@ -94,6 +96,55 @@ test("infers the athlete's own art from rounds", () => {
 
 test('gives no session when nothing tells the discipline', () => {
   expect(buildDraft({ notes: 'Buy milk' })).toBeNull();
+});
+
+describe('after the round timer', () => {
+  const partners = ['Sam Lee', 'Sam Roy', 'Marta'].map((name) => buildPartner({ name }));
+  const timedSession = buildTestSession(TODAY, {
+    startAt: '2027-01-08T19:30:00.000Z',
+    durationMin: 20,
+    rounds: [300, 300, 140].map((workSec) => ({ workSec, restSec: 60, avgHr: null })),
+    sparringNotes: partners
+      .slice(1)
+      .map(({ id, name }) =>
+        buildSparringNote({ partnerId: id, partnerName: name, roundCount: 2 }),
+      ),
+  });
+
+  test('keeps the timed rounds, start and duration', () => {
+    expect(buildDraft({ roundCount: 5, intensity: 8 }, { timedSession })).toMatchObject({
+      discipline: 'bjj',
+      startAt: timedSession.startAt,
+      rounds: timedSession.rounds,
+      load: 160,
+    });
+  });
+
+  test('a longer class ends with the timed rounds', () => {
+    expect(buildDraft({ durationMin: 90 }, { timedSession })).toMatchObject({
+      startAt: '2027-01-08T18:20:00.000Z',
+      durationMin: 90,
+    });
+  });
+
+  test('adds what was said to the note of the timed partner', () => {
+    const sparringNotes = [{ partnerName: 'sam', landed: ['armbar'] }, { partnerName: 'Jonas' }];
+    expect(buildDraft({ sparringNotes }, { timedSession, partners }).sparringNotes).toMatchObject([
+      { partnerId: partners[1].id, roundCount: 2, landed: ['Armbar'] },
+      { partnerName: 'Jonas', roundCount: 1 },
+      { partnerName: 'Marta', roundCount: 2 },
+    ]);
+  });
+
+  test.each([
+    [{ discipline: 'bjj', date: TODAY }, true],
+    [{ notes: 'Felt sharp' }, true],
+    [{ discipline: 'boxing' }, false],
+    [{ distanceM: 5000 }, false],
+    [{ date: '2027-01-07' }, false],
+  ])('describesTimedSession(%j) is %s', (spoken, expected) => {
+    expect(describesTimedSession(spoken, timedSession)).toBe(expected);
+  });
 });
 
 test('limits the hints, keeping partners and recent techniques', () => {

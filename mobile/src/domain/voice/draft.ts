@@ -19,6 +19,7 @@ import type {
 } from '@/types/records';
 
 import { buildCombatFields, buildSpokenExercise } from './draft-fields';
+import { buildTimedFields } from './timed-fields';
 
 type SpokenSession = Schemas['SpokenSession'];
 
@@ -27,6 +28,8 @@ interface DraftSources {
   unitSystem: UnitSystem;
   disciplines: readonly Discipline[];
   sessions: readonly TrainingSession[];
+  /** The round timer's session, if `describesTimedSession` holds for it. */
+  timedSession: TrainingSession | null;
   partners: readonly Partner[];
   customExercises: readonly Exercise[];
   getTechniqueIndex: (art: string) => TechniqueIndex;
@@ -40,8 +43,16 @@ function inferCategory(spoken: SpokenSession): Category | null {
   return spoken.distanceM ? 'endurance' : null;
 }
 
+/** False when `spoken` names another day or another discipline than the round timer's `timed`. */
+export function describesTimedSession(spoken: SpokenSession, timed: TrainingSession): boolean {
+  if (spoken.date && spoken.date !== timed.localDate) return false;
+  if (spoken.discipline) return spoken.discipline === timed.discipline;
+  return (inferCategory(spoken) ?? 'combat') === 'combat';
+}
+
 function resolveDiscipline(spoken: SpokenSession, sources: DraftSources): Discipline | null {
   if (spoken.discipline) return spoken.discipline;
+  if (sources.timedSession) return sources.timedSession.discipline;
   const category = inferCategory(spoken);
   const { sessions, disciplines, spokenAt } = sources;
   return category && proposeSession(category, sessions, disciplines, spokenAt).discipline;
@@ -107,7 +118,7 @@ export function buildVoiceSession(
 ): TrainingSession | null {
   const discipline = resolveDiscipline(spoken, sources);
   if (!discipline) return null;
-  const { spokenAt } = sources;
+  const { spokenAt, timedSession } = sources;
   const sessions = sources.sessions.filter(
     (session) => session.discipline === discipline && session.competitionId === null,
   );
@@ -115,7 +126,7 @@ export function buildVoiceSession(
   const durationMin =
     spoken.durationMin ??
     proposeSession(getCategory(discipline), sessions, [discipline], spokenAt).durationMin;
-  return buildSession({
+  const draft = buildSession({
     ...resolveStart(spoken, durationMin, spokenAt, previous),
     ...buildLoggerFields(spoken, discipline, previous, sources),
     source: 'voice',
@@ -124,4 +135,6 @@ export function buildVoiceSession(
     intensity: spoken.intensity ?? null,
     notes: spoken.notes ?? '',
   });
+  if (!timedSession) return draft;
+  return buildSession({ ...draft, ...buildTimedFields(spoken, draft, timedSession) });
 }

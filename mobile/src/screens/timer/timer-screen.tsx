@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { router, useIsFocused } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -92,11 +93,15 @@ export function TimerScreen(): ReactElement {
       <ControlRow>
         <RaisedButton label="Close" icon={X} onPress={closeTimer} />
         <RoundLamps state={state} />
-        <RaisedButton
-          label="Timer settings"
-          icon={SlidersHorizontal}
-          onPress={() => setIsSettingsOpen(true)}
-        />
+        {status === 'finished' ? (
+          <RaisedButton label="Speak" icon={Mic} onPress={() => router.replace('/speak')} />
+        ) : (
+          <RaisedButton
+            label="Timer settings"
+            icon={SlidersHorizontal}
+            onPress={() => setIsSettingsOpen(true)}
+          />
+        )}
       </ControlRow>
       {actions.areNotificationsDenied && isInProgress ? (
         <EngravedLabel color="housingAlert">Notifications off: keep the app open</EngravedLabel>

@@ -9,6 +9,7 @@ import { useProposeSession } from '@/screens/logger/logger-links';
 import { useServices } from '@/services/services-context';
 import { useAppStore } from '@/store/hooks';
 import { selectSessions } from '@/store/selectors';
+import { timerDraftId } from '@/store/timed-session';
 import { saveTimerSettings, selectTimerSettings, timerRun, updateTimerRun } from '@/store/timer';
 
 const SAVE_ERROR = "Couldn't keep the rounds. Free up some space and try again.";
@@ -54,6 +55,7 @@ export function useTimerActions(): TimerActions {
     // Both update the store at once, so a second tap finds no run and makes no second draft.
     const draftLink = proposeSession(session);
     void store.dispatch(timerRun.save(null));
+    void store.dispatch(timerDraftId.save(session.id));
     try {
       router.replace(await draftLink);
     } catch {

@@ -50,7 +50,7 @@ export function TranscriptEditor({
           numberOfLines={VISIBLE_LINE_COUNT}
           autoFocus={shouldFocus}
           readOnly={isReadOnly}
-          placeholder={EXAMPLE_TRANSCRIPT}
+          placeholder={`For example: ${EXAMPLE_TRANSCRIPT}`}
           maxLength={LIMITS.DraftRequest.transcript.maxLength}
           value={transcript}
           onChangeText={onChange}

@@ -5,8 +5,13 @@ import { describeModelError, type ModelFailure } from '@/api/describe-model-erro
 import type { Category } from '@/domain/sessions/disciplines';
 import { useProposeSession } from '@/screens/logger/logger-links';
 import { useAppStore } from '@/store/hooks';
-import { buildManualSession, requestDraft, type VoiceNote } from '@/store/voice';
-import type { TrainingSession } from '@/types/records';
+import {
+  buildManualDraft,
+  requestDraft,
+  type VoiceDraft,
+  type VoiceNote,
+  voiceNote,
+} from '@/store/voice';
 
 const NO_SESSION: ModelFailure = {
   code: 'no_session',
@@ -33,15 +38,19 @@ export function useDraftRequest(): DraftRequest {
     return () => void (isMounted.current = false);
   }, []);
 
-  async function openLogger(loadSession: () => Promise<TrainingSession | null>): Promise<void> {
+  async function openLogger(
+    note: VoiceNote,
+    loadDraft: () => Promise<VoiceDraft | null>,
+  ): Promise<void> {
     setIsPending(true);
     setFailure(null);
     try {
-      const session = await loadSession();
+      const draft = await loadDraft();
       // A late response must not replace whichever screen the athlete has opened since.
       if (!isMounted.current) return;
-      if (session) router.replace(await proposeSession(session));
-      else setFailure(NO_SESSION);
+      if (!draft) return setFailure(NO_SESSION);
+      await store.dispatch(voiceNote.save({ ...note, hasTimedRounds: draft.hasTimedRounds }));
+      router.replace(await proposeSession(draft.session));
     } catch (error) {
       setFailure(describeModelError(error));
     } finally {
@@ -52,9 +61,9 @@ export function useDraftRequest(): DraftRequest {
   return {
     isPending,
     failure,
-    openDraft: (note) => openLogger(() => store.dispatch(requestDraft(note))),
+    openDraft: (note) => openLogger(note, () => store.dispatch(requestDraft(note))),
     openManualForm: (note, category) =>
-      openLogger(async () => buildManualSession(store.getState(), note, category)),
+      openLogger(note, async () => buildManualDraft(store.getState(), note, category)),
     clearFailure: () => setFailure(null),
   };
 }

@@ -1,10 +1,17 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
+import Timer from 'lucide-react-native/icons/timer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import type { ModelFailure } from '@/api/describe-model-error';
 import { Notice } from '@/components/feedback/notice';
+import { DISCIPLINES } from '@/domain/sessions/disciplines';
+import { formatCount } from '@/domain/text/numbers';
+import { useServices } from '@/services/services-context';
+import { useAppSelector } from '@/store/hooks';
+import { findTimedSession } from '@/store/timed-session';
+import type { VoiceNote } from '@/store/voice';
 
 import type { RecordingIssue } from './use-recorder';
 
@@ -59,6 +66,25 @@ export function OfflineNotice(): ReactElement {
       icon={WifiOff}
       title="A draft needs a connection"
       message="Your transcript is kept. Come back later, or use the manual form now."
+    />
+  );
+}
+
+/** Tells the athlete that the rounds and partners need not be said again. */
+export function TimedRoundsNotice({ note }: { note: VoiceNote | null }): ReactElement | null {
+  const { clock } = useServices();
+  const rounds = useAppSelector((state) => {
+    const session = findTimedSession(state, note ? new Date(note.spokenAt) : clock.now());
+    if (!session) return null;
+    return formatCount(session.rounds.length, `${DISCIPLINES[session.discipline].label} round`);
+  });
+  if (!rounds) return null;
+  return (
+    <Notice
+      tone="success"
+      icon={Timer}
+      title={`${rounds} from the timer`}
+      message="Say how it went, and you get one session with both."
     />
   );
 }

@@ -19,7 +19,12 @@ import { ReadyView, RecordingView } from './recorder-view';
 import { TranscriptEditor } from './transcript-editor';
 import { useDraftRequest } from './use-draft-request';
 import { useRecorder } from './use-recorder';
-import { DraftFailureNotice, OfflineNotice, RecordingNotice } from './voice-notices';
+import {
+  DraftFailureNotice,
+  OfflineNotice,
+  RecordingNotice,
+  TimedRoundsNotice,
+} from './voice-notices';
 
 const HEADER = { title: 'Speak', dismissIcon: 'close' } as const;
 const STORAGE_ERROR = "Couldn't keep the transcript. Log the session before you leave.";
@@ -85,6 +90,7 @@ export function VoiceScreen(): ReactElement {
     );
     return (
       <Sheet {...HEADER} footer={footer}>
+        <TimedRoundsNotice note={null} />
         <ReadyView />
       </Sheet>
     );
@@ -93,7 +99,8 @@ export function VoiceScreen(): ReactElement {
   const usableNote = note && sanitizeText(note.transcript) !== '' ? note : null;
   const isBusy = draft.isPending || isPreparing;
   const pickCategory = (): void => setIsPickingCategory(true);
-  const footer = isOnline ? (
+  const canDraft = isOnline && draft.failure?.code !== 'coach_unavailable';
+  const footer = canDraft ? (
     <Button
       label={draft.failure ? 'Try again' : 'Create draft'}
       isDisabled={!usableNote || isPreparing}
@@ -111,6 +118,7 @@ export function VoiceScreen(): ReactElement {
       {issue && !draft.failure ? <RecordingNotice issue={issue} /> : null}
       {isOnline && draft.failure ? <DraftFailureNotice failure={draft.failure} /> : null}
       {isOnline ? null : <OfflineNotice />}
+      {isOnline && !issue && !draft.failure ? <TimedRoundsNotice note={note} /> : null}
       <TranscriptEditor
         note={note}
         isReadOnly={isBusy}
@@ -121,7 +129,7 @@ export function VoiceScreen(): ReactElement {
           updateTranscript(transcript);
         }}
         onRecord={issue === 'unsupported' ? undefined : record}
-        onOpenManualForm={usableNote && isOnline ? pickCategory : undefined}
+        onOpenManualForm={usableNote && canDraft ? pickCategory : undefined}
       />
       {isPickingCategory && usableNote ? (
         <CategorySheet
