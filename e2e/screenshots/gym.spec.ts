@@ -93,7 +93,7 @@ test('long names, a failed first load and a removal', async ({ openPhone }) => {
     rounds: Array(24).fill({ workSec: 300, restSec: 60, avgHr: null }),
     techniques: ['Berimbolo', 'Single-leg X sweep', 'Bow and arrow choke', 'Knee cut', 'Arm drag'],
   });
-  const creator = await createGymMember('Maximiliana Featherstonehaugh-Cholmondeley', {
+  const creator = await createGymMember('Maximiliana Featherstonehaugh-Smythe', {
     sessions: [session],
   });
   const member = await createGymMember('Tom', { gymMember: creator });
