@@ -1,12 +1,9 @@
-import { GpxError, parseGpx } from '@/domain/routes/parse-gpx';
+import { readGpxFile } from '@/domain/routes/read-gpx-file';
 import { getGpxFileName, writeGpx } from '@/domain/routes/write-gpx';
-import { decodeText } from '@/domain/text/decode-text';
 import type { Route, TrainingSession } from '@/types/records';
 
 import { loadRecord } from './records';
 import type { AppThunk } from './state';
-
-const MAX_FILE_SIZE_MB = 20;
 
 /** Resolves to null when the athlete cancels. Rejects with GpxError for an unusable file. */
 export function pickGpxRoute(
@@ -16,12 +13,8 @@ export function pickGpxRoute(
   return async (_dispatch, _getState, { services }) => {
     const file = (await services.filePicker.pickFiles({ allowsMultiple: false })).at(0);
     if (!file) return null;
-    if (file.sizeBytes > MAX_FILE_SIZE_MB * 1024 * 1024) {
-      file.discard?.();
-      throw new GpxError(`This file is over ${MAX_FILE_SIZE_MB} MB. Choose a smaller one.`);
-    }
     onReadStart();
-    return parseGpx(await decodeText(await file.readBytes()), session);
+    return readGpxFile(file, session).finally(() => file.discard?.());
   };
 }
 

@@ -23,7 +23,7 @@ export interface LoadedFile extends ParsedFile {
   facts: FileFacts;
 }
 
-export function assertFileSize(sizeBytes: number): void {
+function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_MB * 1024 * 1024) {
     throw new ImportError(
       `This file is over ${MAX_FILE_MB} MB. Split it into smaller files and import each one.`,

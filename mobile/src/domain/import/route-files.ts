@@ -1,17 +1,14 @@
 // The Strava archive keeps each route in a file that the Filename column names.
-import { gunzipSync } from 'fflate';
-
 import { type ProgressListener, yieldToEventLoop } from '@/domain/collections/batches';
-import { GpxError, parseGpx } from '@/domain/routes/parse-gpx';
-import { decodeText } from '@/domain/text/decode-text';
+import { GpxError } from '@/domain/routes/gpx-error';
+import { readGpxFile } from '@/domain/routes/read-gpx-file';
 import type { Route, TrainingSession } from '@/types/records';
 
-import { assertFileSize, type SourceFile } from './import-file';
+import type { SourceFile } from './import-file';
 import type { ParsedFile } from './parsed-file';
 
 /** Routes stay in memory until they are stored together. */
 const MAX_ROUTE_COUNT = 200;
-const GZIP_SIZE_FIELD_BYTES = 4;
 const GPX_NAME = /\.gpx(\.gz)?$/i;
 const ACTIVITY_FILE_NAME = /\.(gpx|fit|tcx)(\.gz)?$/i;
 
@@ -48,19 +45,6 @@ export function mapRouteFilesToSessionIds({ sessions }: ParsedFile): Record<stri
   );
 }
 
-function decompress(bytes: Uint8Array): Uint8Array {
-  // gunzipSync allocates the size that the file's last field states.
-  const sizeField = bytes.subarray(-GZIP_SIZE_FIELD_BYTES);
-  assertFileSize(sizeField.reduceRight((size, byte) => size * 256 + byte, 0));
-  return gunzipSync(bytes);
-}
-
-async function loadRoute(file: SourceFile, target: RouteTarget): Promise<Route> {
-  assertFileSize(file.sizeBytes);
-  const bytes = await file.readBytes();
-  return parseGpx(await decodeText(/\.gz$/i.test(file.name) ? decompress(bytes) : bytes), target);
-}
-
 /** Never rejects: a file that gives no route is reported with the reason. */
 export async function loadRouteFiles(
   files: SourceFile[],
@@ -82,10 +66,10 @@ export async function loadRouteFiles(
       return `One import takes ${MAX_ROUTE_COUNT} routes. Add this one afterwards.`;
     }
     try {
-      routesById.set(target.id, await loadRoute(file, target));
+      routesById.set(target.id, await readGpxFile(file, target));
       return null;
     } catch (error) {
-      return error instanceof GpxError ? error.message : 'The file is damaged or over 20 MB';
+      return error instanceof GpxError ? error.message : "The file couldn't be opened";
     }
   }
 

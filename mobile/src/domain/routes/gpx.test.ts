@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 
 import { buildTestSession } from '../../../testing/builders';
-import { GpxError, parseGpx } from './parse-gpx';
+import { GpxError } from './gpx-error';
+import { parseGpx } from './parse-gpx';
 import { buildRoute } from './route';
 import { writeGpx } from './write-gpx';
 

@@ -3,6 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { forEachInBatches } from '@/domain/collections/batches';
 import type { Route, TrainingSession } from '@/types/records';
 
+import { GpxError } from './gpx-error';
 import { buildRoute, type TrackPoint } from './route';
 import { splitGpx } from './split-gpx';
 
@@ -21,9 +22,6 @@ interface GpxRoot {
   trk?: { trkseg?: { trkpt?: GpxPoint[] }[] }[];
   rte?: { rtept?: GpxPoint[] }[];
 }
-
-/** `message` is written for the athlete. */
-export class GpxError extends Error {}
 
 const parser = new XMLParser({
   ignoreAttributes: false,

@@ -6,7 +6,7 @@ import { useShowToast } from '@/components/feedback/toast-context';
 import type { MenuAction } from '@/components/sheet/action-menu';
 import { buildDeletion } from '@/domain/records/changes';
 import { planRouteAttachment } from '@/domain/routes/attach';
-import { GpxError } from '@/domain/routes/parse-gpx';
+import { GpxError } from '@/domain/routes/gpx-error';
 import { canHaveRoute } from '@/domain/routes/route';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';

@@ -1,0 +1,2 @@
+/** `message` is written for the athlete. */
+export class GpxError extends Error {}
