@@ -63,8 +63,40 @@ test('a second phone in another time zone finds nothing new in the same file', a
     timezoneId: 'Asia/Tokyo',
   });
   await secondPhone.expectText('Nothing new');
-  await secondPhone.expectText('Asia/Tokyo');
-  await secondPhone.expectText("times are read in this phone's");
+});
+
+test("local times are read in the phone's time zone until another is chosen", async ({
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const phone = await previewFile(openPhone, account, EXPORTS.hevy, { timezoneId: 'Asia/Tokyo' });
+  await phone.tap(/^Time zone.*Tokyo/);
+  await phone.fill('Search time zones', 'miami');
+  await phone.tap('New York');
+  await phone.tap('Import 1 session');
+  const [session] = await waitForEntities(account, 'session', 1);
+  expect(new Date(session.startAt)).toEqual(new Date('2026-07-14T16:50:00-04:00'));
+  expect(session.utcOffsetMin).toBe(-240);
+});
+
+test('an unknown exercise name is matched once, also for a later export', async ({ openPhone }) => {
+  const account = await createAccount();
+  const lines = ['14', '17'].map(
+    (day) => `2026-12-${day} 18:00:00,Pernas,1h,Agachamento,1,100,5,0,0,,,`,
+  );
+  const phone = await previewFile(openPhone, account, [STRONG_HEADER, lines[0]]);
+  await phone.tap('Match exercises');
+  await phone.tap('Agachamento');
+  await phone.fill('Search exercises', 'squat');
+  await phone.tap('Back squat');
+  await phone.expectText('Same as Back squat');
+  await phone.tap('Done');
+  await phone.tap('Import 1 session');
+  await phone.tap('Import more');
+  await chooseFiles(phone, 'Choose file', { 'export.csv': [STRONG_HEADER, ...lines] });
+  await phone.tap('Import 1 session');
+  const expected = { exercises: [{ exerciseId: 'back-squat' }] };
+  expect(await waitForEntities(account, 'session', 2)).toMatchObject([expected, expected]);
 });
 
 test('Strava routes attach with the CSV and after it', async ({ openPhone }) => {

@@ -39,12 +39,25 @@ test('import of sets', async ({ openPhone }) => {
     ...EXPORTS.strong,
     '2026-12-20 10:00:00,A long conditioning circuit before the Winter Open,40h,Jump Rope,1,0,200,0,0,,,',
     '2026-12-20 10:00:00,A long conditioning circuit before the Winter Open,40h,Push Up,É,0,20,0,0,,,',
+    '2026-12-20 10:00:00,A long conditioning circuit before the Winter Open,40h,Partner fireman carry around the mat,1,0,4,0,0,,,',
   ];
   await chooseFiles(phone, 'Choose file', { 'strong_workouts_export_2027-01-08.csv': lines });
   await phone.expectText('Check these');
   await captureScreen(phone, 'import-preview-1');
   await captureScrolled(phone, 'import-preview-2');
   await captureScrolled(phone, 'import-preview-3');
+  await phone.tap('Time zone');
+  await captureScreen(phone, 'import-time-zone');
+  await phone.fill('Search time zones', 'Atlantis');
+  await captureScreen(phone, 'import-time-zone-empty');
+  await phone.tap('Close');
+  await phone.tap('Match exercises');
+  await phone.tap('Sandbag Toss');
+  await phone.fill('Search exercises', 'sandbag');
+  await captureScreen(phone, 'import-exercise-search');
+  await phone.tap('Sandbag shouldering');
+  await captureScreen(phone, 'import-exercise-matches');
+  await phone.tap('Done');
   await phone.setOffline(true);
   await phone.tap('Import 3 sessions');
   await phone.expectText('3 sessions imported');

@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { type ProgressListener, yieldToEventLoop } from '@/domain/collections/batches';
 import { indexByKnownIds } from '@/domain/duplicates/merge';
 import type { IngestionPlan } from '@/domain/duplicates/plan-ingestion';
-import type { ImportAnswers } from '@/domain/import/answers';
+import type { ExerciseMatches, ImportAnswers } from '@/domain/import/answers';
 import { buildSessions, type BuiltSessions } from '@/domain/import/build-sessions';
 import type { LoadedFile } from '@/domain/import/import-file';
 import {
@@ -25,6 +25,12 @@ import type { AppThunk } from './state';
 
 /** Kept so that route files can be picked on a later day, without the CSV. */
 const sessionIdsByRouteFile = defineLocalValue<Record<string, string>>('importRouteFiles', {});
+
+/** Preselected in the next import, so a longer export joins the same exercises. */
+export const importedExerciseMatches = defineLocalValue<ExerciseMatches>(
+  'importExerciseMatches',
+  {},
+);
 
 export interface ImportPreview extends BuiltSessions {
   plan: IngestionPlan;
@@ -118,6 +124,7 @@ export function saveImport(
         ...mapRouteFilesToSessionIds(file),
       }),
     );
+    await dispatch(importedExerciseMatches.save(answers.exerciseMatches));
     const storedIds = new Set(selectSessions(getState()).map(({ id }) => id));
     const [lateRoutes, newRoutes] = partition(routes, ({ id }) => storedIds.has(id));
     const routesById = new Map(newRoutes.map((route) => [route.id, route]));

@@ -9,6 +9,9 @@ import { DEFAULT_DURATION_MIN } from './session-duration';
 
 export type TypeAnswer = Discipline | 'skip';
 
+/** From the custom exercise id that an unknown name would get, to the exercise that it means. */
+export type ExerciseMatches = Record<string, string>;
+
 /** The athlete's answers to what the file does not state. */
 export interface ImportAnswers {
   weightUnit: WeightUnit;
@@ -20,6 +23,9 @@ export interface ImportAnswers {
   durationMethod: 'estimate' | 'fixed' | 'recorded';
   fixedDurationMin: number;
   disciplinesByType: ReadonlyMap<string, TypeAnswer>;
+  exerciseMatches: ExerciseMatches;
+  /** The IANA zone where the sessions took place. null is the phone's. */
+  timeZone: string | null;
   restoresDeleted: boolean;
 }
 
@@ -43,6 +49,8 @@ export function suggestAnswers(
     disciplinesByType: new Map(
       [...facts.sessionCountsByType.keys()].map((type) => [type, findDiscipline(type) ?? 'other']),
     ),
+    exerciseMatches: {},
+    timeZone: null,
     restoresDeleted: false,
   };
 }

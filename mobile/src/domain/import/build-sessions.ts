@@ -1,8 +1,9 @@
 import { uniqBy } from 'es-toolkit';
 
 import { forEachInBatches } from '@/domain/collections/batches';
+import { convertWallClock, getZoneOffsetMin } from '@/domain/dates/time-zones';
 import { buildSession } from '@/domain/sessions/session';
-import { buildSessionStart } from '@/domain/sessions/start-time';
+import { buildSessionStart, type SessionStart } from '@/domain/sessions/start-time';
 import { sanitizeText } from '@/domain/text/sanitize';
 import { convertToMetres, getDefaultDistanceUnit } from '@/domain/units/distance';
 import { LIMITS } from '@/types/limits.generated';
@@ -41,6 +42,9 @@ interface AthleteContext {
 export interface BuiltSessions {
   /** Oldest first. */
   sessions: TrainingSession[];
+  /** One for each name that the app does not know, the most used first. */
+  unknownExercises: Exercise[];
+  /** The `unknownExercises` that the athlete did not match. */
   newExercises: Exercise[];
   skippedRows: SkippedRow[];
 }
@@ -52,6 +56,13 @@ function fitText(text: string, { maxLength }: { maxLength: number }): string {
 function roundWithin(value: number, { min, max }: { min: number; max: number }): number | null {
   const rounded = Math.round(value);
   return rounded >= min && rounded <= max ? rounded : null;
+}
+
+function resolveStart(parsed: ParsedSession, timeZone: string | null): SessionStart {
+  const { start, localWallClock } = parsed;
+  if (timeZone === null) return buildSessionStart(start);
+  const instant = localWallClock ? convertWallClock(localWallClock, timeZone) : start;
+  return buildSessionStart(instant, getZoneOffsetMin(instant, timeZone));
 }
 
 function buildActivityFields(
@@ -84,7 +95,7 @@ export async function buildSessions(
   answers: ImportAnswers,
   { unitSystem, customExercises }: AthleteContext,
 ): Promise<BuiltSessions> {
-  const resolver = new ExerciseResolver(customExercises);
+  const resolver = new ExerciseResolver(customExercises, answers.exerciseMatches);
   const sessions: TrainingSession[] = [];
   const skippedRows = [...file.skippedRows];
 
@@ -128,13 +139,14 @@ export async function buildSessions(
         routineName: fitText(parsed.name, SESSION_LIMITS.routineName) || null,
         notes: fitText(parsed.notes, SESSION_LIMITS.notes),
         exercises: parsed.exercises.map(buildExercise).filter((exercise) => exercise !== null),
-        ...buildSessionStart(parsed.start),
+        ...resolveStart(parsed, answers.timeZone),
         ...fields,
       }),
     );
   });
   return {
     sessions,
+    unknownExercises: resolver.listUnknownExercises(),
     newExercises: resolver.listCreatedExercises(),
     skippedRows: uniqBy(skippedRows, ({ rowNumber }) => rowNumber),
   };

@@ -25,6 +25,7 @@ export interface FileFacts {
   weightUnits: Set<WeightUnit | null>;
   distanceUnits: Set<DistanceUnit | 'pool' | null>;
   likelyWeightUnit: WeightUnit | null;
+  heaviestUnitlessLift: { name: string; weight: number } | null;
   unknownTags: Map<string, TagUsage>;
   sessionCountsByType: Map<string, number>;
   durationProblemCounts: Record<DurationProblem, number>;
@@ -52,6 +53,7 @@ export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFa
     weightUnits: new Set(),
     distanceUnits: new Set(),
     likelyWeightUnit: null,
+    heaviestUnitlessLift: null,
     unknownTags: new Map(),
     sessionCountsByType: new Map(),
     durationProblemCounts: { missing: 0, implausible: 0 },
@@ -59,10 +61,14 @@ export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFa
     canKeepDuration: false,
   };
 
-  function addSet({ weight, weightUnit, distance, distanceUnit }: ParsedSet): void {
+  function addSet(name: string, { weight, weightUnit, distance, distanceUnit }: ParsedSet): void {
     if (distance > 0) facts.distanceUnits.add(distanceUnit);
     if (weight > 0) facts.weightUnits.add(weightUnit);
-    if (weight > 0 && weightUnit === null) unitlessWeights.push(weight);
+    if (weight <= 0 || weightUnit !== null) return;
+    unitlessWeights.push(weight);
+    if (weight > (facts.heaviestUnitlessLift?.weight ?? 0)) {
+      facts.heaviestUnitlessLift = { name, weight };
+    }
   }
 
   function addActivity({ type, distance, distanceUnit }: ParsedActivity): void {
@@ -73,7 +79,7 @@ export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFa
   await forEachInBatches(sessions, (session) => {
     if (session.activity) addActivity(session.activity);
     for (const exercise of session.exercises) {
-      exercise.sets.forEach(addSet);
+      for (const set of exercise.sets) addSet(exercise.name, set);
       countUnknownTags(exercise, facts.unknownTags);
     }
     const problem = findDurationProblem(session);

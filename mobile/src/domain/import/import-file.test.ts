@@ -140,3 +140,23 @@ test('reads rows, quoted line breaks and multi-byte text across chunk boundaries
   expect(sessions.filter((session) => session.notes === notes)).toHaveLength(1500);
   expect(skippedRows).toMatchObject([{ rowNumber: 1502 }]);
 }, 60_000);
+
+describe('in a chosen time zone', () => {
+  test('a local time keeps its clock time', async () => {
+    const { sessions } = await convertExport(EXPORTS.hevy, { timeZone: 'America/Los_Angeles' });
+    expect(sessions[0]).toMatchObject({ startAt: '2026-07-14T23:50:00.000Z', utcOffsetMin: -420 });
+  });
+
+  test('a UTC time keeps its instant and takes the date of that zone', async () => {
+    const { sessions } = await convertExport(EXPORTS.strava, { timeZone: 'America/Los_Angeles' });
+    expect(sessions[0]).toMatchObject({
+      startAt: '2026-07-14T23:19:20.000Z',
+      localDate: '2026-07-14',
+    });
+  });
+
+  test('session ids do not change', async () => {
+    const { sessions, file } = await convertExport(EXPORTS.hevy, { timeZone: 'Asia/Tokyo' });
+    expect(sessions[0].id).toBe(file.sessions[0].id);
+  });
+});

@@ -62,8 +62,8 @@ async function dateGroups(
     const durationSec = endTime
       ? (resolveInstant(endTime, isUtc).getTime() - start.getTime()) / millisecondsInSecond
       : group.durationSec;
-    const isLocalTime = !isUtc && startTime.utcOffsetMin === null;
-    sessionsById.set(id, { ...group, id, start, isLocalTime, durationSec });
+    const localWallClock = !isUtc && startTime.utcOffsetMin === null ? startTime.wallClock : null;
+    sessionsById.set(id, { ...group, id, start, localWallClock, durationSec });
   });
   return [...sessionsById.values()].sort(
     (first, second) => first.start.getTime() - second.start.getTime(),

@@ -56,9 +56,10 @@ export interface RowGroup {
 export interface ParsedSession extends RowGroup {
   /** A hash of the source, the written start time and the name. Also the `externalId`. */
   id: string;
+  /** A local time is read in the phone's time zone. */
   start: Date;
-  /** Whether the file gives no offset for `start`, which is then read in the phone's time zone. */
-  isLocalTime: boolean;
+  /** The written start in the UTC fields, when it is a local time without an offset. */
+  localWallClock: Date | null;
 }
 
 export interface ParsedFile {

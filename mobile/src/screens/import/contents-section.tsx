@@ -15,8 +15,6 @@ import type { ImportPreview } from '@/store/import';
 import { SkippedList } from './skipped-list';
 import type { ImportDraft } from './use-import-flow';
 
-const MAX_LISTED_EXERCISE_COUNT = 10;
-
 export interface PreviewProps {
   draft: ImportDraft;
   preview: ImportPreview;
@@ -33,15 +31,10 @@ function describeSkipped(rowCount: number, fileCount: number): string {
     .join(', ');
 }
 
-/** "America/New York". */
-function getTimeZoneName(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone.replaceAll('_', ' ');
-}
-
 /** What the file states, and what importing it does to the log. */
 export function ContentsSection({
   draft: { file, answers, routes, skippedFiles },
-  preview: { plan, newExercises, skippedRows },
+  preview: { plan, skippedRows },
   onChangeAnswers,
   onPickRoutes,
 }: PreviewProps): ReactElement {
@@ -51,28 +44,18 @@ export function ContentsSection({
   const statedUnits = [...file.facts.weightUnits, ...file.facts.distanceUnits].filter(
     (unit) => unit !== null && unit !== 'pool',
   );
-  const exerciseNames = newExercises.slice(0, MAX_LISTED_EXERCISE_COUNT).map(({ name }) => name);
   const deletedCount = plan.deletedBefore.length;
 
   return (
     <Section title="In this file">
       <Card>
-        <Row title="File" detail={file.name} />
+        <Row title="File" subtitle={file.name} />
         {statedUnits.length > 0 ? (
           <Row
             title="Detected units"
             detail={capitalize(statedUnits.map((unit) => UNIT_LABELS[unit]).join(', '))}
           />
         ) : null}
-        <Row
-          title="Time zone"
-          subtitle={
-            file.sessions.some(({ isLocalTime }) => isLocalTime)
-              ? "The file states none, so times are read in this phone's"
-              : "Times are converted to this phone's"
-          }
-          detail={getTimeZoneName()}
-        />
         {plan.alreadyPresent.length > 0 ? (
           <Row title="Already in your log" value={formatNumber(plan.alreadyPresent.length)} />
         ) : null}
@@ -95,17 +78,11 @@ export function ContentsSection({
             onChange={(restoresDeleted) => onChangeAnswers({ restoresDeleted })}
           />
         ) : null}
-        {newExercises.length > 0 ? (
-          <Row
-            title="New custom exercises"
-            subtitle={exerciseNames.join(', ')}
-            value={formatNumber(newExercises.length)}
-          />
-        ) : null}
         {file.source === 'strava' ? (
           <Row
             title="Add routes"
             subtitle="The .gpx and .gpx.gz files in the activities folder"
+            subtitleLineCount={0}
             detail={routes.length > 0 ? formatCount(routes.length, 'route') : undefined}
             onPress={onPickRoutes}
           />

@@ -8,10 +8,11 @@ import { Card, PaddedCard } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { type Stat, StatGroup } from '@/components/layout/stat-group';
-import { formatDay } from '@/domain/dates/format';
+import { formatDay, formatTimeOfDay } from '@/domain/dates/format';
 import { sumImportTotals } from '@/domain/import/totals';
 import { IMPORT_SOURCE_LABELS } from '@/domain/profile/import-sources';
 import { formatSessionAmount, getSessionTitle } from '@/domain/sessions/labels';
+import { getStartMinuteOfDay } from '@/domain/sessions/start-time';
 import { formatCount, formatNumber } from '@/domain/text/numbers';
 import { convertFromMetres, getDefaultDistanceUnit } from '@/domain/units/distance';
 import { UNIT_LABELS } from '@/domain/units/labels';
@@ -60,12 +61,13 @@ function listFirstNewSessions({ sessions, plan }: ImportPreview): TrainingSessio
 function SampleRow({ session }: { session: TrainingSession }): ReactElement {
   const today = useAppSelector(selectToday);
   const unitSystem = useAppSelector(selectUnitSystem);
+  const start = `${formatDay(session.localDate, today)}, ${formatTimeOfDay(getStartMinuteOfDay(session))}`;
   return (
     <Row
       icon={DISCIPLINE_ICONS[session.discipline]}
       title={getSessionTitle(session)}
-      subtitle={`${formatDay(session.localDate, today)}, ${formatSessionAmount(session, unitSystem)}`}
-      value={formatNumber(session.load)}
+      subtitle={start}
+      value={formatSessionAmount(session, unitSystem)}
     />
   );
 }
@@ -93,13 +95,17 @@ export function PreviewStep(props: PreviewProps): ReactElement {
         <Notice tone="success" title="Nothing new" message="These sessions are all in your log." />
       ) : (
         <>
-          <QuestionsSection source={file.source} {...questionProps} />
+          <QuestionsSection
+            source={file.source}
+            unknownExercises={preview.unknownExercises}
+            {...questionProps}
+          />
           <ActivityTypesSection {...questionProps} />
         </>
       )}
       <ContentsSection {...props} />
       {firstSessions.length > 0 ? (
-        <Section title="First sessions" detail="Load">
+        <Section title="First sessions">
           <Card>
             {firstSessions.map((session) => (
               <SampleRow key={session.id} session={session} />

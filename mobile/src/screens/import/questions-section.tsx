@@ -6,12 +6,15 @@ import { Stepper } from '@/components/controls/stepper';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import type { FileFacts } from '@/domain/import/file-facts';
-import { formatCount } from '@/domain/text/numbers';
+import { formatCount, formatNumber } from '@/domain/text/numbers';
 import { UNIT_LABELS } from '@/domain/units/labels';
+import type { WeightUnit } from '@/domain/units/weight';
 import { LIMITS } from '@/types/limits.generated';
-import type { ImportSource } from '@/types/records';
+import type { Exercise, ImportSource } from '@/types/records';
 
+import { ExerciseMatchesRow } from './exercise-matches-row';
 import { type AnswerProps, Question } from './question';
+import { TimeZoneRow } from './time-zone-row';
 
 const MAX_TAG_QUESTION_COUNT = 5;
 const DURATION_STEP_MIN = 5;
@@ -46,6 +49,13 @@ function describeDurationProblems({
     .join(' ');
 }
 
+/** A lift that the athlete remembers shows a wrong unit at once. */
+function describeUnitlessWeights({ heaviestUnitlessLift }: FileFacts, unit: WeightUnit): string {
+  if (!heaviestUnitlessLift) return NO_UNIT_REASON;
+  const { name, weight } = heaviestUnitlessLift;
+  return `${NO_UNIT_REASON} Heaviest lift: ${name}, ${formatNumber(weight, 2)}\u00a0${unit}.`;
+}
+
 function renderUnitQuestions(
   { facts, answers, onChange }: AnswerProps,
   source: ImportSource,
@@ -55,7 +65,7 @@ function renderUnitQuestions(
       <Question
         key="weight"
         label="Weights are in"
-        reason={NO_UNIT_REASON}
+        reason={describeUnitlessWeights(facts, answers.weightUnit)}
         options={buildUnitOptions('kg', 'lb')}
         value={answers.weightUnit}
         onChange={(weightUnit) => onChange({ weightUnit })}
@@ -138,17 +148,25 @@ function renderDurationQuestions({
 /** Asks for what the file does not state. Every answer is preselected. */
 export function QuestionsSection({
   source,
+  unknownExercises,
   ...props
-}: AnswerProps & { source: ImportSource }): ReactElement | null {
-  const questions = [
-    ...renderUnitQuestions(props, source),
-    ...renderTagQuestions(props),
-    ...renderDurationQuestions(props),
-  ].filter(Boolean);
-  if (questions.length === 0) return null;
+}: AnswerProps & { source: ImportSource; unknownExercises: Exercise[] }): ReactElement {
+  const { answers, onChange } = props;
   return (
     <Section title="Check these">
-      <Card>{questions}</Card>
+      <Card>
+        {renderUnitQuestions(props, source)}
+        {renderTagQuestions(props)}
+        {renderDurationQuestions(props)}
+        {unknownExercises.length > 0 ? (
+          <ExerciseMatchesRow
+            unknownExercises={unknownExercises}
+            matches={answers.exerciseMatches}
+            onChange={(exerciseMatches) => onChange({ exerciseMatches })}
+          />
+        ) : null}
+        <TimeZoneRow timeZone={answers.timeZone} onChange={(timeZone) => onChange({ timeZone })} />
+      </Card>
     </Section>
   );
 }

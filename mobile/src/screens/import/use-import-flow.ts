@@ -10,7 +10,13 @@ import { isActivityFile, type LoadedRoutes, type SkippedFile } from '@/domain/im
 import type { PickedFile } from '@/services/file-picker';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { type ImportOutcome, loadRoutes, saveImport, saveRoutes } from '@/store/import';
+import {
+  importedExerciseMatches,
+  type ImportOutcome,
+  loadRoutes,
+  saveImport,
+  saveRoutes,
+} from '@/store/import';
 import { selectUnitSystem } from '@/store/selectors';
 import type { ImportSource } from '@/types/records';
 
@@ -50,6 +56,7 @@ export function useImportFlow(): ImportFlow {
   const showToast = useShowToast();
   const { filePicker, haptics } = useServices();
   const unitSystem = useAppSelector(selectUnitSystem);
+  const exerciseMatches = useAppSelector(importedExerciseMatches.select);
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [result, setResult] = useState<ImportResult | null>(null);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
@@ -83,7 +90,7 @@ export function useImportFlow(): ImportFlow {
 
   async function loadDraft(csvFile: PickedFile): Promise<ImportDraft> {
     const file = await loadCsvFile(csvFile, startProgress('Reading your file'));
-    const answers = suggestAnswers(file, file.facts, unitSystem);
+    const answers = { ...suggestAnswers(file, file.facts, unitSystem), exerciseMatches };
     return { file, answers, routes: [], skippedFiles: [] };
   }
 

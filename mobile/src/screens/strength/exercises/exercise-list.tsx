@@ -1,9 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/icon-button';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { Card, CardSegment } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { SheetList } from '@/components/sheet/sheet-list';
@@ -19,7 +21,8 @@ interface ExerciseListProps {
   onSelect: (exercise: Exercise) => void;
   /** Gives each row an info button. */
   onShowInfo?: (exercise: Exercise) => void;
-  onCreate: () => void;
+  /** Ends the list with a row that creates an exercise. */
+  onCreate?: () => void;
 }
 
 export function ExerciseList({
@@ -52,7 +55,7 @@ export function ExerciseList({
   }
 
   const name = query.trim();
-  const createRow = (
+  const createRow = onCreate && (
     <View style={exercises.length > 0 && styles.create}>
       <Card>
         <Row
@@ -76,6 +79,9 @@ export function ExerciseList({
           {renderRow(item)}
         </CardSegment>
       )}
+      ListEmptyComponent={
+        onCreate ? null : <EmptyState icon={Search} title="No exercise matches" />
+      }
       ListFooterComponent={createRow}
     />
   );
