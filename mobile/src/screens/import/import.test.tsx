@@ -11,12 +11,21 @@ async function chooseFile(lines) {
 }
 
 test.each([
-  ['strong', "The file states none, so times are read in this phone's"],
-  ['strava', "Times are converted to this phone's"],
-  ['fitbod', "Times are converted to this phone's"],
-])('the preview of a %s file says how its times are read', async (source, expectedText) => {
-  await chooseFile(EXPORTS[source]);
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  ['hevy', 'Tue 14 Jul 2026, 16:50'],
+  ['strava', 'Wed 15 Jul 2026, 00:19'],
+  ['fitbod', 'Tue 14 Jul 2026, 20:47'],
+])(
+  "the preview of a %s file shows its start in the phone's time zone",
+  async (source, expectedText) => {
+    await chooseFile(EXPORTS[source]);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test('the weight question quotes the heaviest lift in the chosen unit', async () => {
+  await chooseFile(EXPORTS.strong);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Pounds' }));
+  expect(await screen.findByText(/Bench Press \(Barbell\), 140\slb/)).toBeOnTheScreen();
 });
 
 test('sessions are stored only when the preview is confirmed', async () => {
