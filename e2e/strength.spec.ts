@@ -190,7 +190,8 @@ test('Recent lists logged exercises, whose info opens without adding them', asyn
   await phone.expectText('116.7 kg');
   await phone.tap('Back');
   await phone.tap('Close');
-  await phone.expectText('Pick your first exercise');
+  await phone.expectText('Repeat a workout');
+  await expect(phone.getField('Back squat set 1 weight')).toHaveCount(0);
 });
 
 test("a session saved as a template starts a workout at last time's weights", async ({
@@ -233,4 +234,50 @@ test('a template is edited, deleted and restored with Undo', async ({ openPhone 
   await phone.tapOverlay('Undo');
   await phone.tap('Pull');
   await expect(phone.getField('Deadlift set 3 reps')).toHaveValue('5');
+});
+
+test('an earlier routine is repeated, and a set that beats a record is marked at once', async ({
+  openPhone,
+}) => {
+  const previous = buildWorkout('2027-01-05', [buildSet(), buildSet()], { routineName: 'Legs' });
+  const phone = await openPhone(await createAccountWith(previous), { path: '/log/strength' });
+  await phone.tap('Legs');
+  await phone.tap('Back squat set 1 done');
+  await phone.fill('Back squat set 2 reps', '6');
+  await phone.tap('Back squat set 2 done');
+  await expect(phone.screen.getByLabel(/new record$/)).toHaveAccessibleName(
+    'Back squat set 2 done, new record',
+  );
+  await expect(phone.getField('Routine name')).toHaveValue('Legs');
+});
+
+test('an exercise keeps a rest of its own, which names the next set', async ({ openPhone }) => {
+  const account = await createAccountWith(buildWorkout('2027-01-05', [buildSet(), buildSet()]));
+  const phone = await openPhone(account, { path: '/log/strength' });
+  await addExercise(phone, 'Back squat');
+  await phone.tap('Actions for Back squat');
+  await phone.tap('Rest timer');
+  for (let tapCount = 0; tapCount < 6; tapCount++) await phone.tap('Increase rest after a set');
+  await phone.tap('Done');
+  await phone.tap('Back squat set 1 done');
+  await phone.expectLabel(/^Rest: (3:00|2:\d\d) left/);
+  await phone.expectText('Next: Back squat');
+});
+
+test('an exercise is replaced, warmed up and loaded in pounds', async ({ openPhone }) => {
+  const account = await createAccount({ profile: { unitSystem: 'imperial' } });
+  const phone = await openPhone(account, { path: '/log/strength' });
+  await addExercise(phone, 'Leg press');
+  await phone.tap('Actions for Leg press');
+  await phone.tap('Replace exercise');
+  await phone.fill('Search exercises', 'Front squat');
+  await phone.tap('Front squat');
+  await phone.expectNoText('Leg press');
+  await phone.fill('Front squat set 1 weight', '225');
+  await phone.fill('Front squat set 1 reps', '5');
+  await phone.tap('Actions for Front squat');
+  await phone.tap('Add warmup');
+  await expect(phone.getField('Front squat warmup 1 weight')).toHaveValue('115');
+  await phone.tap('Options for Front squat set 1');
+  await phone.expectText('45 + 45');
 });

@@ -14,6 +14,14 @@ test('strength logger', async ({ openPhone }) => {
   await phone.tap('Back squat set 1 done');
   await captureScreen(phone, 'strength-logger-live');
   await phone.tap('Skip rest');
+  await phone.tap('Options for Back squat set 2');
+  await captureScreen(phone, 'strength-set-options');
+  await phone.tap('Close');
+  await phone.tap('Actions for Romanian deadlift');
+  await captureScreen(phone, 'strength-exercise-menu');
+  await phone.tap('Rest timer');
+  await captureScreen(phone, 'strength-rest-settings');
+  await phone.tap('Done');
   await phone.fill('Back squat set 2 reps', '500');
   await phone.tap('Save');
   await phone.expectText('Check set 2 of Back squat.');
@@ -53,6 +61,10 @@ test('strength progress', async ({ openPhone }) => {
   await phone.tap('Edit Lower A');
   await phone.expectText('Edit template');
   await captureScreen(phone, 'strength-template-editor');
+  await phone.open('/exercises');
+  await captureScreen(phone, 'strength-library');
+  await phone.fill('Search exercises', 'Dummy throw');
+  await captureScreen(phone, 'strength-library-empty');
   await phone.open('/history');
   await captureScreen(phone, 'strength-history');
 });
@@ -63,6 +75,10 @@ test('strength empty states', async ({ openPhone }) => {
   await phone.tap('Templates');
   await phone.expectText('No templates yet');
   await captureScreen(phone, 'strength-templates-empty');
+  await phone.tap('New template');
+  await phone.tap('Save');
+  await phone.expectText('Enter a name.');
+  await captureScreen(phone, 'strength-template-error');
   await phone.open('/log/strength');
   await captureScreen(phone, 'strength-logger-empty');
   await phone.tap('Add exercise');
@@ -85,7 +101,9 @@ test('strength with long names in pounds', async ({ openPhone }) => {
   });
   const phone = await openPhone(account, { path: `/sessions/${session.id}` });
   await captureScreen(phone, 'strength-session-long');
-  await phone.open(`/log/strength?repeatId=${session.id}`);
+  await phone.open('/log/strength');
+  await captureScreen(phone, 'strength-logger-recent');
+  await phone.tap('Strength');
   await phone.tap(`${name} set 1 done`);
   await captureScreen(phone, 'strength-logger-long');
   await phone.open('/strength');

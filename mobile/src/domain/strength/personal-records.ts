@@ -49,6 +49,26 @@ function findBestSet(
   return bestSet;
 }
 
+/** The best of `sets`, when it beats `recordKg` at 0.1 kg. */
+function findRecordSet(
+  sets: readonly StrengthSet[],
+  kind: RecordKind,
+  recordKg: number,
+): StrengthSet | undefined {
+  const set = findBestSet(sets, kind, recordKg);
+  return set && round(measureSet(set, kind), 1) > recordKg ? set : undefined;
+}
+
+/** Those of `sets` that beat a standing record. `earlierRecords` are one exercise's, oldest first. */
+export function listRecordSets(
+  sets: readonly StrengthSet[],
+  earlierRecords: readonly PersonalRecord[],
+): StrengthSet[] {
+  return listCurrentRecords(earlierRecords).flatMap(
+    ({ kind, valueKg }) => findRecordSet(sets, kind, valueKg) ?? [],
+  );
+}
+
 /** Every record of one exercise, oldest first. A tie at 0.1 kg is not a record. */
 export function deriveExerciseRecords(history: ExerciseHistory): PersonalRecord[] {
   const records: PersonalRecord[] = [];
@@ -57,16 +77,13 @@ export function deriveExerciseRecords(history: ExerciseHistory): PersonalRecord[
     if (entry.kind === 'assisted') continue;
     for (const kind of RECORD_KINDS) {
       const current = currentRecords[kind];
-      const currentKg = current?.valueKg ?? 0;
-      const set = findBestSet(entry.sets, kind, currentKg);
+      const set = findRecordSet(entry.sets, kind, current?.valueKg ?? 0);
       if (!set) continue;
-      const valueKg = round(measureSet(set, kind), 1);
-      if (valueKg <= currentKg) continue;
       const record = {
         exerciseId: history.exerciseId,
         exerciseName: history.name,
         kind,
-        valueKg,
+        valueKg: round(measureSet(set, kind), 1),
         previousSet: current?.set ?? null,
         set,
         sessionId: entry.session.id,

@@ -1,5 +1,7 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
+import { convertFromKg, convertToKg } from '@/domain/units/weight';
+
 import {
   buildSessionExercise,
   buildSet,
@@ -9,9 +11,12 @@ import {
 } from '../../../testing/builders';
 import { findPreviousEntry, groupByExercise } from './exercise-history';
 import { describeSetChange, formatSet, summarizeSets } from './format';
+import { computeBarLoading } from './plates';
+import { listRecentWorkouts } from './recent-workouts';
 import { findPreviousSet, sumVolumeKg } from './sets';
 import { buildTemplateExercises, buildTemplateItems } from './templates';
 import { buildTrend, formatTrendChange, listMetrics, sliceTrend } from './trend';
+import { proposeWarmup } from './warmups';
 import { measureWorkout } from './workout-clock';
 
 const WARMUP = buildSet({ weightKg: 60, reps: 8, isWarmup: true });
@@ -129,4 +134,28 @@ describe('measureWorkout', () => {
   test('ignores a clock that ran for over a day', () => {
     expect(measureMinutes(1_500, 1_500)).toBeUndefined();
   });
+});
+
+test.each([
+  [225, 'lb', { plateWeights: [45, 45], remainder: 0 }],
+  [112.5, 'kg', { plateWeights: [25, 20, 1.25], remainder: 0 }],
+  [137, 'lb', { plateWeights: [45], remainder: 2 }],
+  [20, 'kg', { plateWeights: [], remainder: 0 }],
+  [40, 'lb', null],
+])('%d %s is loaded as %j', (weight, unit, expected) => {
+  expect(computeBarLoading(weight, unit)).toEqual(expected);
+});
+
+test('a warmup in pounds is rounded to a pair of plates', () => {
+  const { weightKg } = proposeWarmup(convertToKg(225, 'lb'), 0, 'lb');
+  expect(convertFromKg(weightKg, 'lb')).toBe(115);
+});
+
+test('recent workouts hold the latest session of each routine without a template', () => {
+  const sessions = ['Push', 'Pull', 'push', 'Legs'].map((routineName) => ({
+    ...buildWorkout(TODAY, [buildSet()]),
+    discipline: 'strength',
+    routineName,
+  }));
+  expect(listRecentWorkouts(sessions, [{ name: 'Legs' }], 4)).toEqual([sessions[2], sessions[1]]);
 });

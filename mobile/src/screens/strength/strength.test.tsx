@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import * as cellInputModule from '@/components/controls/cell-input';
+import * as sheetModule from '@/components/sheet/sheet';
 import { buildCustomExercise } from '@/domain/exercises/custom-exercise';
 import { buildUpsert } from '@/domain/records/changes';
 
 import { buildSessionExercise, buildSet, buildTestSession, NOW } from '../../../testing/builders';
 import { renderApp } from '../../../testing/render-app';
-import * as setInputModule from './logger/set-input';
+import * as cardHeaderModule from './logger/exercise-card-header';
 
 const PREVIOUS = buildTestSession('2027-01-05', {
   discipline: 'strength',
@@ -22,7 +24,7 @@ function renderWithWorkout(path) {
 afterEach(() => jest.restoreAllMocks());
 
 test('typing in one set renders no other set', async () => {
-  const renderInput = jest.spyOn(setInputModule, 'SetInput');
+  const renderInput = jest.spyOn(cellInputModule, 'CellInput');
   await renderWithWorkout(`/log/strength?repeatId=${PREVIOUS.id}`);
   renderInput.mockClear();
   fireEvent.changeText(screen.getByLabelText('Back squat set 2 weight'), '105');
@@ -30,6 +32,22 @@ test('typing in one set renders no other set', async () => {
   expect(new Set(renderInput.mock.calls.map(([props]) => props['aria-label']))).toEqual(
     new Set(['weight', 'reps', 'RPE'].map((field) => `Back squat set 2 ${field}`)),
   );
+});
+
+test('typing in one set renders neither another exercise nor the sheet', async () => {
+  const renderHeader = jest.spyOn(cardHeaderModule, 'ExerciseCardHeader');
+  const renderSheet = jest.spyOn(sheetModule, 'Sheet');
+  await renderWithWorkout(`/log/strength?repeatId=${PREVIOUS.id}`);
+  // The first change creates the draft, which adds an action to the sheet's menu.
+  fireEvent.press(screen.getByLabelText('Back squat set 1 done'));
+  await screen.findByLabelText('Skip rest');
+  renderHeader.mockClear();
+  renderSheet.mockClear();
+  fireEvent.changeText(screen.getByLabelText('Back squat set 2 weight'), '105');
+  await screen.findByDisplayValue('105');
+  const renderedNames = new Set(renderHeader.mock.calls.map(([{ exercise }]) => exercise.name));
+  expect(renderedNames).toEqual(new Set(['Back squat']));
+  expect(renderSheet).not.toHaveBeenCalled();
 });
 
 test('a tick schedules the rest notification, and Skip cancels it', async () => {

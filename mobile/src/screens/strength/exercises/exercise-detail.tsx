@@ -74,7 +74,7 @@ export function ExerciseDetail({ exercise, onOpenSession }: ExerciseDetailProps)
                 icon={Trophy}
                 iconColor="gold"
                 title={METRICS[record.kind].label}
-                subtitle={`${formatSet(record.set, exercise.kind, unitSystem)}, ${formatDay(record.localDate, today)}`}
+                subtitle={`${formatSet(record.set, exercise.kind, unitSystem)}\n${formatDay(record.localDate, today)}`}
                 value={formatRecordValue(record, unitSystem)}
                 onPress={onOpenSession && (() => onOpenSession(record.sessionId))}
               />

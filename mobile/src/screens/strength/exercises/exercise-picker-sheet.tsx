@@ -27,6 +27,8 @@ const TAB_LABELS = { all: 'All', recent: 'Recent', templates: 'Templates' };
 type Tab = keyof typeof TAB_LABELS;
 
 interface ExercisePickerSheetProps {
+  /** What choosing an exercise does. */
+  actionLabel?: string;
   initialTab?: Tab;
   onSelectExercise: (exercise: Exercise) => void;
   /** Without it there is no Templates tab. */
@@ -35,6 +37,7 @@ interface ExercisePickerSheetProps {
 }
 
 export function ExercisePickerSheet({
+  actionLabel = 'Add exercise',
   initialTab = 'all',
   onSelectExercise,
   onSelectTemplate,
@@ -102,7 +105,7 @@ export function ExercisePickerSheet({
         title="Exercise"
         layout="fill"
         dismissIcon="back"
-        footer={<Button label="Add exercise" onPress={() => selectExercise(infoExercise)} />}
+        footer={<Button label={actionLabel} onPress={() => selectExercise(infoExercise)} />}
         onDismiss={() => setInfoExercise(null)}
       >
         <ExerciseDetail exercise={infoExercise} />
@@ -126,7 +129,7 @@ export function ExercisePickerSheet({
   }
   return (
     <ModalSheet
-      title="Add exercise"
+      title={actionLabel}
       layout="fill"
       action={<IconButton icon={Plus} label="New exercise" onPress={startCreating} />}
       onDismiss={onDismiss}

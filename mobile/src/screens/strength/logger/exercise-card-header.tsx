@@ -27,14 +27,16 @@ export function ExerciseCardHeader({
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <Text variant="heading" role="heading" numberOfLines={4} style={styles.name}>
-          {name}
-        </Text>
-        {estimateKg > 0 ? (
-          <Text variant="captionBold" color="gold">
-            Est. 1RM {formatNumber(convertFromKg(estimateKg, getWeightUnit(unitSystem)), 1)}
+        <View style={styles.title}>
+          <Text variant="heading" role="heading" numberOfLines={3} style={styles.name}>
+            {name}
           </Text>
-        ) : null}
+          {estimateKg > 0 ? (
+            <Text variant="captionBold" color="gold">
+              Est. 1RM {formatNumber(convertFromKg(estimateKg, getWeightUnit(unitSystem)), 1)}
+            </Text>
+          ) : null}
+        </View>
         <IconButton
           icon={Info}
           label={`About ${name}`}
@@ -55,6 +57,16 @@ export function ExerciseCardHeader({
 const styles = StyleSheet.create({
   container: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingTop: spacing.xs },
   row: { minHeight: sizes.row - spacing.xs, flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1, marginRight: spacing.sm, marginVertical: spacing.xs },
+  // The estimate moves below a name that needs the width.
+  title: {
+    flex: 1,
+    marginVertical: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
   notes: { marginBottom: spacing.sm },
 });

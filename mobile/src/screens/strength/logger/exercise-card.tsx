@@ -1,28 +1,28 @@
 import { isEqual } from 'es-toolkit';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/controls/text-field';
 import { Touchable } from '@/components/controls/touchable';
 import { Card, Divider } from '@/components/layout/card';
-import { ActionMenu } from '@/components/sheet/action-menu';
 import { Text } from '@/components/text/text';
+import { findExercise } from '@/domain/exercises/catalog';
 import { findPreviousEntry } from '@/domain/strength/exercise-history';
 import { formatSet, formatSetName, formatSetNumber } from '@/domain/strength/format';
+import { usesStandardBar } from '@/domain/strength/plates';
 import { findPreviousSet } from '@/domain/strength/sets';
 import { useAppSelector } from '@/store/hooks';
-import { selectExerciseHistories } from '@/store/personal-records';
+import { selectCustomExercises, selectExerciseHistories } from '@/store/personal-records';
 import { sizes, spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 import type { UnitSystem } from '@/types/records';
 
-import { buildMoveActions } from '../build-move-actions';
 import { ExerciseCardHeader } from './exercise-card-header';
+import { ExerciseMenu } from './exercise-menu';
 import { appendSet, type ExerciseValues, parseExerciseValues } from './exercise-values';
 import { SetColumnHeadings } from './set-columns';
 import { SetRow } from './set-row';
+import { useRecordSetKeys } from './use-record-set-keys';
 import type { WorkoutActions } from './use-workout-actions';
 
 interface ExerciseCardProps {
@@ -50,18 +50,9 @@ function ExerciseCardContent({
   const history = useAppSelector(selectExerciseHistories).get(exerciseId);
   const previous = findPreviousEntry(history, comparison);
   const hasNoteField = isNoteRequested || notes !== '';
-  const menuActions = [
-    ...(hasNoteField
-      ? []
-      : [{ label: 'Add note', icon: StickyNote, onPress: () => setIsNoteRequested(true) }]),
-    ...buildMoveActions(index, exerciseCount, (toIndex) => actions.moveExercise(index, toIndex)),
-    {
-      label: 'Remove exercise',
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => actions.removeExercise(index),
-    },
-  ];
+  const recordSetKeys = useRecordSetKeys(values, unitSystem, previous?.session.startAt);
+  const exercise = findExercise(exerciseId, useAppSelector(selectCustomExercises));
+  const canAddSet = sets.length < LIMITS.SessionExercise.sets.maxItems;
 
   function formatPreviousSet(setIndex: number): string | null {
     const set = previous && findPreviousSet(previous.sets, sets, setIndex);
@@ -87,6 +78,8 @@ function ExerciseCardContent({
               label={`${name} ${formatSetName(sets, setIndex)}`}
               number={formatSetNumber(sets, setIndex)}
               previousText={formatPreviousSet(setIndex)}
+              isRecord={recordSetKeys.includes(set.key)}
+              hasPlates={exercise !== undefined && usesStandardBar(exercise)}
               isValidating={isValidating}
               actions={actions}
             />
@@ -112,7 +105,7 @@ function ExerciseCardContent({
       <View style={styles.footer}>
         <Touchable
           aria-label={`Add set to ${name}`}
-          disabled={sets.length >= LIMITS.SessionExercise.sets.maxItems}
+          disabled={!canAddSet}
           haptic="selection"
           onPress={() => actions.updateExercise(key, (item) => appendSet(item, unitSystem))}
           style={styles.addSet}
@@ -121,7 +114,15 @@ function ExerciseCardContent({
             Add set
           </Text>
         </Touchable>
-        <ActionMenu title={name} label={`Actions for ${name}`} actions={menuActions} />
+        <ExerciseMenu
+          exerciseId={exerciseId}
+          name={name}
+          index={index}
+          exerciseCount={exerciseCount}
+          canAddSet={canAddSet}
+          onAddNote={hasNoteField ? undefined : () => setIsNoteRequested(true)}
+          actions={actions}
+        />
       </View>
     </Card>
   );

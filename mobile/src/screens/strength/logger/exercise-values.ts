@@ -1,7 +1,11 @@
 // An exercise as it is typed, and the edits that the logger makes to it.
+import { takeWhile } from 'es-toolkit';
+
 import { createId } from '@/domain/records/ids';
 import { buildStrengthSet } from '@/domain/strength/sets';
+import { proposeWarmup } from '@/domain/strength/warmups';
 import { sanitizeText } from '@/domain/text/sanitize';
+import { getWeightUnit } from '@/domain/units/weight';
 import type { SessionExercise, UnitSystem } from '@/types/records';
 
 import {
@@ -58,6 +62,30 @@ export function appendSet(exercise: ExerciseValues, unitSystem: UnitSystem): Exe
   return { ...exercise, sets: [...exercise.sets, set] };
 }
 
+/** Proposes a warmup before the first working set. Only a weighted lift gets values. */
+export function insertWarmup(exercise: ExerciseValues, unitSystem: UnitSystem): ExerciseValues {
+  const { kind, sets } = getPlannedExercise(exercise, unitSystem);
+  const leadingWarmups = takeWhile(sets, (set) => set.isWarmup);
+  const index = leadingWarmups.length;
+  const warmup = proposeWarmup(
+    kind === 'weighted' ? (sets.at(index)?.weightKg ?? 0) : 0,
+    leadingWarmups.at(-1)?.weightKg ?? 0,
+    getWeightUnit(unitSystem),
+  );
+  const values = buildSetValues(warmup, 'proposed', { kind, unitSystem });
+  return { ...exercise, sets: exercise.sets.toSpliced(index, 0, values) };
+}
+
+/** `replacement` takes the place of what is left of `exercise`. Its sets and note so far stay. */
+export function replaceRemainingSets(
+  exercise: ExerciseValues,
+  replacement: ExerciseValues,
+): ExerciseValues[] {
+  const sets = exercise.sets.filter(isSetIncluded);
+  const isStarted = sets.length > 0 || exercise.notes.trim() !== '';
+  return isStarted ? [{ ...exercise, sets }, replacement] : [replacement];
+}
+
 /** Ticks a set. Later proposals that shared its former weight take its new one. */
 export function completeSet(
   exercise: ExerciseValues,
@@ -93,7 +121,7 @@ export function confirmProposedSets(exercise: ExerciseValues): ExerciseValues {
   return { ...exercise, sets };
 }
 
-/** The exercise with every row, ticked or not, for a template. */
+/** The exercise with every row, ticked or not. */
 export function getPlannedExercise(
   values: ExerciseValues,
   unitSystem: UnitSystem,

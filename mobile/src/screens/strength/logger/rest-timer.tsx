@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PanelCaption } from '@/components/charts/chart-panel';
 import { SegmentMeter } from '@/components/charts/segment-meter';
 import { Chip } from '@/components/controls/chip';
 import { DisplayText } from '@/components/text/display-text';
@@ -9,6 +10,7 @@ import { formatClock } from '@/domain/dates/format';
 import { useServices } from '@/services/services-context';
 import { colors, radii, spacing } from '@/theme';
 
+import type { NextSet } from './next-set';
 import { useNowMs } from './use-now-ms';
 import type { RestPeriod } from './workout-form';
 
@@ -19,10 +21,11 @@ const MAX_CUE_DELAY_MS = 3_000;
 
 interface RestTimerProps {
   rest: RestPeriod;
+  nextSet: NextSet | null;
   onChange: (rest: RestPeriod | null) => void;
 }
 
-export function RestTimer({ rest, onChange }: RestTimerProps): ReactElement {
+export function RestTimer({ rest, nextSet, onChange }: RestTimerProps): ReactElement {
   const { timerAlerts } = useServices();
   const nowMs = useNowMs();
   const remainingSec = clamp(Math.ceil((rest.endMs - nowMs) / 1000), 0, rest.durationSec);
@@ -38,19 +41,22 @@ export function RestTimer({ rest, onChange }: RestTimerProps): ReactElement {
   function adjustRest(deltaSec: number): void {
     const durationSec = Math.max(rest.durationSec, remainingSec + deltaSec);
     onChange(
-      remainingSec + deltaSec > 0 ? { endMs: rest.endMs + deltaSec * 1000, durationSec } : null,
+      remainingSec + deltaSec > 0
+        ? { ...rest, endMs: rest.endMs + deltaSec * 1000, durationSec }
+        : null,
     );
   }
 
   const label = `Rest: ${formatClock(remainingSec)} left`;
   return (
     <View style={styles.panel}>
+      <PanelCaption
+        title={nextSet ? `Next: ${nextSet.exerciseName}` : 'Rest'}
+        detail={nextSet?.setText}
+      />
       <View style={styles.row}>
         <View aria-hidden style={styles.time}>
-          <DisplayText size="label" color="displayDim">
-            Rest
-          </DisplayText>
-          <DisplayText size="heading">{formatClock(remainingSec)}</DisplayText>
+          <DisplayText size="value">{formatClock(remainingSec)}</DisplayText>
         </View>
         <Chip
           label={`−${ADJUSTMENT_SEC}`}
@@ -78,7 +84,7 @@ export function RestTimer({ rest, onChange }: RestTimerProps): ReactElement {
 const styles = StyleSheet.create({
   panel: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.sm + spacing.xxs,
     paddingBottom: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,

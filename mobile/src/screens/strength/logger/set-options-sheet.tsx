@@ -1,6 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/controls/switch-row';
 import { Card } from '@/components/layout/card';
@@ -9,6 +9,8 @@ import { ModalSheet } from '@/components/sheet/modal-sheet';
 
 interface SetOptionsSheetProps {
   title: string;
+  /** Shown above the options. */
+  children: ReactNode;
   isWarmup: boolean;
   onToggleWarmup: () => void;
   onRemove: () => void;
@@ -17,6 +19,7 @@ interface SetOptionsSheetProps {
 
 export function SetOptionsSheet({
   title,
+  children,
   isWarmup,
   onToggleWarmup,
   onRemove,
@@ -24,6 +27,7 @@ export function SetOptionsSheet({
 }: SetOptionsSheetProps): ReactElement {
   return (
     <ModalSheet title={title} onDismiss={onDismiss}>
+      {children}
       <Card>
         <SwitchRow
           title="Warmup"

@@ -1,17 +1,20 @@
 import { isEqual } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CellInput } from '@/components/controls/cell-input';
 import { FieldError } from '@/components/controls/field-error';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icons/icon';
 import { Text } from '@/components/text/text';
+import { getWeightUnit } from '@/domain/units/weight';
 import { colors, MAX_DISPLAY_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 import { patchSet } from './exercise-values';
+import { PlatesPanel } from './plates-panel';
 import { columnStyles } from './set-columns';
-import { SetInput } from './set-input';
 import { SetOptionsSheet } from './set-options-sheet';
 import {
   AMOUNT_FIELDS,
@@ -32,6 +35,9 @@ interface SetRowProps {
   label: string;
   number: string;
   previousText: string | null;
+  isRecord: boolean;
+  /** Whether the set's options show how to load the bar. */
+  hasPlates: boolean;
   /** Set once a save was refused, to show the error of each set that is being saved. */
   isValidating: boolean;
   actions: WorkoutActions;
@@ -44,6 +50,8 @@ function SetRowContent({
   label,
   number,
   previousText,
+  isRecord,
+  hasPlates,
   isValidating,
   actions,
 }: SetRowProps): ReactElement {
@@ -52,7 +60,8 @@ function SetRowContent({
   const { key, status, isWarmup } = values;
   const isDone = status === 'done';
   const isErrorShown = wasTickRefused || (isValidating && isSetIncluded(values));
-  const error = isErrorShown ? parseSetValues(values, format).error : null;
+  const parsed = parseSetValues(values, format);
+  const error = isErrorShown ? parsed.error : null;
   const fieldNames: Record<SetField, string> = {
     weight: format.kind === 'assisted' ? 'assistance' : 'weight',
     amount: AMOUNT_NAMES[AMOUNT_FIELDS[format.kind]],
@@ -64,7 +73,7 @@ function SetRowContent({
   }
 
   function toggleDone(): void {
-    const isValid = parseSetValues(values, format).error === null;
+    const isValid = parsed.error === null;
     setWasTickRefused(!isValid && !isDone);
     if (isDone) changeSet({ status: isValid ? 'proposed' : 'edited' });
     else if (isValid) actions.tickSet(exerciseKey, key);
@@ -91,7 +100,7 @@ function SetRowContent({
           </Text>
         </Touchable>
         {(['weight', 'amount', 'rpe'] as const).map((field) => (
-          <SetInput
+          <CellInput
             key={field}
             aria-label={`${label} ${fieldNames[field]}`}
             inputMode={field === 'amount' && format.kind !== 'distance' ? 'numeric' : 'decimal'}
@@ -106,13 +115,13 @@ function SetRowContent({
         ))}
         <Touchable
           role="checkbox"
-          aria-label={`${label} done`}
+          aria-label={`${label} done${isRecord ? ', new record' : ''}`}
           aria-checked={isDone}
           haptic="press"
           onPress={toggleDone}
-          style={[styles.tick, isDone && styles.ticked]}
+          style={[styles.tick, isDone && styles.ticked, isRecord && styles.record]}
         >
-          <Icon icon={Check} color={isDone ? 'onLight' : 'muted'} />
+          <Icon icon={isRecord ? Trophy : Check} color={isDone ? 'onLight' : 'muted'} />
         </Touchable>
       </View>
       {error ? (
@@ -127,7 +136,11 @@ function SetRowContent({
           onToggleWarmup={() => changeSet({ isWarmup: !isWarmup })}
           onRemove={() => actions.removeSet(exerciseKey, key)}
           onDismiss={() => setIsOptionsOpen(false)}
-        />
+        >
+          {hasPlates && parsed.set ? (
+            <PlatesPanel weightKg={parsed.set.weightKg} unit={getWeightUnit(format.unitSystem)} />
+          ) : null}
+        </SetOptionsSheet>
       ) : null}
     </View>
   );
@@ -148,5 +161,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   ticked: { backgroundColor: colors.green },
+  record: { backgroundColor: colors.gold },
   error: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 // A set as it is typed, and its conversion to and from a stored set.
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { buildNullableNumberSchema } from '@/components/form/field-schemas';
@@ -45,12 +45,12 @@ export const AMOUNT_FIELDS = {
 
 export const AMOUNT_NAMES = { reps: 'reps', durationSec: 'seconds', distanceM: 'distance' };
 
+/** Every set is parsed on each keystroke, and zod compiles an object schema on its first use. */
 const getSchemas = memoize((unitSystem: UnitSystem) => {
   const weightUnit = getWeightUnit(unitSystem);
   const distanceUnit = getSetDistanceUnit(unitSystem);
   const maxWeight = convertFromKg(limits.weightKg.max, weightUnit);
-  return {
-    weight: buildNullableNumberSchema({ min: 0, max: maxWeight, unit: weightUnit }),
+  const amountSchemas = {
     reps: buildNullableNumberSchema({ ...limits.reps, isInteger: true, unit: 'reps' }),
     durationSec: buildNullableNumberSchema({
       ...limits.durationSec,
@@ -62,11 +62,13 @@ const getSchemas = memoize((unitSystem: UnitSystem) => {
       max: limits.distanceM.max,
       unit: distanceUnit,
     }),
-    rpe: buildNullableNumberSchema({ ...limits.rpe, unit: 'for RPE' }).refine(
-      (rpe) => rpe === null || Number.isInteger(rpe * 2),
-      'Enter RPE in half steps, such as 7.5.',
-    ),
   };
+  const weight = buildNullableNumberSchema({ min: 0, max: maxWeight, unit: weightUnit });
+  const rpe = buildNullableNumberSchema({ ...limits.rpe, unit: 'for RPE' }).refine(
+    (value) => value === null || Number.isInteger(value * 2),
+    'Enter RPE in half steps, such as 7.5.',
+  );
+  return mapValues(amountSchemas, (amount) => z.object({ weight, amount, rpe }));
 });
 
 function formatFields(set: StrengthSet, { kind, unitSystem }: SetFormat): Record<SetField, string> {
@@ -110,13 +112,7 @@ export function parseSetValues(values: SetValues, format: SetFormat): ParsedSet 
   const { kind, unitSystem } = format;
   const { source, isWarmup } = values;
   const amountField = AMOUNT_FIELDS[kind];
-  const schemas = getSchemas(unitSystem);
-  const schema = z.object({
-    weight: schemas.weight,
-    amount: schemas[amountField],
-    rpe: schemas.rpe,
-  });
-  const { data, error } = schema.safeParse(values);
+  const { data, error } = getSchemas(unitSystem)[amountField].safeParse(values);
   if (error) {
     const [{ path, message }] = error.issues;
     return { set: null, error: { field: path[0] as SetField, message } };

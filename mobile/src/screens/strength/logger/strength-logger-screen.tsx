@@ -87,9 +87,7 @@ export function StrengthLoggerScreen(): ReactElement {
           isEdit={isEdit}
           actions={actions}
           scrollRef={scrollRef}
-          emptyContent={
-            <WorkoutStart onSelectTemplate={actions.addTemplate} onOpenPicker={setPickerTab} />
-          }
+          emptyContent={<WorkoutStart actions={actions} onOpenPicker={setPickerTab} />}
         />
         <AnnotationFields routinePlaceholder="Lower A" />
       </LoggerSheet>

@@ -3,6 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 
 import { FieldError } from '@/components/controls/field-error';
 
+import { describeNextSet } from './next-set';
 import { RestTimer } from './rest-timer';
 import type { RestPeriod, WorkoutValues } from './workout-form';
 
@@ -13,10 +14,11 @@ export function WorkoutFooter({
   onChangeRest: (rest: RestPeriod | null) => void;
 }): ReactElement {
   const rest = useWatch<WorkoutValues, 'rest'>({ name: 'rest' });
+  const nextSet = useWatch({ compute: (values: WorkoutValues) => describeNextSet(values) });
   const { errors } = useFormState<WorkoutValues>({ name: 'exercises' });
   return (
     <>
-      {rest ? <RestTimer rest={rest} onChange={onChangeRest} /> : null}
+      {rest ? <RestTimer rest={rest} nextSet={nextSet} onChange={onChangeRest} /> : null}
       <FieldError message={errors.exercises?.message} />
     </>
   );

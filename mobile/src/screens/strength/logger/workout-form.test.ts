@@ -4,7 +4,14 @@ import {
   buildTestSession,
   TODAY,
 } from '../../../../testing/builders';
-import { buildExerciseValues, completeSet, patchSet } from './exercise-values';
+import {
+  buildExerciseValues,
+  completeSet,
+  insertWarmup,
+  patchSet,
+  replaceRemainingSets,
+} from './exercise-values';
+import { describeNextSet } from './next-set';
 import { buildSetValues, parseSetValues } from './set-values';
 import { getWorkoutValues, parseExercises } from './workout-form';
 
@@ -82,4 +89,39 @@ test('a dictated workout opens ticked and without a clock', () => {
     canStartClock: false,
     exercises: [{ sets: [{ status: 'done' }] }],
   });
+});
+
+test('warmups are inserted before the working sets, with rising weights', () => {
+  const { sets } = insertWarmup(insertWarmup(buildProposal({}), 'metric'), 'metric');
+  expect(sets).toMatchObject([
+    { isWarmup: true, weight: '50', amount: '8' },
+    { isWarmup: true, weight: '70', amount: '5' },
+    { isWarmup: false, weight: '100' },
+  ]);
+});
+
+test('replacing an untouched exercise leaves only its replacement', () => {
+  const replacement = buildProposal({ weightKg: 60 });
+  expect(replaceRemainingSets(buildProposal({}), replacement)).toEqual([replacement]);
+});
+
+test('replacing a started exercise keeps its ticked sets', () => {
+  const exercise = buildProposal({}, {});
+  const started = completeSet(exercise, exercise.sets[0].key, 'metric');
+  const replacement = buildProposal({ weightKg: 60 });
+  expect(replaceRemainingSets(started, replacement)).toMatchObject([
+    { sets: [{ status: 'done' }] },
+    replacement,
+  ]);
+});
+
+test.each([
+  ['the following set', 0, '90 × 5'],
+  ['the following exercise, past a skipped set', 1, '60 × 5'],
+])('the next set during a rest is %s', (_name, tickedIndex, expected) => {
+  const exercise = buildProposal({}, { weightKg: 90 });
+  const ticked = completeSet(exercise, exercise.sets[tickedIndex].key, 'metric');
+  const exercises = [buildProposal({ weightKg: 20 }), ticked, buildProposal({ weightKg: 60 })];
+  const rest = { exerciseKey: exercise.key };
+  expect(describeNextSet({ exercises, unitSystem: 'metric', rest }).setText).toBe(expected);
 });

@@ -1,26 +1,35 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { formatRelativeDay } from '@/domain/dates/format';
+import { getSessionTitle } from '@/domain/sessions/labels';
+import { listRecentWorkouts } from '@/domain/strength/recent-workouts';
+import { formatCount } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
+import { selectSessions, selectToday } from '@/store/selectors';
 import { selectTemplates } from '@/store/strength';
-import type { Template } from '@/types/records';
 
 import { TemplateRow } from '../templates/template-row';
+import type { WorkoutActions } from './use-workout-actions';
 
-const TEMPLATE_COUNT = 4;
+const ROW_COUNT = 4;
 
 interface WorkoutStartProps {
-  onSelectTemplate: (template: Template) => void;
+  actions: WorkoutActions;
   onOpenPicker: (tab: 'all' | 'templates') => void;
 }
 
 /** Stands in for the exercises while there are none. */
-export function WorkoutStart({ onSelectTemplate, onOpenPicker }: WorkoutStartProps): ReactElement {
+export function WorkoutStart({ actions, onOpenPicker }: WorkoutStartProps): ReactElement {
+  const today = useAppSelector(selectToday);
   const templates = useAppSelector(selectTemplates);
-  if (templates.length === 0) {
+  const sessions = useAppSelector(selectSessions);
+  const workouts = listRecentWorkouts(sessions, templates, ROW_COUNT - templates.length);
+  if (templates.length + workouts.length === 0) {
     return (
       <Card>
         <Row
@@ -34,16 +43,37 @@ export function WorkoutStart({ onSelectTemplate, onOpenPicker }: WorkoutStartPro
     );
   }
   return (
-    <Section
-      title="Start from a template"
-      detail={templates.length > TEMPLATE_COUNT ? 'All' : undefined}
-      onPressDetail={() => onOpenPicker('templates')}
-    >
-      <Card>
-        {templates.slice(0, TEMPLATE_COUNT).map((template) => (
-          <TemplateRow key={template.id} template={template} onPress={onSelectTemplate} />
-        ))}
-      </Card>
-    </Section>
+    <>
+      {templates.length > 0 ? (
+        <Section
+          title="Start from a template"
+          detail={templates.length > ROW_COUNT ? 'All' : undefined}
+          onPressDetail={() => onOpenPicker('templates')}
+        >
+          <Card>
+            {templates.slice(0, ROW_COUNT).map((template) => (
+              <TemplateRow key={template.id} template={template} onPress={actions.addTemplate} />
+            ))}
+          </Card>
+        </Section>
+      ) : null}
+      {workouts.length > 0 ? (
+        <Section title="Repeat a workout">
+          <Card>
+            {workouts.map((workout) => (
+              <Row
+                key={workout.id}
+                title={getSessionTitle(workout)}
+                subtitle={`${formatRelativeDay(workout.localDate, today)}, ${formatCount(workout.exercises.length, 'exercise')}`}
+                icon={Repeat}
+                iconColor="gold"
+                hasChevron={false}
+                onPress={() => actions.addWorkout(workout)}
+              />
+            ))}
+          </Card>
+        </Section>
+      ) : null}
+    </>
   );
 }

@@ -17,7 +17,7 @@ import { selectToday, selectUnitSystem } from '@/store/selectors';
 
 import { TrendChart } from './trend-chart';
 
-const SPARKLINE_WIDTH = 64;
+const SPARKLINE_WIDTH = 52;
 const SPARKLINE_HEIGHT = 32;
 const FIGURE_WIDTH = 72;
 

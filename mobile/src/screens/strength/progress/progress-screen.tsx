@@ -15,7 +15,12 @@ import { SheetList } from '@/components/sheet/sheet-list';
 import type { TrendRange } from '@/domain/strength/trend';
 import { formatNumber } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
-import { selectExerciseSearchIndex, selectProgressList, selectTemplates } from '@/store/strength';
+import {
+  selectExerciseSearchIndex,
+  selectHasWorkoutDraft,
+  selectProgressList,
+  selectTemplates,
+} from '@/store/strength';
 import { spacing } from '@/theme';
 
 import { ProgressRow } from './progress-row';
@@ -25,6 +30,7 @@ export function ProgressScreen(): ReactElement {
   const progressList = useAppSelector(selectProgressList);
   const templateCount = useAppSelector(selectTemplates).length;
   const exerciseCount = useAppSelector(selectExerciseSearchIndex).length;
+  const hasDraft = useAppSelector(selectHasWorkoutDraft);
   const [range, setRange] = useState<TrendRange>('quarter');
   const header = (
     <View style={styles.header}>
@@ -54,7 +60,12 @@ export function ProgressScreen(): ReactElement {
     <Sheet
       title="Strength"
       layout="fill"
-      footer={<Button label="Start workout" onPress={() => router.push('/log/strength')} />}
+      footer={
+        <Button
+          label={hasDraft ? 'Resume workout' : 'Start workout'}
+          onPress={() => router.push('/log/strength')}
+        />
+      }
     >
       <SheetList
         data={progressList}
