@@ -1,3 +1,5 @@
+import { addDays } from '@/domain/dates/local-date';
+import { buildDefaultBlock } from '@/domain/endurance/intervals';
 import { buildUpsert } from '@/domain/records/changes';
 
 import { buildTestSession, TODAY } from '../../mobile/testing/builders';
@@ -79,4 +81,26 @@ test('health status', async ({ openPhone }) => {
   await revokeHealthPermission(phone);
   await scrollToText('Health sync failed');
   await captureScreen(phone, 'health-failed');
+});
+
+test('endurance review in miles', async ({ openPhone }) => {
+  const runs = [0, 2, 9, 12, 16, 23, 30, 37].map((dayCount) =>
+    buildRun(addDays(TODAY, -dayCount), {
+      source: 'csv_strava',
+      routineName: 'Morning Run',
+      distanceM: 21_100 - dayCount * 350,
+      durationMin: 118 - dayCount * 2,
+      intervals: ['warmup', 'repeat', 'cooldown'].map(buildDefaultBlock),
+    }),
+  );
+  const changes = [...buildSessionChanges(...runs), buildUpsert('route', buildRouteOf(runs[0]))];
+  const account = await createAccount({ changes, profile: { unitSystem: 'imperial' } });
+  const phone = await openPhone(account, { path: `/sessions/${runs[0].id}` });
+  await phone.expectLabel(/^Route map/);
+  await captureScreen(phone, 'endurance-miles');
+  await captureScrolled(phone, 'endurance-miles-splits');
+  await phone.screen.getByText('Earlier average').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'endurance-miles-weeks');
+  await phone.open(`/log/endurance?id=${runs[0].id}`);
+  await captureScrolled(phone, 'endurance-logger-intervals');
 });

@@ -2,9 +2,18 @@ import { normalizeText } from '@/domain/text/search';
 import type { TrainingSession } from '@/types/records';
 
 const MAX_DISTANCE_DIFFERENCE_RATIO = 0.2;
+/** Strava names an activity after its time of day, and Garmin after its place and sport. */
+const GENERATED_NAME =
+  /^(Morning|Lunch|Afternoon|Evening|Night) \w+$|\b(Running|Cycling|Swimming)$/;
 
 function isSameName(first: string | null, second: string | null): boolean {
   return first === second || normalizeText(first ?? '') === normalizeText(second ?? '');
+}
+
+export function isSameSport(first: TrainingSession, second: TrainingSession): boolean {
+  return (
+    first.discipline === second.discipline && isSameName(first.activityName, second.activityName)
+  );
 }
 
 /**
@@ -19,12 +28,10 @@ export function findComparableSession(
   if (distanceM === null) return undefined;
   const candidates = sessions.filter(
     (other) =>
-      other.discipline === session.discipline &&
-      other.startAt < session.startAt &&
-      other.distanceM !== null &&
-      isSameName(other.activityName, session.activityName),
+      other.startAt < session.startAt && other.distanceM !== null && isSameSport(other, session),
   );
-  const sameRoutine = routineName
+  const isRoutine = routineName !== null && !GENERATED_NAME.test(routineName);
+  const sameRoutine = isRoutine
     ? candidates.findLast((other) => isSameName(other.routineName, routineName))
     : undefined;
   return (

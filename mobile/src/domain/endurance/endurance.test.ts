@@ -3,6 +3,7 @@ import { maskClockInput, parseClockInput } from './clock-input';
 import { findComparableSession } from './comparison';
 import { buildDistanceStep, describeBlock, listStepUnits } from './intervals';
 import { formatPace, formatPaceChange, getPaceConvention } from './pace';
+import { listWeeklyDistances } from './weekly-distance';
 
 test.each([
   ['running', null, 'metric', '5:00 /km'],
@@ -66,7 +67,25 @@ describe('the comparable session', () => {
     expect(findComparableSession(sessions, buildRun(4, 5000, 'New'))).toBe(sessions[1]);
   });
 
+  test('ignores a name that Strava generated', () => {
+    const runs = [buildRun(1, 5000), buildRun(2, 21_000, 'Morning Run')];
+    expect(findComparableSession(runs, buildRun(4, 5000, 'Morning Run'))).toBe(runs[0]);
+  });
+
   test('is never a later session', () => {
     expect(findComparableSession(sessions, buildRun(1, 5000))).toBeUndefined();
   });
+});
+
+test('weekly distances add up one sport from Monday to Sunday', () => {
+  const sessions = [
+    ['2027-01-03', 'running', 5000],
+    ['2027-01-04', 'running', 8000],
+    ['2027-01-05', 'cycling', 40_000],
+    ['2027-01-10', 'running', 3000],
+  ].map(([date, discipline, distanceM]) => buildTestSession(date, { discipline, distanceM }));
+  expect(listWeeklyDistances(sessions, sessions[1], 2)).toEqual([
+    { startDate: '2026-12-28', distanceM: 5000 },
+    { startDate: '2027-01-04', distanceM: 11_000 },
+  ]);
 });

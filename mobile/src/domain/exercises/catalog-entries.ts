@@ -113,7 +113,7 @@ export const CATALOG_ENTRIES: Record<Exclude<MuscleGroup, 'other'>, CatalogEntry
     ['Dumbbell pullover', 'dumbbell', 'weighted', [], 'Lie on a bench and lower one dumbbell behind the head. Keep the ribs down.'],
     ['Barbell shrug', 'barbell', 'weighted', [], 'Lift the shoulders straight up. Pause, then lower fully.'],
     ['Dumbbell shrug', 'dumbbell', 'weighted', [], 'Hold the dumbbells at your sides. Lift the shoulders without rolling them.'],
-    ['Superman', 'none', 'bodyweight', [], 'Lie face down. Lift the arms and legs, pause and lower.'],
+    ['Superman', 'none', 'bodyweight', ['Superman hold'], 'Lie face down. Lift the arms and legs, pause and lower.'],
   ],
   shoulders: [
     ['Overhead press', 'barbell', 'weighted', ['OHP', 'Military press', 'Strict press', 'Standing overhead press'], 'Brace with the bar at the collarbones. Press straight up and finish with the head through.'],
@@ -150,7 +150,7 @@ export const CATALOG_ENTRIES: Record<Exclude<MuscleGroup, 'other'>, CatalogEntry
     ['Close-grip bench press', 'barbell', 'weighted', [], 'Grip at shoulder width. Lower with tucked elbows and press.'],
     ['Skull crusher', 'barbell', 'weighted', ['Lying triceps extension'], 'Lie down and lower the bar behind the forehead. Straighten the elbows.'],
     ['Triceps pushdown', 'cable', 'weighted', ['Triceps pressdown', 'Triceps pushdown straight bar'], 'Pin the elbows to your ribs. Push down to straight arms.'],
-    ['Rope pushdown', 'cable', 'weighted', ['Triceps rope pushdown'], 'Push the rope down and spread its ends. Keep the elbows still.'],
+    ['Rope pushdown', 'cable', 'weighted', ['Triceps rope pushdown', 'Rope triceps extension'], 'Push the rope down and spread its ends. Keep the elbows still.'],
     ['Overhead cable extension', 'cable', 'weighted', ['Overhead cable triceps extension'], 'Face away with the rope behind your head. Straighten the arms.'],
     ['Dumbbell triceps extension', 'dumbbell', 'weighted', ['Overhead dumbbell triceps extension'], 'Lower one dumbbell behind the head. Extend with the elbows pointing up.'],
     ['Triceps kickback', 'dumbbell', 'weighted', ['Dumbbell kickback'], 'Hinge with the upper arm level. Straighten the elbow and pause.'],

@@ -12,6 +12,7 @@ import { CombineOffer } from './combine-offer';
 import { PaceSummary } from './pace-summary';
 import { RouteConsentNotice } from './route-consent-notice';
 import { RouteSections } from './route-sections';
+import { WeeklyDistanceChart } from './weekly-distance-chart';
 import { ZoneChart } from './zone-chart';
 
 /** The measured parts of session detail, for any discipline. Each appears only with its data. */
@@ -33,6 +34,7 @@ export function EnduranceSessionSections({ session }: { session: TrainingSession
           </Card>
         </Section>
       ) : null}
+      <WeeklyDistanceChart session={session} />
     </>
   );
 }

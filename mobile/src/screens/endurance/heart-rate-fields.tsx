@@ -3,22 +3,25 @@ import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { CellInput } from '@/components/controls/cell-input';
 import { Chip } from '@/components/controls/chip';
 import { ChipList } from '@/components/controls/chip-list';
 import { FieldError } from '@/components/controls/field-error';
-import { TextField } from '@/components/controls/text-field';
 import { FormTextField } from '@/components/form/form-fields';
+import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { Text } from '@/components/text/text';
 import { formatZoneRanges } from '@/domain/heart-rate/zones';
 import { selectMaxHr } from '@/store/heart-rate';
 import { useAppSelector } from '@/store/hooks';
-import { spacing, ZONE_COLORS } from '@/theme';
+import { sizes, spacing, ZONE_COLORS } from '@/theme';
 
 import type { EnduranceFormValues } from './endurance-form';
 import { MaxHrNotice } from './max-hr-notice';
 
+const ZONE_EFFORTS = ['Very easy', 'Easy', 'Moderate', 'Hard', 'All out'];
 const MAX_MINUTES_LENGTH = 6;
+const MINUTES_INPUT_WIDTH = 80;
 
 function ZoneFields(): ReactElement {
   const { field, fieldState } = useController<EnduranceFormValues, 'zoneMinutes'>({
@@ -31,31 +34,29 @@ function ZoneFields(): ReactElement {
       <Text variant="captionBold" color="muted" style={styles.label}>
         Minutes in each zone
       </Text>
-      <View style={styles.row}>
+      <Card>
         {field.value.map((minutes, index) => (
-          <View key={index} style={styles.cell}>
-            <TextField
-              ref={index === 0 ? field.ref : undefined}
-              label={`Minutes in zone ${index + 1}`}
-              isLabelHidden
-              placeholder="0"
-              inputMode="decimal"
-              textAlign="center"
-              maxLength={MAX_MINUTES_LENGTH}
-              value={minutes}
-              onChangeText={(text) => field.onChange(field.value.with(index, text))}
-            />
-            <Text variant="captionBold" color={ZONE_COLORS[index]} align="center">
+          <View key={index} style={styles.row}>
+            <Text variant="label" color={ZONE_COLORS[index]}>
               Z{index + 1}
             </Text>
-            {zoneRanges ? (
-              <Text variant="small" color="muted" align="center">
-                {zoneRanges[index]}
-              </Text>
-            ) : null}
+            <Text variant="caption" color="muted" style={styles.range}>
+              {zoneRanges ? `${zoneRanges[index]} bpm` : ZONE_EFFORTS[index]}
+            </Text>
+            <CellInput
+              ref={index === 0 ? field.ref : undefined}
+              aria-label={`Minutes in zone ${index + 1}`}
+              placeholder="0"
+              inputMode="decimal"
+              maxLength={MAX_MINUTES_LENGTH}
+              isInvalid={fieldState.invalid && minutes !== ''}
+              value={minutes}
+              onChangeText={(text) => field.onChange(field.value.with(index, text))}
+              style={styles.input}
+            />
           </View>
         ))}
-      </View>
+      </Card>
       <FieldError message={fieldState.error?.message} />
       {zoneRanges ? null : <MaxHrNotice />}
     </>
@@ -97,6 +98,14 @@ export function HeartRateFields(): ReactElement {
 
 const styles = StyleSheet.create({
   label: { paddingHorizontal: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.xs },
-  cell: { flex: 1, gap: spacing.xxs },
+  row: {
+    minHeight: sizes.row,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  range: { flex: 1 },
+  input: { width: MINUTES_INPUT_WIDTH },
 });

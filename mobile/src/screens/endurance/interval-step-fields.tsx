@@ -78,7 +78,6 @@ export function IntervalStepFields({
         options={options}
         value={measure}
         onChange={changeMeasure}
-        isScrollable
       />
       {step?.durationSec && measure === 'time' ? (
         <Card>
