@@ -1,5 +1,5 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Flame from 'lucide-react-native/icons/flame';
-import Replace from 'lucide-react-native/icons/replace';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
@@ -38,7 +38,7 @@ export function ExerciseMenu({
     ...(canAddSet ? [{ label: 'Add warmup', icon: Flame, onPress: addWarmup }] : []),
     ...(onAddNote ? [{ label: 'Add note', icon: StickyNote, onPress: onAddNote }] : []),
     { label: 'Rest timer', icon: Timer, onPress: () => setOpenSheet('rest') },
-    { label: 'Replace exercise', icon: Replace, onPress: () => setOpenSheet('replace') },
+    { label: 'Replace exercise', icon: ArrowLeftRight, onPress: () => setOpenSheet('replace') },
     ...buildMoveActions(index, exerciseCount, (toIndex) => actions.moveExercise(index, toIndex)),
     {
       label: 'Remove exercise',
