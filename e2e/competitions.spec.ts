@@ -1,3 +1,4 @@
+import { buildCompetition } from '@/domain/competitions/competition';
 import { buildUpsert } from '@/domain/records/changes';
 
 import { buildTournament } from '../mobile/testing/martial-arts-builders';
@@ -39,7 +40,7 @@ test('weights are typed and shown in pounds', async ({ openPhone }) => {
   });
   const phone = await openPhone(account, { path: `/competitions/${competition.id}` });
   await phone.tap('Division details');
-  await phone.tap('Middle');
+  await tapAll(phone, ['Class', 'Middle']);
   await phone.fill('Weigh-in', '180.4');
   await saveForm(phone, 'Weighed in at 180.4 lb, limit 181.4 lb');
 });
@@ -80,4 +81,57 @@ test('an http link is opened', async ({ openPhone }) => {
   );
   await tapAll(phone, [/Silva/, 'Watch video']);
   await expect(phone.page).toHaveURL(videoUrl);
+});
+
+test('a scheduled fight stays out of the record until it has a result', async ({ openPhone }) => {
+  const card = buildCompetition({ name: 'Cage Night', date: '2027-01-30', art: 'mma' });
+  const account = await createAccount({
+    changes: [buildUpsert('competition', card)],
+    profile: { disciplines: ['mma'] },
+  });
+  const phone = await openPhone(account, { path: '/martial-arts' });
+  await tapAll(phone, ['Cage Night', 'Add opponent']);
+  await phone.fill('Opponent', 'Reyes');
+  await saveForm(phone, 'Scheduled');
+  await phone.tap('Back');
+  await phone.expectText('vs Reyes');
+  await phone.expectNoText('MMA record');
+  await expect
+    .poll(() => pullEntities(account, 'competition'))
+    .toMatchObject([{ entries: [{ matches: [{ outcome: 'scheduled' }] }] }]);
+
+  const laterPhone = await openPhone(account, {
+    path: '/martial-arts',
+    now: new Date('2027-01-31T10:00:00Z'),
+  });
+  await tapAll(laterPhone, [/Cage Night/, 'Add result', 'Win', 'Split decision']);
+  await saveForm(laterPhone, 'Split decision');
+  await laterPhone.tap('Back');
+  await laterPhone.expectText('1–0');
+});
+
+test('a wrestler picks a class in pounds and keeps the ruleset for the next event', async ({
+  openPhone,
+}) => {
+  const account = await createAccount({
+    profile: { disciplines: ['wrestling'], unitSystem: 'imperial' },
+  });
+  const phone = await openPhone(account, { path: '/competitions' });
+  await tapAll(phone, ['Add competition', 'Folkstyle']);
+  await phone.fill('Name', 'Conference duals');
+  await saveForm(phone, 'Wrestling, Folkstyle');
+  await tapAll(phone, ['Add division', 'Class', 'College', '174 lb']);
+  await saveForm(phone, 'Limit 174 lb');
+  await tapAll(phone, ['Back', 'Add competition']);
+  await expect(phone.screen.getByRole('radio', { name: 'Folkstyle' })).toBeChecked();
+});
+
+test('a placement without matches shows its medal and no record of zeros', async ({
+  openPhone,
+}) => {
+  const competition = buildTournament('2026-10-17', [], { placement: 1 });
+  const account = await createAccount({ changes: [buildUpsert('competition', competition)] });
+  const phone = await openPhone(account, { path: '/competitions' });
+  await phone.expectText('1 gold');
+  await phone.expectNoText('Losses');
 });

@@ -49,14 +49,14 @@ async function logTournament(phone) {
   await saveForm(phone, 'New Year Open');
 
   await phone.tap('Add division');
-  await tapAll(phone, ['Gi', 'Middle', 'Adult', '1st']);
+  await tapAll(phone, ['Gi', 'Class', 'Middle', 'Adult', '1st']);
   await phone.fill('Weigh-in', '81.6');
   await saveForm(phone, 'Weighed in at 81.6 kg, limit 82.3 kg');
   await addMatch(phone, { opponent: 'Silva', choices: ['Submission'], technique: 'Armbar' });
   await addMatch(phone, { opponent: 'Novak', choices: ['Points', 'Final'] });
 
   await phone.tap('Add division');
-  await tapAll(phone, ['Open class', '2nd']);
+  await tapAll(phone, ['Class', 'Open class', '2nd']);
   await saveForm(phone, 'Gi, Adult, Blue, Open class');
   await addMatch(phone, { opponent: 'Haddad', choices: ['Points'] });
   await addMatch(phone, { opponent: 'Novak', choices: ['Loss', 'Advantages', 'Final'] });

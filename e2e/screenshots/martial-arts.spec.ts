@@ -54,6 +54,9 @@ test('competitions', async ({ openPhone }) => {
   await captureScreen(phone, 'competition-upcoming');
   await phone.tap('Division details');
   await captureScreen(phone, 'competition-division');
+  await phone.tap('Class');
+  await captureScreen(phone, 'competition-weight-class');
+  await phone.tap('Close');
   await captureScrolled(phone, 'competition-division-end');
 });
 
@@ -133,6 +136,7 @@ test('a boxer, offline', async ({ openPhone }) => {
   await phone.fill('Name', 'Town Hall Show');
   await phone.tap('Save');
   await phone.tap('Add division');
+  await phone.tap('Class');
   await captureScreen(phone, 'boxing-division-offline');
   await phone.tap('Welterweight');
   await phone.tap('Save');
@@ -145,6 +149,6 @@ test('a boxer, offline', async ({ openPhone }) => {
   await phone.expectText('R3');
   await captureScreen(phone, 'boxing-competition-offline');
   await phone.tap('Back');
-  await phone.expectText('Stoppages');
+  await phone.expectText('Stoppage');
   await captureScreen(phone, 'boxing-profile-offline');
 });

@@ -24,7 +24,8 @@ import { selectTechniqueIndex } from './techniques';
 const RECENT_NOTE_COUNT = 3;
 
 const selectBelts = (state: RootState): readonly Belt[] => state.records.belt;
-const selectCompetitions = (state: RootState): readonly Competition[] => state.records.competition;
+export const selectCompetitions = (state: RootState): readonly Competition[] =>
+  state.records.competition;
 const selectArtArgument = (_state: RootState, art: string): string => art;
 
 export const selectTrainedArts = createSelector(

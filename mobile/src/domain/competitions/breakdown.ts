@@ -1,11 +1,13 @@
 import { memoize, orderBy } from 'es-toolkit';
 
 import { findRankHeld } from '@/domain/ranks/promotions';
+import { ATTIRE_LABELS } from '@/domain/sessions/labels';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
 import { normalizeText } from '@/domain/text/search';
 import type { Belt, Competition } from '@/types/records';
 
 import { type CompetitionEntry, type CompetitionMatch, isContested } from './competition';
+import { joinLabels } from './labels';
 import { computeMatchStats, type MatchStats } from './match-stats';
 
 interface MatchResult {
@@ -28,6 +30,8 @@ interface Breakdown {
   lossTechniques: ResultGroup[];
   years: ResultGroup[];
   ranks: ResultGroup[];
+  /** Gi and no-gi are separate. */
+  rulesets: ResultGroup[];
   repeatOpponents: ResultGroup[];
 }
 
@@ -109,6 +113,9 @@ export function computeBreakdown(
     ranks: groupResults(
       results,
       ({ competition, entry }) => getRankHeld(competition.date)?.name ?? entry.rank,
+    ),
+    rulesets: groupResults(results, ({ competition, entry }) =>
+      joinLabels([competition.ruleset, entry.attire && ATTIRE_LABELS[entry.attire]]),
     ),
     repeatOpponents: sortByFrequency(
       groupByOpponent(results).filter((group) => group.results.length > 1),

@@ -2,7 +2,7 @@ import type { LocalDate } from '@/domain/dates/local-date';
 import { createId } from '@/domain/records/ids';
 import type { Competition, Schemas } from '@/types/records';
 
-import { listRulesets } from './rulesets';
+import { listRulesets, resolveRuleset } from './rulesets';
 
 export type CompetitionEntry = Schemas['CompetitionEntry'];
 export type CompetitionMatch = Schemas['CompetitionMatch'];
@@ -95,15 +95,26 @@ export function listMatches(competition: Competition): CompetitionMatch[] {
   return competition.entries.flatMap(({ matches }) => matches);
 }
 
-/** False for a bye or a walkover, where nobody competed. */
+/** False for a bye, a walkover and a scheduled match, where nobody has competed. */
 export function isContested(outcome: MatchOutcome): boolean {
-  return outcome !== 'bye' && outcome !== 'walkover';
+  return !['bye', 'walkover', 'scheduled'].includes(outcome);
 }
 
-/** A competition on `today` is upcoming until it has a match, a placement or a result. */
+export function isScheduled({ outcome }: CompetitionMatch): boolean {
+  return outcome === 'scheduled';
+}
+
+/** The only match of a competition without a bracket, such as a fight card. */
+export function findSoleMatch(competition: Competition): CompetitionMatch | undefined {
+  const matches = listMatches(competition);
+  return matches.length === 1 && !resolveRuleset(competition).hasBracket ? matches[0] : undefined;
+}
+
+/** A competition on `today` is upcoming until it has an outcome, a placement or a result. */
 export function isUpcoming({ date, entries }: Competition, today: LocalDate): boolean {
   if (date !== today) return date > today;
   return entries.every(
-    ({ matches, placement, result }) => matches.length === 0 && placement === null && result === '',
+    ({ matches, placement, result }) =>
+      matches.every(isScheduled) && placement === null && result === '',
   );
 }

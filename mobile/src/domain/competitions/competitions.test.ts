@@ -17,6 +17,7 @@ import { proposeEntry } from './entry-prefill';
 import { formatRecord, formatUncounted } from './labels';
 import { computeFinishRate, computeMatchStats, countMedals } from './match-stats';
 import { inferWeightGroup, listMethods, listWeightClasses, resolveRuleset } from './rulesets';
+import { getTicket } from './ticket';
 
 const IBJJF = resolveRuleset({ art: 'bjj', ruleset: 'IBJJF' });
 
@@ -30,10 +31,11 @@ describe('match statistics', () => {
       { outcome: 'no_contest' },
       { outcome: 'bye' },
       { outcome: 'walkover' },
+      { outcome: 'scheduled' },
     ].map(buildMatch),
   );
 
-  test('byes, walkovers and no contests stay out of the record', () => {
+  test('byes, walkovers, no contests and scheduled matches stay out of the record', () => {
     expect(formatRecord(stats)).toBe('2–1–1');
     expect(formatUncounted(stats)).toBe('1 no contest, 1 bye, 1 walkover');
   });
@@ -54,7 +56,10 @@ describe('match statistics', () => {
 
 describe('breakdown', () => {
   const competitions = [
-    buildTournament('2025-03-01', [{ opponent: 'João', outcome: 'loss' }], { rank: 'White' }),
+    buildTournament('2025-03-01', [{ opponent: 'João', outcome: 'loss' }], {
+      rank: 'White',
+      attire: 'gi',
+    }),
     buildTournament('2026-03-01', [
       { opponent: 'Novak', outcome: 'walkover' },
       { opponent: 'Novak', method: 'Submission', technique: 'RNC' },
@@ -67,6 +72,7 @@ describe('breakdown', () => {
   test.each([
     ['years', ['2026 2–0', '2025 0–1']],
     ['ranks', ['Blue 2–0', 'White 0–1']],
+    ['rulesets', ['IBJJF 2–0', 'IBJJF, Gi 0–1']],
     ['repeatOpponents', ['Joao 1–1']],
     ['winMethods', ['Submission 2–0']],
     ['lossMethods', ['Not recorded 0–1']],
@@ -103,6 +109,12 @@ describe('editing', () => {
     const next = buildCompetition({ name: 'Next', date: '2026-03-01', art: 'bjj' });
     const entry = proposeEntry(next, [previous, next], [buildBelt('2025-06-01', 'blue')]);
     expect(entry).toMatchObject({ rank: 'Blue', weightClass: 'Light' });
+  });
+
+  test('a new division of an art without belts repeats the last level', () => {
+    const next = buildCompetition({ name: 'Next', date: '2026-03-01', art: 'wrestling' });
+    const previous = { ...next, date: '2025-03-01', entries: [buildEntry({ rank: 'College' })] };
+    expect(proposeEntry(next, [previous, next], []).rank).toBe('College');
   });
 });
 
@@ -158,9 +170,19 @@ describe('competition session', () => {
 
 test.each([
   ['without a result', true, [], {}],
+  ['with a scheduled match', true, [{ outcome: 'scheduled' }], {}],
   ['with a match', false, [{}], {}],
   ['with a placement', false, [], { placement: 1 }],
   ['with a one-line result', false, [], { result: 'Won on points' }],
 ])('isUpcoming for a competition today %s is %s', (_name, expected, matches, entryFields) => {
   expect(isUpcoming(buildTournament(TODAY, matches, entryFields), TODAY)).toBe(expected);
+});
+
+test.each([
+  ['win', { heading: 'Win', value: 'R2', valueLabel: 'TKO' }],
+  ['loss', null],
+])('the ticket of a fight card with a %s is %j', (outcome, expected) => {
+  const card = buildCompetition({ name: 'Fight night', date: '2026-03-01', art: 'mma' });
+  const match = buildMatch({ outcome, method: 'TKO', endRound: 2 });
+  expect(getTicket(upsertMatch(card, null, match))).toEqual(expected);
 });

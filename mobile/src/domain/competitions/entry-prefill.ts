@@ -40,10 +40,15 @@ export function proposeEntry(
     (other) => other.ruleset === ruleset && other.date <= date && other.entries.length > 0,
   )?.entries[0];
   const rankName = findRankHeld(promotions, date)?.name ?? '';
+  const rankNames = listDivisionRanks(art, promotions, date);
   return buildEntry({
     ...(previous && pick(previous, ['attire', 'ageGroup'])),
     // A second division at one event is in another class.
     ...(previous && entries.length === 0 && pick(previous, ['weightClass', 'weightLimitKg'])),
-    rank: listDivisionRanks(art, promotions, date).includes(rankName) ? rankName : '',
+    // Without belts, the division's level is repeated.
+    rank:
+      rankNames.length === 0
+        ? (previous?.rank ?? '')
+        : (rankNames.find((name) => name === rankName) ?? ''),
   });
 }

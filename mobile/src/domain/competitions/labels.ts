@@ -15,6 +15,7 @@ export const OUTCOME_LABELS: Record<MatchOutcome, string> = {
   no_contest: 'No contest',
   bye: 'Bye',
   walkover: 'Walkover',
+  scheduled: 'Scheduled',
 };
 
 /** What the art calls one contest. */
@@ -75,6 +76,11 @@ export function formatWeighIn(entry: CompetitionEntry, unit: WeightUnit): string
 export function formatScore({ ownScore, opponentScore }: CompetitionMatch): string | null {
   if (ownScore === null && opponentScore === null) return null;
   return `${ownScore ?? 0} – ${opponentScore ?? 0}`;
+}
+
+/** "TKO, Head kick". A named submission needs no method. */
+export function formatFinish(method: string | null, techniqueName: string | null): string {
+  return joinLabels([!(techniqueName && method === 'Submission') && method, techniqueName]);
 }
 
 /** "4:12", or "R2 1:05" in a ruleset with rounds. */

@@ -12,7 +12,16 @@ export interface MatchStats extends Record<MatchOutcome, number> {
 }
 
 export function computeMatchStats(matches: readonly CompetitionMatch[]): MatchStats {
-  const stats = { win: 0, loss: 0, draw: 0, no_contest: 0, bye: 0, walkover: 0, finishCount: 0 };
+  const stats = {
+    win: 0,
+    loss: 0,
+    draw: 0,
+    no_contest: 0,
+    bye: 0,
+    walkover: 0,
+    scheduled: 0,
+    finishCount: 0,
+  };
   for (const { outcome, method } of matches) {
     stats[outcome] += 1;
     if (outcome === 'win' && isFinishMethod(method)) stats.finishCount += 1;

@@ -1,8 +1,12 @@
 import {
   ADCC_WEIGHTS,
   BOXING_WEIGHTS,
+  FOLKSTYLE_WEIGHTS,
+  FREESTYLE_WEIGHTS,
+  GRECO_ROMAN_WEIGHTS,
   IBJJF_WEIGHTS,
   IFMA_WEIGHTS,
+  JUDO_WEIGHTS,
   MMA_WEIGHTS,
   type WeightTable,
 } from './weight-class-catalog';
@@ -20,6 +24,8 @@ export interface Ruleset {
   /** false for a fight card, where an athlete has one bout. */
   hasBracket: boolean;
   hasNegativeScores?: boolean;
+  /** Offered after `BRACKET_STAGES`. */
+  extraStages?: string[];
 }
 
 /** Methods that end a match early by the winner's action. */
@@ -72,6 +78,26 @@ const OLYMPIC_WRESTLING = {
   ...TOURNAMENT,
   methods: ['Fall', 'Technical superiority', 'Points', 'Injury', 'Disqualification'],
   roundLabel: 'Period' as const,
+  extraStages: ['Pool', 'Repechage'],
+};
+const MMA_CARD = {
+  ...FIGHT_CARD,
+  methods: [
+    'KO',
+    'TKO',
+    'Submission',
+    'Technical submission',
+    ...JUDGES_DECISIONS,
+    'Technical decision',
+    'Disqualification',
+  ],
+  weightTables: MMA_WEIGHTS,
+};
+const THAI_CARD = {
+  ...FIGHT_CARD,
+  methods: ['KO', 'TKO', 'Points', 'Disqualification'],
+  drawMethods: ['Points'],
+  weightTables: BOXING_WEIGHTS,
 };
 
 export const OPEN_RULESET: Ruleset = {
@@ -121,32 +147,17 @@ export const RULESETS_BY_ART = new Map<string, Ruleset[]>([
   [
     'mma',
     [
-      {
-        ...FIGHT_CARD,
-        name: 'Unified rules',
-        methods: [
-          'KO',
-          'TKO',
-          'Submission',
-          'Technical submission',
-          ...JUDGES_DECISIONS,
-          'Technical decision',
-          'Disqualification',
-        ],
-        weightTables: MMA_WEIGHTS,
-      },
+      { ...MMA_CARD, name: 'Amateur' },
+      { ...MMA_CARD, name: 'Unified rules' },
+      { ...MMA_CARD, name: 'Amateur tournament', hasBracket: true },
     ],
   ],
   [
     'muay_thai',
     [
-      {
-        ...FIGHT_CARD,
-        name: 'Full Thai rules',
-        methods: ['KO', 'TKO', 'Points', 'Disqualification'],
-        drawMethods: ['Points'],
-        weightTables: BOXING_WEIGHTS,
-      },
+      { ...THAI_CARD, name: 'Full Thai rules' },
+      { ...THAI_CARD, name: 'Amateur' },
+      { ...THAI_CARD, name: 'K-1' },
       { ...AMATEUR_STRIKING, name: 'IFMA', weightTables: IFMA_WEIGHTS },
     ],
   ],
@@ -177,11 +188,13 @@ export const RULESETS_BY_ART = new Map<string, Ruleset[]>([
   [
     'wrestling',
     [
-      { ...OLYMPIC_WRESTLING, name: 'Freestyle' },
-      { ...OLYMPIC_WRESTLING, name: 'Greco-Roman' },
+      { ...OLYMPIC_WRESTLING, name: 'Freestyle', weightTables: FREESTYLE_WEIGHTS },
+      { ...OLYMPIC_WRESTLING, name: 'Greco-Roman', weightTables: GRECO_ROMAN_WEIGHTS },
       {
         ...OLYMPIC_WRESTLING,
         name: 'Folkstyle',
+        weightTables: FOLKSTYLE_WEIGHTS,
+        extraStages: ['Consolation', 'Dual meet'],
         methods: [
           'Fall',
           'Technical fall',
@@ -199,6 +212,8 @@ export const RULESETS_BY_ART = new Map<string, Ruleset[]>([
       {
         ...TOURNAMENT,
         name: 'IJF',
+        weightTables: JUDO_WEIGHTS,
+        extraStages: ['Pool', 'Repechage'],
         methods: ['Ippon', 'Waza-ari', 'Golden score', 'Hansoku-make'],
       },
     ],

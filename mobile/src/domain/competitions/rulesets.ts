@@ -3,7 +3,14 @@ import { round, uniq } from 'es-toolkit';
 import type { Competition } from '@/types/records';
 
 import type { CompetitionEntry, MatchOutcome } from './competition';
-import { FINISH_METHODS, OPEN_RULESET, type Ruleset, RULESETS_BY_ART } from './ruleset-catalog';
+import {
+  BRACKET_STAGES,
+  CARD_STAGES,
+  FINISH_METHODS,
+  OPEN_RULESET,
+  type Ruleset,
+  RULESETS_BY_ART,
+} from './ruleset-catalog';
 import type { WeightClass, WeightTable } from './weight-class-catalog';
 
 const LOWERCASE_FINISH_METHODS = new Set(FINISH_METHODS.map((method) => method.toLowerCase()));
@@ -23,6 +30,16 @@ export function resolveRuleset({ art, ruleset }: Pick<Competition, 'art' | 'rule
       weightTables: [],
     }
   );
+}
+
+/** The ruleset of the latest of `competitions` in `art`, or the art's default. */
+export function proposeRuleset(art: string, competitions: readonly Competition[]): string {
+  const previous = competitions.findLast((competition) => competition.art === art);
+  return previous?.ruleset ?? listRulesets(art)[0].name;
+}
+
+export function listStages({ hasBracket, extraStages = [] }: Ruleset): string[] {
+  return hasBracket ? [...BRACKET_STAGES, ...extraStages] : CARD_STAGES;
 }
 
 export function listMethods(ruleset: Ruleset, outcome: MatchOutcome): string[] {

@@ -8,8 +8,8 @@ export interface WeightClass {
 }
 
 export interface WeightTable {
-  /** null when the table applies to everyone. */
-  group: 'Men' | 'Women' | null;
+  /** Such as "Women" or "College". null when the table applies to everyone. */
+  group: string | null;
   attire?: Schemas['Attire'];
   classes: WeightClass[];
 }
@@ -21,10 +21,15 @@ function buildNamedClasses(limits: Record<string, number | null>, unit: WeightUn
   }));
 }
 
-/** Classes named by their limit, with an unlimited class above the last. */
+/** Classes named by their limit. */
+function buildNumberedClasses(limits: number[], unit: WeightUnit): WeightClass[] {
+  return limits.map((limit) => ({ name: `${limit} ${unit}`, limitKg: convertToKg(limit, unit) }));
+}
+
+/** Adds an unlimited class above the last. */
 function buildKilogramClasses(limitsKg: number[]): WeightClass[] {
   return [
-    ...limitsKg.map((limitKg) => ({ name: `${limitKg} kg`, limitKg })),
+    ...buildNumberedClasses(limitsKg, 'kg'),
     { name: `Over ${limitsKg.at(-1)} kg`, limitKg: null },
   ];
 }
@@ -130,4 +135,26 @@ const IFMA_SHARED_LIMITS_KG = [48, 51, 54, 57, 60, 63.5, 67, 71, 75];
 export const IFMA_WEIGHTS: WeightTable[] = [
   { group: 'Men', classes: buildKilogramClasses([...IFMA_SHARED_LIMITS_KG, 81, 86, 91]) },
   { group: 'Women', classes: buildKilogramClasses([45, ...IFMA_SHARED_LIMITS_KG]) },
+];
+
+export const FREESTYLE_WEIGHTS: WeightTable[] = [
+  { group: 'Men', classes: buildNumberedClasses([57, 61, 65, 70, 74, 79, 86, 92, 97, 125], 'kg') },
+  { group: 'Women', classes: buildNumberedClasses([50, 53, 55, 57, 59, 62, 65, 68, 72, 76], 'kg') },
+];
+
+export const GRECO_ROMAN_WEIGHTS: WeightTable[] = [
+  { group: null, classes: buildNumberedClasses([55, 60, 63, 67, 72, 77, 82, 87, 97, 130], 'kg') },
+];
+
+const SCHOOL_LIMITS_LB = [106, 113, 120, 126, 132, 138, 144, 150, 157, 165, 175, 190, 215, 285];
+const COLLEGE_LIMITS_LB = [125, 133, 141, 149, 157, 165, 174, 184, 197, 285];
+
+export const FOLKSTYLE_WEIGHTS: WeightTable[] = [
+  { group: 'School', classes: buildNumberedClasses(SCHOOL_LIMITS_LB, 'lb') },
+  { group: 'College', classes: buildNumberedClasses(COLLEGE_LIMITS_LB, 'lb') },
+];
+
+export const JUDO_WEIGHTS: WeightTable[] = [
+  { group: 'Men', classes: buildKilogramClasses([60, 66, 73, 81, 90, 100]) },
+  { group: 'Women', classes: buildKilogramClasses([48, 52, 57, 63, 70, 78]) },
 ];

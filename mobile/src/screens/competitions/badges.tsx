@@ -18,6 +18,7 @@ const OUTCOME_INITIALS: Record<MatchOutcome, string> = {
   no_contest: 'NC',
   bye: 'B',
   walkover: 'WO',
+  scheduled: 'vs',
 };
 
 export function MedalBadge({ medal }: { medal: Medal }): ReactElement {
@@ -37,14 +38,22 @@ export function MedalDot({ medal }: { medal: Medal }): ReactElement {
   return <LinearGradient colors={MEDAL_COLORS[medal]} style={styles.dot} />;
 }
 
-export function OutcomeBadge({ outcome }: { outcome: MatchOutcome }): ReactElement {
+interface OutcomeBadgeProps {
+  outcome: MatchOutcome;
+  size?: number;
+}
+
+export function OutcomeBadge({
+  outcome,
+  size = OUTCOME_BADGE_SIZE,
+}: OutcomeBadgeProps): ReactElement {
   const isWin = outcome === 'win';
   return (
     <View
       accessible
       role="img"
       aria-label={OUTCOME_LABELS[outcome]}
-      style={[styles.badge, styles.outcome, isWin && styles.win]}
+      style={[styles.badge, styles.outcome, { width: size, height: size }, isWin && styles.win]}
     >
       <Text variant="captionBold" color={isWin ? 'onLight' : 'text'} allowFontScaling={false}>
         {OUTCOME_INITIALS[outcome]}
@@ -57,11 +66,6 @@ const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },
   medal: { width: sizes.iconBadge, height: sizes.iconBadge, borderRadius: radii.pill },
   dot: { width: sizes.icon, height: sizes.icon, borderRadius: radii.pill },
-  outcome: {
-    width: OUTCOME_BADGE_SIZE,
-    height: OUTCOME_BADGE_SIZE,
-    borderRadius: radii.field,
-    backgroundColor: colors.inactive,
-  },
+  outcome: { borderRadius: radii.field, backgroundColor: colors.inactive },
   win: { backgroundColor: colors.green },
 });

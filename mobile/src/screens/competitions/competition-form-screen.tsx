@@ -13,7 +13,7 @@ import { Section } from '@/components/layout/section';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { closeSheet } from '@/components/sheet/sheet';
 import { buildCompetition, buildEntry } from '@/domain/competitions/competition';
-import { listRulesets, resolveRuleset } from '@/domain/competitions/rulesets';
+import { listRulesets, proposeRuleset, resolveRuleset } from '@/domain/competitions/rulesets';
 import { getArtLabel } from '@/domain/ranks/arts';
 import { buildUpsert } from '@/domain/records/changes';
 import { useArt } from '@/screens/martial-arts/use-art';
@@ -22,7 +22,7 @@ import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
-import { selectTrainedArts } from '@/store/martial-arts';
+import { selectCompetitions, selectTrainedArts } from '@/store/martial-arts';
 import { selectToday } from '@/store/selectors';
 import { LIMITS } from '@/types/limits.generated';
 import type { Competition } from '@/types/records';
@@ -48,6 +48,7 @@ interface CompetitionFormProps {
 
 function CompetitionForm({ competition, isNew }: CompetitionFormProps): ReactElement {
   const today = useAppSelector(selectToday);
+  const competitions = useAppSelector(selectCompetitions);
   const trainedArts = useAppSelector(selectTrainedArts);
   const writer = useRecordWriter();
   const draftKey = `competition:${isNew ? `new:${competition.art}` : competition.id}`;
@@ -81,7 +82,7 @@ function CompetitionForm({ competition, isNew }: CompetitionFormProps): ReactEle
 
   function selectArt(nextArt: string): void {
     form.setValue('art', nextArt);
-    form.setValue('ruleset', listRulesets(nextArt)[0].name, { shouldValidate: true });
+    form.setValue('ruleset', proposeRuleset(nextArt, competitions), { shouldValidate: true });
   }
 
   return (
@@ -112,7 +113,7 @@ function CompetitionForm({ competition, isNew }: CompetitionFormProps): ReactEle
         <FormTextField
           name="division"
           label="Division"
-          placeholder="Type it, or pick from presets after saving"
+          placeholder="Or pick one after saving"
           {...LIMITS.CompetitionEntry.division}
         />
       ) : null}
@@ -131,7 +132,10 @@ export function CompetitionFormScreen(): ReactElement {
   const art = useArt();
   const today = useAppSelector(selectToday);
   const stored = useRecord('competition', id);
-  const [blank] = useState(() => buildCompetition({ name: '', date: today, art }));
+  const competitions = useAppSelector(selectCompetitions);
+  const [blank] = useState(() =>
+    buildCompetition({ name: '', date: today, art, ruleset: proposeRuleset(art, competitions) }),
+  );
   if (id && !stored) return <MissingRecordSheet name="Competition" />;
   return <CompetitionForm competition={stored ?? blank} isNew={!stored} />;
 }

@@ -12,18 +12,15 @@ import { ActionMenu, type MenuAction } from '@/components/sheet/action-menu';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { closeSheet, Sheet } from '@/components/sheet/sheet';
 import { Text } from '@/components/text/text';
-import { getMatchNoun } from '@/domain/competitions/labels';
-import { resolveRuleset } from '@/domain/competitions/rulesets';
 import { buildDeletion } from '@/domain/records/changes';
 import { CompetitionCampRow } from '@/screens/camps/competition-camp-row';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-import { LIMITS } from '@/types/limits.generated';
 
+import { listAddActions } from './add-actions';
 import { CompetitionHeader } from './competition-header';
-import { getEntryHref, getMatchHref } from './competition-links';
 import { CompetitionSessionRow } from './competition-session-row';
 import { EntrySection } from './entry-section';
 
@@ -34,13 +31,9 @@ export function CompetitionScreen(): ReactElement {
   const writer = useRecordWriter();
   if (!competition) return <MissingRecordSheet name="Competition" />;
 
-  const { name, date, art, notes, entries } = competition;
-  const hasStarted = date <= today;
-  const canAddEntry = entries.length < LIMITS.Competition.entries.maxItems;
-  // A fight card has one division, so its footer offers only the first.
-  const hasEntryButton =
-    canAddEntry && (resolveRuleset(competition).hasBracket || entries.length === 0);
-  const addEntry = (): void => router.push(getEntryHref(id));
+  const { name, date, notes, entries } = competition;
+  const addActions = listAddActions(competition, today);
+  const suggestedActions = addActions.filter(({ isSuggested }) => isSuggested);
 
   async function deleteCompetition(): Promise<void> {
     closeSheet();
@@ -53,21 +46,23 @@ export function CompetitionScreen(): ReactElement {
       icon: Pencil,
       onPress: () => router.push(`/competitions/edit?id=${id}`),
     },
-    ...(canAddEntry ? [{ label: 'Add division', icon: Plus, onPress: addEntry }] : []),
+    ...addActions.map(({ label, href }) => ({
+      label,
+      icon: Plus,
+      onPress: () => router.push(href),
+    })),
     { label: 'Delete competition', icon: Trash, onPress: deleteCompetition, isDestructive: true },
   ];
-  const footer = (hasStarted || hasEntryButton) && (
+  const footer = suggestedActions.length > 0 && (
     <ButtonRow>
-      {hasStarted ? (
-        <Button label={`Add ${getMatchNoun(art)}`} onPress={() => router.push(getMatchHref(id))} />
-      ) : null}
-      {hasEntryButton ? (
+      {suggestedActions.map(({ label, href }, index) => (
         <Button
-          label="Add division"
-          variant={hasStarted ? 'secondary' : 'primary'}
-          onPress={addEntry}
+          key={label}
+          label={label}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          onPress={() => router.push(href)}
         />
-      ) : null}
+      ))}
     </ButtonRow>
   );
   return (
@@ -80,7 +75,7 @@ export function CompetitionScreen(): ReactElement {
       {entries.map((entry) => (
         <EntrySection key={entry.id} competition={competition} entry={entry} />
       ))}
-      {hasStarted ? (
+      {date <= today ? (
         <Card>
           <CompetitionSessionRow competition={competition} />
         </Card>

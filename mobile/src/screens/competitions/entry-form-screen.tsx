@@ -87,7 +87,12 @@ function EntryForm({ competition, storedEntry }: EntryFormProps): ReactElement {
         presets={rankNames.length > 0 ? rankNames : listLevels(art)}
         {...LIMITS.CompetitionEntry.rank}
       />
-      <FormTextField name="division" label="Division name" {...LIMITS.CompetitionEntry.division} />
+      <FormTextField
+        name="division"
+        label="Division name"
+        placeholder="If the event has its own"
+        {...LIMITS.CompetitionEntry.division}
+      />
       {date <= today || entry.result || entry.placement ? (
         <ResultFields hasPlacement={ruleset.hasBracket || entry.placement !== null} />
       ) : null}

@@ -34,7 +34,7 @@ export function buildEntrySchema(
       attire: z.enum(['gi', 'no_gi']).nullable(),
       ageGroup: buildTextSchema(ENTRY_LIMITS.ageGroup),
       rank: buildTextSchema(ENTRY_LIMITS.rank),
-      weightGroup: z.enum(['Men', 'Women']).nullable(),
+      weightGroup: z.string().nullable(),
       weightClass: buildTextSchema(ENTRY_LIMITS.weightClass),
       weightLimit: buildBodyWeightSchema(unit, entry.weightLimitKg),
       weighIn: buildBodyWeightSchema(unit, entry.weighInKg),

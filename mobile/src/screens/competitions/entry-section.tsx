@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import type { CompetitionEntry } from '@/domain/competitions/competition';
+import { type CompetitionEntry, isScheduled } from '@/domain/competitions/competition';
 import { formatDivision, formatWeighIn } from '@/domain/competitions/labels';
 import { formatOrdinal } from '@/domain/text/ordinal';
 import { getWeightUnit } from '@/domain/units/weight';
@@ -25,7 +25,7 @@ export function EntrySection({ competition, entry }: EntrySectionProps): ReactEl
   const unit = getWeightUnit(useAppSelector(selectUnitSystem));
   return (
     <Section
-      title={formatDivision(entry) || 'Result'}
+      title={formatDivision(entry) || (entry.matches.some(isScheduled) ? 'Opponent' : 'Result')}
       detail={entry.placement ? formatOrdinal(entry.placement) : undefined}
       detailColor={entry.placement === 1 ? 'gold' : 'displayDim'}
     >
@@ -36,7 +36,10 @@ export function EntrySection({ competition, entry }: EntrySectionProps): ReactEl
         <Row
           title={entry.result || 'Division details'}
           titleColor={entry.result ? 'text' : 'muted'}
-          subtitle={formatWeighIn(entry, unit)}
+          subtitle={
+            formatWeighIn(entry, unit) ??
+            (formatDivision(entry) ? null : 'Weight class and weigh-in')
+          }
           onPress={() => router.push(getEntryHref(competition.id, entry.id))}
         />
       </Card>

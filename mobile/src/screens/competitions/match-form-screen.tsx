@@ -19,14 +19,15 @@ import {
   upsertMatch,
 } from '@/domain/competitions/competition';
 import { formatDivision, getMatchNoun, OUTCOME_LABELS } from '@/domain/competitions/labels';
-import { BRACKET_STAGES, CARD_STAGES } from '@/domain/competitions/ruleset-catalog';
-import { listMethods, resolveRuleset } from '@/domain/competitions/rulesets';
+import { listMethods, listStages, resolveRuleset } from '@/domain/competitions/rulesets';
 import { buildUpsert } from '@/domain/records/changes';
 import { FormSheet } from '@/screens/shared/form-sheet';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { useRecord } from '@/screens/shared/use-record';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { VideoLinkField } from '@/screens/shared/video-link-field';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
 import { LIMITS } from '@/types/limits.generated';
 import type { Competition } from '@/types/records';
 
@@ -46,11 +47,15 @@ interface MatchFormProps {
 }
 
 function MatchForm({ competition, storedMatch }: MatchFormProps): ReactElement {
-  const { id, art, entries } = competition;
+  const { id, art, date, entries } = competition;
   const writer = useRecordWriter();
   const ruleset = resolveRuleset(competition);
   const noun = getMatchNoun(art);
-  const [match] = useState(() => storedMatch ?? buildMatch());
+  const today = useAppSelector(selectToday);
+  const isAhead = date > today;
+  const [match] = useState(
+    () => storedMatch ?? buildMatch({ outcome: isAhead ? 'scheduled' : 'win' }),
+  );
   const initialEntry =
     entries.find(({ matches }) => matches.some((item) => item.id === match.id)) ?? entries.at(-1);
   const { form, submit } = useDraftForm(`match:${storedMatch?.id ?? id}`, {
@@ -73,8 +78,9 @@ function MatchForm({ competition, storedMatch }: MatchFormProps): ReactElement {
     label: formatDivision(entry) || `Division ${index + 1}`,
   }));
 
+  const hiddenOutcomes = [!ruleset.hasBracket && 'bye', date < today && 'scheduled'];
   const outcomeOptions = buildOptions(OUTCOME_LABELS).filter(
-    ({ value }) => value !== 'bye' || ruleset.hasBracket || value === outcome,
+    ({ value }) => value === outcome || !hiddenOutcomes.includes(value),
   );
 
   function selectOutcome(nextOutcome: MatchOutcome): void {
@@ -103,22 +109,30 @@ function MatchForm({ competition, storedMatch }: MatchFormProps): ReactElement {
         </Section>
       ) : null}
       <OpponentField art={art} />
-      <Section title="Outcome">
-        <ChipSelect
-          label="Outcome"
-          options={outcomeOptions}
-          value={outcome}
-          onChange={selectOutcome}
-        />
-      </Section>
+      {isAhead && outcome === 'scheduled' ? null : (
+        <Section title="Outcome">
+          <ChipSelect
+            label="Outcome"
+            options={outcomeOptions}
+            value={outcome}
+            onChange={selectOutcome}
+          />
+        </Section>
+      )}
       {isContested(outcome) ? <ContestFields art={art} ruleset={ruleset} /> : null}
       <PresetField
         name="stage"
         label="Stage"
-        presets={ruleset.hasBracket ? BRACKET_STAGES : CARD_STAGES}
+        presets={listStages(ruleset)}
         {...LIMITS.CompetitionMatch.stage}
       />
-      <FormTextField name="notes" label="Notes" multiline {...LIMITS.CompetitionMatch.notes} />
+      <FormTextField
+        name="notes"
+        label="Notes"
+        multiline
+        placeholder={outcome === 'scheduled' ? 'Their stance, habits and your plan' : undefined}
+        {...LIMITS.CompetitionMatch.notes}
+      />
       <VideoLinkField />
     </FormSheet>
   );

@@ -50,7 +50,7 @@ export function buildMatchSchema(competition: Competition, matchId: string): typ
   );
 }
 
-/** Cleared when the outcome becomes a bye or a walkover, which hides these fields. */
+/** Cleared when the outcome becomes an uncontested one, which hides these fields. */
 export const CONTEST_FIELDS = [
   'ownScore',
   'opponentScore',

@@ -1,4 +1,4 @@
-import { capitalize } from 'es-toolkit';
+import { capitalize, compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -11,10 +11,10 @@ import { findOpponent } from '@/domain/competitions/breakdown';
 import type { CompetitionMatch } from '@/domain/competitions/competition';
 import {
   formatEndTime,
+  formatFinish,
   formatRecord,
   formatScore,
   getMatchNoun,
-  joinLabels,
   OUTCOME_LABELS,
 } from '@/domain/competitions/labels';
 import { resolveRuleset } from '@/domain/competitions/rulesets';
@@ -43,12 +43,13 @@ function MatchSheet(props: MatchProps & { onDismiss: () => void }): ReactElement
   const opponents = useAppSelector((state) => selectOpponents(state, competition.art));
   const opponent = findOpponent(opponents, match.opponent);
   const noun = getMatchNoun(competition.art);
+  const hasMetBefore = opponent?.results.some((result) => result.match.id !== match.id);
   const facts = Object.entries({
     Stage: match.stage,
     Technique: useTechniqueName(props),
     Score: formatScore(match),
     Ended: formatEndTime(match, resolveRuleset(competition)),
-    'Head to head': opponent && opponent.results.length > 1 ? formatRecord(opponent.stats) : null,
+    'Head to head': opponent && hasMetBefore ? formatRecord(opponent.stats) : null,
   });
 
   function editMatch(): void {
@@ -85,14 +86,14 @@ function MatchSheet(props: MatchProps & { onDismiss: () => void }): ReactElement
 export function MatchRow(props: MatchProps): ReactElement {
   const { competition, match } = props;
   const [isOpen, setIsOpen] = useState(false);
-  const finish = useTechniqueName(props) ?? match.method;
+  const finish = formatFinish(match.method, useTechniqueName(props));
   const outcome = OUTCOME_LABELS[match.outcome];
   return (
     <>
       <Row
         leading={<OutcomeBadge outcome={match.outcome} />}
         title={match.opponent || outcome}
-        subtitle={joinLabels([match.stage, finish ?? (match.opponent && outcome)])}
+        subtitle={compact([match.stage, finish || (match.opponent && outcome)]).join(' · ')}
         value={formatEndTime(match, resolveRuleset(competition)) ?? formatScore(match) ?? undefined}
         onPress={() => setIsOpen(true)}
       />

@@ -12,11 +12,11 @@ import { Sheet } from '@/components/sheet/sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
 import type { ResultGroup } from '@/domain/competitions/breakdown';
 import { formatRecord, getFinishNouns, getMatchNoun } from '@/domain/competitions/labels';
-import { getArtLabel } from '@/domain/ranks/arts';
+import { getArtLabel, getRankNoun } from '@/domain/ranks/arts';
 import { formatCount } from '@/domain/text/numbers';
 import { useArt } from '@/screens/martial-arts/use-art';
 import { useAppSelector } from '@/store/hooks';
-import { selectBreakdown } from '@/store/martial-arts';
+import { selectBreakdown, selectPromotions } from '@/store/martial-arts';
 import { type ColorName, spacing } from '@/theme';
 
 import { RecordSummary } from './record-summary';
@@ -60,7 +60,9 @@ export function RecordScreen(): ReactElement {
   const art = useArt();
   const breakdown = useAppSelector((state) => selectBreakdown(state, art));
   const [openGroup, setOpenGroup] = useState<ResultGroup | null>(null);
-  const { years, ranks, repeatOpponents } = breakdown;
+  const { years, ranks, rulesets, repeatOpponents } = breakdown;
+  const promotions = useAppSelector((state) => selectPromotions(state, art));
+  const hasRanks = promotions.length > 0 || getRankNoun(art) === 'belt';
   const title = `${getArtLabel(art)} record`;
   if (years.length === 0) {
     return (
@@ -78,7 +80,7 @@ export function RecordScreen(): ReactElement {
     <Row
       key={group.label}
       title={group.label}
-      detail={
+      subtitle={
         group.stats.finishCount > 0
           ? formatCount(group.stats.finishCount, ...getFinishNouns(art))
           : undefined
@@ -106,8 +108,13 @@ export function RecordScreen(): ReactElement {
       <Section title="By year">
         <Card>{years.map(renderRow)}</Card>
       </Section>
+      {rulesets.length > 1 ? (
+        <Section title="By ruleset">
+          <Card>{rulesets.map(renderRow)}</Card>
+        </Section>
+      ) : null}
       {ranks.length > 0 ? (
-        <Section title="By rank held">
+        <Section title={hasRanks ? 'By rank held' : 'By level'}>
           <Card>{ranks.map(renderRow)}</Card>
         </Section>
       ) : null}

@@ -4,8 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { PaddedCard } from '@/components/layout/card';
 import { StatGroup } from '@/components/layout/stat-group';
 import { Text } from '@/components/text/text';
-import { formatUncounted } from '@/domain/competitions/labels';
-import { computeFinishRate, countMedals, MEDALS } from '@/domain/competitions/match-stats';
+import { formatUncounted, getMatchNoun } from '@/domain/competitions/labels';
+import {
+  computeFinishRate,
+  countMedals,
+  hasRecord,
+  MEDALS,
+} from '@/domain/competitions/match-stats';
 import { formatNumber } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
 import { selectArtCompetitions, selectArtMatchStats } from '@/store/martial-arts';
@@ -23,17 +28,19 @@ export function RecordSummary({ art }: { art: string }): ReactElement {
   const uncounted = formatUncounted(stats);
   return (
     <PaddedCard>
-      <StatGroup
-        stats={[
-          { label: 'Wins', value: formatNumber(stats.win), color: 'green' },
-          { label: 'Losses', value: formatNumber(stats.loss) },
-          { label: 'Draws', value: formatNumber(stats.draw) },
-          {
-            label: 'Finish rate',
-            value: finishRate === null ? '–' : `${formatNumber(finishRate * 100)}%`,
-          },
-        ]}
-      />
+      {hasRecord(stats) ? (
+        <StatGroup
+          stats={[
+            { label: 'Wins', value: formatNumber(stats.win), color: 'green' },
+            { label: 'Losses', value: formatNumber(stats.loss) },
+            { label: 'Draws', value: formatNumber(stats.draw) },
+            {
+              label: 'Finish rate',
+              value: finishRate === null ? '–' : `${formatNumber(finishRate * 100)}%`,
+            },
+          ]}
+        />
+      ) : null}
       {medals.length > 0 ? (
         <View style={styles.medals}>
           {medals.map((medal) => (
@@ -47,6 +54,11 @@ export function RecordSummary({ art }: { art: string }): ReactElement {
       {uncounted ? (
         <Text variant="caption" color="muted">{`Not in the record: ${uncounted}`}</Text>
       ) : null}
+      {hasRecord(stats) ? null : (
+        <Text variant="caption" color="muted">
+          {`Open a competition and add each ${getMatchNoun(art)} to build your record.`}
+        </Text>
+      )}
     </PaddedCard>
   );
 }

@@ -7,7 +7,12 @@ import { SectionHeader } from '@/components/layout/section';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
 import type { ResultGroup } from '@/domain/competitions/breakdown';
-import { formatRecord, joinLabels, OUTCOME_LABELS } from '@/domain/competitions/labels';
+import {
+  formatFinish,
+  formatRecord,
+  joinLabels,
+  OUTCOME_LABELS,
+} from '@/domain/competitions/labels';
 import { formatDate } from '@/domain/dates/format';
 import { useTechniqueIndex } from '@/screens/skills/use-technique-index';
 
@@ -36,7 +41,10 @@ export function ResultsSheet({ art, group, onDismiss }: ResultsSheetProps): Reac
               title={
                 joinLabels([
                   match.opponent !== label && match.opponent,
-                  match.technique ? resolveTechnique(match.technique).name : match.method,
+                  formatFinish(
+                    match.method,
+                    match.technique && resolveTechnique(match.technique).name,
+                  ),
                 ]) || OUTCOME_LABELS[match.outcome]
               }
               subtitle={`${competition.name}, ${formatDate(competition.date)}`}

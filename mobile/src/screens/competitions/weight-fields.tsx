@@ -1,23 +1,22 @@
-import { compact, uniq } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '@/components/controls/button-row';
 import { buildOptions, ChipSelect } from '@/components/controls/chip-select';
 import { formatWeightInput } from '@/components/form/body-weight-schema';
 import { FormTextField } from '@/components/form/form-fields';
-import { PresetField } from '@/components/form/preset-field';
+import { Card } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { Text } from '@/components/text/text';
 import type { Ruleset } from '@/domain/competitions/ruleset-catalog';
 import { listWeightClasses } from '@/domain/competitions/rulesets';
+import type { WeightClass } from '@/domain/competitions/weight-class-catalog';
 import { ATTIRE_LABELS } from '@/domain/sessions/labels';
 import type { WeightUnit } from '@/domain/units/weight';
-import { spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 
 import type { EntryValues } from './entry-form';
+import { WeightClassSheet } from './weight-class-sheet';
 
 interface WeightFieldsProps {
   ruleset: Ruleset;
@@ -27,22 +26,31 @@ interface WeightFieldsProps {
 
 /** The weight class, and the choices that decide its limit. */
 export function WeightFields({ ruleset, hasAttire, unit }: WeightFieldsProps): ReactElement {
-  const { control, getValues, setValue } = useFormContext<EntryValues>();
-  const [attire, weightGroup] = useWatch({ control, name: ['attire', 'weightGroup'] });
-  const groups = uniq(compact(ruleset.weightTables.map(({ group }) => group)));
-  const classes = listWeightClasses(ruleset, weightGroup, attire);
+  const { control, setValue } = useFormContext<EntryValues>();
+  const [attire, weightGroup, className] = useWatch({
+    control,
+    name: ['attire', 'weightGroup', 'weightClass'],
+  });
+  const presetNames = ruleset.weightTables.flatMap(({ classes }) =>
+    classes.map(({ name }) => name),
+  );
+  const [isTyping, setIsTyping] = useState(false);
+  const isCustom = isTyping || (className !== '' && !presetNames.includes(className));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function fillPresetLimit(): void {
-    const values = getValues();
-    const preset = listWeightClasses(ruleset, values.weightGroup, values.attire).find(
-      ({ name }) => name === values.weightClass,
-    );
-    if (preset) setValue('weightLimit', formatWeightInput(preset.limitKg, unit));
+  function selectClass(weightClass: WeightClass | null): void {
+    setIsSheetOpen(false);
+    if (!weightClass && isCustom) return;
+    setIsTyping(!weightClass);
+    setValue('weightClass', weightClass?.name ?? '');
+    setValue('weightLimit', formatWeightInput(weightClass?.limitKg ?? null, unit));
   }
 
   function selectAttire(nextAttire: EntryValues['attire']): void {
     setValue('attire', nextAttire);
-    fillPresetLimit();
+    const classes = listWeightClasses(ruleset, weightGroup, nextAttire);
+    const preset = classes.find(({ name }) => name === className);
+    if (preset) selectClass(preset);
   }
 
   return (
@@ -58,37 +66,38 @@ export function WeightFields({ ruleset, hasAttire, unit }: WeightFieldsProps): R
           />
         </Section>
       ) : null}
-      {groups.length > 0 ? (
-        <Section title="Limits for">
-          <ChipSelect
-            label="Limits for"
-            options={groups.map((group) => ({ value: group, label: group }))}
-            value={weightGroup}
-            onChange={(group) => {
-              setValue('weightGroup', group);
-              fillPresetLimit();
-            }}
+      <Section title="Weight">
+        {presetNames.length > 0 ? (
+          <Card>
+            <Row
+              title="Class"
+              value={isCustom ? 'Other' : className || 'Choose'}
+              hasChevron
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </Card>
+        ) : null}
+        {isCustom || presetNames.length === 0 ? (
+          <FormTextField
+            name="weightClass"
+            label="Class name"
+            onFocus={() => setIsTyping(true)}
+            {...LIMITS.CompetitionEntry.weightClass}
           />
-        </Section>
-      ) : null}
-      <PresetField
-        name="weightClass"
-        label="Weight class"
-        presets={classes.map(({ name }) => name)}
-        onSelect={(name) => (name ? fillPresetLimit() : setValue('weightLimit', ''))}
-        {...LIMITS.CompetitionEntry.weightClass}
-      />
-      <ButtonRow>
-        <FormTextField name="weightLimit" label="Limit" inputMode="decimal" suffix={unit} />
-        <FormTextField name="weighIn" label="Weigh-in" inputMode="decimal" suffix={unit} />
-      </ButtonRow>
-      {classes.length > 0 ? (
-        <Text variant="caption" color="muted" style={styles.hint}>
-          Typical adult limits. Check your event’s rules.
-        </Text>
+        ) : null}
+        <ButtonRow>
+          <FormTextField name="weightLimit" label="Limit" inputMode="decimal" suffix={unit} />
+          <FormTextField name="weighIn" label="Weigh-in" inputMode="decimal" suffix={unit} />
+        </ButtonRow>
+      </Section>
+      {isSheetOpen ? (
+        <WeightClassSheet
+          ruleset={ruleset}
+          unit={unit}
+          onSelect={selectClass}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
       ) : null}
     </>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });

@@ -26,6 +26,7 @@ import { getCategoryLabel } from '@/domain/techniques/catalog';
 import { formatNumber } from '@/domain/text/numbers';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
+import { selectCompetitions } from '@/store/martial-arts';
 import { selectSessions, selectToday } from '@/store/selectors';
 import { spacing } from '@/theme';
 import type { Skill } from '@/types/records';
@@ -54,7 +55,7 @@ function SkillPage({ index, technique, skill }: RouteSkill): ReactElement {
   const writer = useRecordWriter();
   const today = useAppSelector(selectToday);
   const sessions = useAppSelector(selectSessions);
-  const competitions = useAppSelector((state) => state.records.competition);
+  const competitions = useAppSelector(selectCompetitions);
   const events = useMemo(
     () => listTechniqueEvents(index, technique, sessions, competitions),
     [index, technique, sessions, competitions],

@@ -11,7 +11,7 @@ class CompetitionMatch(ApiModel):
     id: UUID
     opponent: OptionalName
     stage: OptionalName
-    outcome: Literal["win", "loss", "draw", "no_contest", "bye", "walkover"]
+    outcome: Literal["win", "loss", "draw", "no_contest", "bye", "walkover", "scheduled"]
     method: Name | None
     technique: Name | None = Field(description="The finishing technique.")
     own_score: int | None = Field(ge=-99, le=999)
