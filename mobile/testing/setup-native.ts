@@ -21,3 +21,23 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// The preset's mock never reports the end of a dismissal, which iOS does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: MockModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal');
+  class Modal extends MockModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
+// The router's stack and react-native-modal use InteractionManager, which logs its deprecation.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
+  return {
+    __esModule: true,
+    default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durations, radii, shadows, spacing } from '@/theme';
 
@@ -30,6 +31,7 @@ export function Dialog({
   onConfirm,
   onCancel,
 }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       isVisible={isVisible}
@@ -45,14 +47,15 @@ export function Dialog({
       }
       onBackButtonPress={onCancel}
       statusBarTranslucent
+      style={{ marginTop: insets.top + spacing.sm, marginBottom: insets.bottom + spacing.sm }}
     >
       <View onAccessibilityEscape={onCancel} style={styles.dialog}>
-        <Text variant="stat" role="heading">
-          {title}
-        </Text>
-        <Text color="muted" style={styles.message}>
-          {message}
-        </Text>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <Text variant="stat" role="heading">
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
+        </ScrollView>
         <PressGuardContext value={null}>
           <Button
             label={confirmLabel}
@@ -69,11 +72,12 @@ export function Dialog({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.modalScrim },
   dialog: {
+    flexShrink: 1,
     padding: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.sheet,
     boxShadow: shadows.floating,
     gap: spacing.sm,
   },
-  message: { marginBottom: spacing.md },
+  text: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '../controls/icon-button';
 import type { IconComponent } from '../icons/icon';
@@ -27,14 +27,24 @@ export function ActionMenu({
   label = 'More actions',
 }: ActionMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const [selection, setSelection] = useState<{ run: () => void }>();
-  // Runs once the modal is gone: iOS does not show a picker or share sheet over a closing modal.
-  useEffect(() => void selection?.run(), [selection]);
+  const [selectedAction, setSelectedAction] = useState<MenuAction | null>(null);
+
+  function runSelectedAction(): void {
+    setIsOpen(false);
+    setSelectedAction(null);
+    selectedAction?.onPress();
+  }
+
   return (
     <>
       <IconButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} />
       {isOpen ? (
-        <ModalSheet title={title} onDismiss={() => setIsOpen(false)}>
+        <ModalSheet
+          title={title}
+          isVisible={!selectedAction}
+          onHidden={runSelectedAction}
+          onDismiss={() => setIsOpen(false)}
+        >
           <Card>
             {actions.map((action) => (
               <Row
@@ -44,10 +54,7 @@ export function ActionMenu({
                 icon={action.icon}
                 iconColor={action.isDestructive ? 'accent' : 'text'}
                 hasChevron={false}
-                onPress={() => {
-                  setIsOpen(false);
-                  setSelection({ run: action.onPress });
-                }}
+                onPress={() => setSelectedAction(action)}
               />
             ))}
           </Card>

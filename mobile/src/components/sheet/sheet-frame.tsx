@@ -36,6 +36,8 @@ export function SheetFrame({
   const { gesture, style } = useSheetMotion(header.onDismiss);
   return (
     <KeyboardAvoidingView
+      // Disabling it would leave its last padding in place, so a new layout gets a new view.
+      key={layout}
       behavior="padding"
       enabled={layout !== 'scroll'}
       keyboardVerticalOffset={-keyboardOverlap}

@@ -1,5 +1,6 @@
 import { router, useIsFocused, useNavigation } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { PressGuardContext } from '../controls/press-guard-context';
 import { useBackHandler } from '../hooks/use-back-handler';
@@ -16,6 +17,8 @@ export function Sheet({ onDismiss, ...props }: SheetFrameProps): ReactElement {
   const isFocused = useIsFocused();
   const navigation = useNavigation();
   useBackHandler(isFocused ? onDismiss : undefined);
+  // The stack draws plain views, so a screen reader is not told of a new screen.
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(props.title), [props.title]);
   return (
     <PressGuardContext value={navigation.isFocused}>
       <SheetFrame

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildUpsert } from '@/domain/records/changes';
 import { saveRecords } from '@/store/records';
@@ -53,6 +53,6 @@ describe('a restored draft', () => {
   test('takes its toast along when the form closes', async () => {
     await reopenDraft();
     await pressButton('Back');
-    expect(screen.queryByText('Unsaved changes restored')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Unsaved changes restored')).toBeNull());
   });
 });
