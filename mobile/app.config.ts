@@ -42,6 +42,7 @@ const config: ExpoConfig = {
       { image: './assets/images/mark.png', imageWidth: 220, backgroundColor: '#0F0F10' },
     ],
     './plugins/with-health',
+    './plugins/with-privacy-link',
     './plugins/with-maps',
     './plugins/with-speech',
     './plugins/with-timer-alerts',

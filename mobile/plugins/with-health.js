@@ -1,6 +1,5 @@
 const { AndroidConfig, withPlugins } = require('expo/config-plugins');
 
-// The Health Connect plugin declares no permissions itself.
 const HEALTH_CONNECT_PERMISSIONS = [
   'SLEEP',
   'HEART_RATE_VARIABILITY',
@@ -25,7 +24,6 @@ const HEALTHKIT_OPTIONS = {
 module.exports = function withHealth(config) {
   return withPlugins(config, [
     ['@kingstinct/react-native-healthkit', HEALTHKIT_OPTIONS],
-    'react-native-health-connect',
     [AndroidConfig.Permissions.withPermissions, HEALTH_CONNECT_PERMISSIONS],
     ['expo-build-properties', { android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK_VERSION } }],
     'expo-background-task',

@@ -40,6 +40,23 @@ export function defineAndroidChecks(): void {
     assertFileContains('android/gradle.properties', ['android.minSdkVersion=26']);
   });
 
+  test("Android: Health Connect's privacy intents reach the activity that opens the policy", () => {
+    const manifest = readProjectFile(MANIFEST_PATH);
+    const patterns = [
+      /<activity android:name="([^"]+)"[^>]*>\s*<intent-filter>\s*<action [^>]+RATIONALE"/g,
+      /android:targetActivity="([^"]+)"/g,
+    ];
+    for (const pattern of patterns) {
+      assert.deepEqual(listCaptures(manifest, pattern), [
+        'app.roundbook.health.PrivacyLinkActivity',
+      ]);
+    }
+    assertFileContains('android/app/src/main/java/app/roundbook/health/PrivacyLinkActivity.kt', [
+      'package app.roundbook.health',
+      '"roundbook://privacy"',
+    ]);
+  });
+
   test('Android: each shortcut has a link and a label', () => {
     assertFileContains(MANIFEST_PATH, [
       'android:scheme="roundbook"',

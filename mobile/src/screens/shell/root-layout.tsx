@@ -5,6 +5,7 @@ import { ToastHost } from '@/components/feedback/toast-host';
 import { AccountGate } from '@/screens/account/account-gate';
 import { PushBanner } from '@/screens/gym/push-banner';
 import { OnboardingGate } from '@/screens/onboarding/onboarding-gate';
+import { PrivacyLinkSheet } from '@/screens/shortcuts/privacy-link-sheet';
 import { ShortcutListener } from '@/screens/shortcuts/shortcut-listener';
 
 import { SheetStack } from './sheet-stack';
@@ -22,6 +23,7 @@ export function RootLayout(): ReactElement {
         </OnboardingGate>
       </AccountGate>
       <ToastHost />
+      <PrivacyLinkSheet />
     </>
   );
 }

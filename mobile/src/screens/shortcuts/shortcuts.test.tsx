@@ -33,3 +33,17 @@ test('a URL that arrives during sign-in opens after it, over the dashboard', asy
   expect(screen).toHavePathname('/log/mobility');
   await expectDashboardUnderneath();
 });
+
+test('the privacy link launches the app with the policy while signed out', async () => {
+  const services = await createSignedInServices();
+  await services.credentialStore.clear();
+  await renderAppWith(services, '/privacy');
+  expect(screen.getByText('Your log is yours')).toBeOnTheScreen();
+});
+
+test('the privacy link shows the policy over the open screen', async () => {
+  await renderApp('/timer');
+  await deliverUrl('roundbook://privacy');
+  expect(screen.getByText('Your log is yours')).toBeOnTheScreen();
+  expect(screen).toHavePathname('/timer');
+});
