@@ -1,9 +1,11 @@
 // Permissions, paging and error mapping for health-store.android.ts.
+import { Linking } from 'react-native';
 import {
   aggregateRecord,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
+  openHealthConnectSettings,
   readRecords,
   type ReadRecordsOptions,
   type RecordResult,
@@ -23,12 +25,22 @@ const RECORD_TYPES = [
   'Distance',
 ] as const;
 
+const STORE_URL = 'market://details?id=com.google.android.apps.healthdata';
+
 type ReadableType = (typeof RECORD_TYPES)[number];
 
 /** Each process needs its own client, including one launched for the background task. */
 export async function initializeClient(): Promise<void> {
   const isAvailable = (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE;
   if (!isAvailable || !(await initialize())) throw new HealthStoreError('unavailable');
+}
+
+/** Opens the store page while Health Connect is missing, since opening it then crashes the app. */
+export async function openSettings(): Promise<void> {
+  const status = await getSdkStatus();
+  if (status === SdkAvailabilityStatus.SDK_UNAVAILABLE) throw new HealthStoreError('unavailable');
+  if (status === SdkAvailabilityStatus.SDK_AVAILABLE) openHealthConnectSettings();
+  else await Linking.openURL(STORE_URL);
 }
 
 export async function listGrantedTypes(): Promise<ReadableType[]> {

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
 import { healthStore } from './health-store';
@@ -10,6 +11,7 @@ jest.mock('react-native-health-connect', () => ({
   getGrantedPermissions: jest.fn(),
   getSdkStatus: jest.fn(async () => 3),
   initialize: async () => true,
+  openHealthConnectSettings: jest.fn(),
   readRecord: jest.fn(),
   readRecords: jest.fn(),
   requestExerciseRoute: jest.fn(),
@@ -71,6 +73,23 @@ test('a permission error for a granted type rejects as deferred', async () => {
 test('a read without Health Connect rejects as unavailable', async () => {
   HealthConnect.getSdkStatus.mockResolvedValueOnce(1);
   await expect(healthStore.readSamples(RANGE)).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('the settings open in Health Connect', async () => {
+  await healthStore.openSettings();
+  expect(HealthConnect.openHealthConnectSettings).toHaveBeenCalled();
+});
+
+test('the settings of a missing Health Connect open its store page instead', async () => {
+  HealthConnect.getSdkStatus.mockResolvedValueOnce(2);
+  await healthStore.openSettings();
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('market://'));
+  expect(HealthConnect.openHealthConnectSettings).not.toHaveBeenCalled();
+});
+
+test('the settings reject as unavailable on a phone that cannot run Health Connect', async () => {
+  HealthConnect.getSdkStatus.mockResolvedValueOnce(1);
+  await expect(healthStore.openSettings()).rejects.toMatchObject({ code: 'unavailable' });
 });
 
 test('a refused prompt resolves to false', async () => {

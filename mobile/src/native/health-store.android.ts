@@ -2,7 +2,6 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { invert } from 'es-toolkit';
 import {
   ExerciseType,
-  openHealthConnectSettings,
   readRecord,
   type RecordResult,
   requestExerciseRoute,
@@ -18,6 +17,7 @@ import { type HealthStore, HealthStoreError } from '@/services/health-store';
 import {
   initializeClient,
   listGrantedTypes,
+  openSettings,
   readAllRecords,
   readDistanceM,
   requestReadPermissions,
@@ -72,7 +72,7 @@ export const healthStore: HealthStore = {
   name: 'Health Connect',
   source: 'health_connect',
   subscribeToBackgroundRuns,
-  openSettings: async () => openHealthConnectSettings(),
+  openSettings,
 
   async requestAccess() {
     await requestReadPermissions();

@@ -43,6 +43,7 @@ beforeEach(() => {
     stop: jest.fn(),
     abort: jest.fn(),
     setAudioSessionActiveIOS: jest.fn(),
+    setCategoryIOS: jest.fn(),
     supportsOnDeviceRecognition: () => true,
     requestMicrophonePermissionsAsync: async () => ({ granted: true }),
   });
@@ -147,6 +148,12 @@ describe('start', () => {
     expect(onTranscript).toHaveBeenLastCalledWith('Done');
     expect(onEnd.mock.calls).toEqual([[null]]);
     expect(events.eventNames()).toEqual([]);
+  });
+
+  test('restores the default audio mode when it ends', () => {
+    startRecording().stop();
+    events.emit('end');
+    expect(recognition.setCategoryIOS.mock.lastCall[0].mode).toBe('default');
   });
 
   test('aborts when stop is never followed by end', () => {

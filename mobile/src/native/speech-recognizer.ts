@@ -89,6 +89,14 @@ function releaseDevice(): void {
   if (Platform.OS !== 'ios') return;
   // Lets paused music resume. It throws while another sound of the app is playing.
   attempt(() => recognition.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true }));
+  // Recognition leaves the `measurement` mode, which expo-audio keeps and which quietens the bells.
+  attempt(() =>
+    recognition.setCategoryIOS({
+      category: 'playback',
+      categoryOptions: ['duckOthers'],
+      mode: 'default',
+    }),
+  );
 }
 
 function start(hints: string[], listener: SpeechListener): () => void {

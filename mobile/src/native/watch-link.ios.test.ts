@@ -1,4 +1,7 @@
 import {
+  getIsPaired,
+  getIsWatchAppInstalled,
+  getReachability,
   transferUserInfo,
   updateApplicationContext,
   watchEvents,
@@ -8,6 +11,9 @@ import messages from '../../targets/watch-messages.json';
 import { watchLink } from './watch-link.ios';
 
 jest.mock('react-native-watch-connectivity', () => ({
+  getIsPaired: jest.fn(),
+  getIsWatchAppInstalled: jest.fn(),
+  getReachability: jest.fn(),
   transferUserInfo: jest.fn(),
   updateApplicationContext: jest.fn(),
   watchEvents: { addListener: jest.fn() },
@@ -18,6 +24,21 @@ jest.mock('react-native/Libraries/Settings/Settings', () => {
 });
 
 beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  [false, false, false, 'notPaired'],
+  [true, false, false, 'notInstalled'],
+  [true, true, false, 'installed'],
+  [true, true, true, 'reachable'],
+])(
+  'paired %s, installed %s and reachable %s is %s',
+  async (isPaired, isInstalled, isReachable, expected) => {
+    getIsPaired.mockResolvedValue(isPaired);
+    getIsWatchAppInstalled.mockResolvedValue(isInstalled);
+    getReachability.mockResolvedValue(isReachable);
+    expect(await new Promise((resolve) => watchLink.subscribeToStatus(resolve))).toBe(expected);
+  },
+);
 
 test('each session in a batch of transfers is delivered', () => {
   const listener = jest.fn();
