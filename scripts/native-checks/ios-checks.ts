@@ -53,6 +53,12 @@ export function defineIosChecks(): void {
     assert.deepEqual(WKBackgroundModes, ['workout-processing']);
   });
 
+  // As a framework, the WatchConnectivity pod would shadow the system framework of the same name.
+  test('iOS: pods are static libraries', () => {
+    const properties = JSON.parse(readProjectFile('ios/Podfile.properties.json'));
+    assert.equal(properties['ios.useFrameworks'], undefined);
+  });
+
   test('iOS: the watch bundles its icon and fonts', () => {
     assertFileExists('targets/watch/Assets.xcassets/AppIcon.appiconset/Contents.json');
     const fontFileNames = readPlist('targets/watch/Info.plist').UIAppFonts as string[];
