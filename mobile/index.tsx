@@ -46,7 +46,7 @@ const accountManager = new AccountManager({
   watchLink,
 });
 
-// At module scope, because a background launch renders nothing.
+// At module scope, because a background launch on Android renders nothing.
 defineHealthTask(accountManager);
 
 registerRootComponent(() => <AppRoot accountManager={accountManager} />);
