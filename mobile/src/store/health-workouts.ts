@@ -1,6 +1,6 @@
 import { indexByKnownIds } from '@/domain/duplicates/merge';
 import type { IncomingSession } from '@/domain/duplicates/plan-ingestion';
-import { getMainCombatDiscipline } from '@/domain/health/activity-types';
+import { getMainArt } from '@/domain/health/activity-types';
 import {
   buildWorkoutSession,
   deriveWorkoutSessionId,
@@ -67,10 +67,7 @@ export function ingestWorkouts(workouts: HealthWorkout[], signal: AbortSignal): 
   return async (dispatch, getState, { services: { healthStore } }) => {
     const athlete = {
       maxHr: selectMaxHr(getState()),
-      mainCombatDiscipline: getMainCombatDiscipline(
-        selectSessions(getState()),
-        selectProfile(getState())?.disciplines ?? [],
-      ),
+      mainArt: getMainArt(selectSessions(getState()), selectProfile(getState())?.disciplines ?? []),
     };
     const incoming: IncomingSession[] = [];
     const consentWorkoutIds = { ...routeConsentWorkoutIds.select(getState()) };

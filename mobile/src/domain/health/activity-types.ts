@@ -1,6 +1,11 @@
 import { capitalize, countBy, lowerCase, maxBy } from 'es-toolkit';
 
-import { getCategory } from '@/domain/sessions/disciplines';
+import {
+  buildArtFields,
+  getSessionArt,
+  isCombatDiscipline,
+  isCombatSession,
+} from '@/domain/ranks/arts';
 import type { Discipline, TrainingSession } from '@/types/records';
 
 const RECENT_SESSION_COUNT = 100;
@@ -52,31 +57,27 @@ const ACTIVITY_TYPES: Partial<Record<Discipline, string[]>> = {
   ],
 };
 
-function isCombat(discipline: Discipline): boolean {
-  return getCategory(discipline) === 'combat';
-}
-
-/** The combat discipline trained most of late, or else the first one in the profile. */
-export function getMainCombatDiscipline(
+/** The art trained most of late, or else the first one in the profile. */
+export function getMainArt(
   sessions: readonly TrainingSession[],
   profileDisciplines: readonly Discipline[],
-): Discipline {
-  // The discipline of a health session may itself be this guess.
-  const disciplines = sessions
-    .filter(({ source, discipline }) => source !== 'health' && isCombat(discipline))
+): string {
+  // The art of a health session may itself be this guess.
+  const arts = sessions
+    .filter((session) => session.source !== 'health' && isCombatSession(session))
     .slice(-RECENT_SESSION_COUNT)
-    .map(({ discipline }) => discipline);
-  const counts = countBy(disciplines, (discipline) => discipline);
-  return maxBy(disciplines, (item) => counts[item]) ?? profileDisciplines.find(isCombat) ?? 'mma';
+    .map(getSessionArt);
+  const counts = countBy(arts, (art) => art);
+  return maxBy(arts, (art) => counts[art]) ?? profileDisciplines.find(isCombatDiscipline) ?? 'mma';
 }
 
 /** `activityType` is the platform's constant name, such as `martialArts` or `MARTIAL_ARTS`. */
 export function classifyActivity(
   activityType: string,
-  mainCombatDiscipline: Discipline,
+  mainArt: string,
 ): Pick<TrainingSession, 'discipline' | 'activityName'> {
   const name = lowerCase(activityType);
-  if (name === MARTIAL_ARTS) return { discipline: mainCombatDiscipline, activityName: null };
+  if (name === MARTIAL_ARTS) return buildArtFields(mainArt);
   const discipline =
     (Object.keys(ACTIVITY_TYPES) as Discipline[]).find((key) =>
       ACTIVITY_TYPES[key]?.includes(name),

@@ -1,5 +1,5 @@
 import { buildTestSession, TODAY } from '../../../testing/builders';
-import { classifyActivity, getMainCombatDiscipline } from './activity-types';
+import { classifyActivity, getMainArt } from './activity-types';
 import { buildDailyReadings } from './readings';
 import { buildWorkoutSession } from './workouts';
 
@@ -62,7 +62,7 @@ describe('workouts', () => {
 
   function buildSession(overrides) {
     const details = { distanceM: 900, heartRates: [], track: [], requiresRouteConsent: false };
-    const athlete = { maxHr: null, mainCombatDiscipline: 'bjj' };
+    const athlete = { maxHr: null, mainArt: 'bjj' };
     return buildWorkoutSession({ ...workout, ...overrides }, details, athlete).session;
   }
 
@@ -78,14 +78,20 @@ describe('workouts', () => {
     expect(classifyActivity(activityType, 'wrestling')).toEqual({ discipline, activityName });
   });
 
-  test('the main combat discipline is the one logged most, health sessions aside', () => {
+  test('the main art is the one logged most, health sessions aside', () => {
     const sessions = [
       ...['boxing', 'boxing', 'bjj'].map((discipline) => buildTestSession(TODAY, { discipline })),
       ...['bjj', 'bjj'].map((discipline) =>
         buildTestSession(TODAY, { discipline, source: 'health' }),
       ),
     ];
-    expect(getMainCombatDiscipline(sessions, ['bjj'])).toBe('boxing');
+    expect(getMainArt(sessions, ['bjj'])).toBe('boxing');
+  });
+
+  test("a judoka's martial arts workout is a judo session", () => {
+    const judoFields = { discipline: 'other', activityName: 'Judo' };
+    const mainArt = getMainArt([buildTestSession(TODAY, judoFields)], []);
+    expect(classifyActivity('martialArts', mainArt)).toEqual(judoFields);
   });
 
   test('the date is the one where the workout took place', () => {

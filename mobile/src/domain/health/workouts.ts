@@ -9,7 +9,7 @@ import { buildSession } from '@/domain/sessions/session';
 import { buildSessionStart } from '@/domain/sessions/start-time';
 import { sanitizeText } from '@/domain/text/sanitize';
 import { LIMITS } from '@/types/limits.generated';
-import type { Discipline, TrainingSession } from '@/types/records';
+import type { TrainingSession } from '@/types/records';
 
 import { classifyActivity } from './activity-types';
 import type { TimeRange } from './readings';
@@ -52,9 +52,9 @@ function getDurationMin({ startMs, endMs, activeSec }: HealthWorkout): number {
 export function buildWorkoutSession(
   workout: HealthWorkout,
   details: WorkoutDetails,
-  athlete: { maxHr: number | null; mainCombatDiscipline: Discipline },
+  athlete: { maxHr: number | null; mainArt: string },
 ): IncomingSession {
-  const activity = classifyActivity(workout.activityType, athlete.mainCombatDiscipline);
+  const activity = classifyActivity(workout.activityType, athlete.mainArt);
   const distanceM = Math.round(details.distanceM ?? 0);
   // Steps on the mat or in the gym are also reported as distance.
   const hasDistance =
