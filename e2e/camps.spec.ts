@@ -34,7 +34,7 @@ async function advanceToDate(phone, date) {
 }
 
 async function addWeighIn(phone, weight) {
-  await phone.tap('Add weigh-in');
+  await phone.tap(/^(Add weigh-in|Weigh in)$/);
   await phone.fill('Weight', weight);
   await phone.tap('Save weigh-in');
   await expect(phone.page.getByTestId('modal-sheet')).toHaveCount(0);

@@ -86,7 +86,7 @@ test('reopening syncs the days on which the injury was resolved', async ({ openP
 test('a resolution can be backdated', async ({ openPhone }) => {
   const account = await createAccount({ changes: [buildUpsert('injury', INJURY)] });
   const phone = await openPhone(account, { path: `/injuries/${INJURY.id}` });
-  for (const name of ['Resolve', 'Resolved on', 'Tuesday 5 January']) await phone.tap(name);
+  for (const name of ['Resolve', 'Ended', 'Tuesday 5 January']) await phone.tap(name);
   await expect
     .poll(() => pullEntities(account, 'injury'))
     .toMatchObject([{ resolvedAt: '2027-01-05' }]);

@@ -28,6 +28,13 @@ export function ErasedDataCard(): ReactElement {
   const groups = useMemo(() => summarizeData(records), [records]);
   return (
     <Card>
+      {unsyncedCount > 0 ? (
+        <Row
+          title="Changes not yet synced"
+          titleColor="amber"
+          value={formatNumber(unsyncedCount)}
+        />
+      ) : null}
       {groups.map(({ label, count }) => (
         <Row key={label} title={label} value={formatNumber(count)} />
       ))}
@@ -36,13 +43,6 @@ export function ErasedDataCard(): ReactElement {
           title="Gym membership"
           subtitle={describeGymData(gym, reactionCount)}
           subtitleLineCount={0}
-        />
-      ) : null}
-      {unsyncedCount > 0 ? (
-        <Row
-          title="Changes not yet synced"
-          titleColor="amber"
-          value={formatNumber(unsyncedCount)}
         />
       ) : null}
       <Row title="Watch and health links" value="All" />

@@ -58,7 +58,7 @@ function LatestWeight({ camp, today }: { camp: Camp; today: LocalDate }): ReactE
 
   return (
     <View style={styles.weight}>
-      <Text variant="stat" align="right" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+      <Text variant="stat" align="right">
         {formatBodyWeight(weightKg, unit)}
       </Text>
       <Text
@@ -78,7 +78,8 @@ export function CampPanel({ camp }: { camp: Camp }): ReactElement {
   const today = useAppSelector(selectToday);
   const weighIns = useCampWeighIns(camp);
   const isFinished = getCampPhase(camp, today) === 'finished';
-  const headline = isFinished ? formatCampLength(camp) : formatCountdown(camp.eventDate, today);
+  const countdownDate = today === getWeighInDate(camp) ? today : camp.eventDate;
+  const headline = isFinished ? formatCampLength(camp) : formatCountdown(countdownDate, today);
   const elapsedFraction =
     countDaysBetween(camp.startDate, today) / countDaysBetween(camp.startDate, camp.eventDate);
   return (

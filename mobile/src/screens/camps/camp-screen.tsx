@@ -66,7 +66,7 @@ function CampDetail({ camp }: { camp: Camp }): ReactElement {
         <ButtonRow>
           {phase === 'finished' ? null : (
             <Button
-              label="Add weigh-in"
+              label={hasEventStarted ? 'Weigh in' : 'Add weigh-in'}
               variant={hasEventStarted ? 'secondary' : 'primary'}
               onPress={addWeighIn}
             />

@@ -4,7 +4,7 @@ import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { formatBodyWeight } from '@/domain/camps/weight-progress';
-import { formatDay, formatRelativeDay } from '@/domain/dates/format';
+import { formatDate, formatRelativeDay } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { formatChange } from '@/domain/text/numbers';
 import { convertFromKg } from '@/domain/units/weight';
@@ -43,7 +43,7 @@ export function WeighInsSection({
       <Card>
         {totalChange ? (
           <Row
-            title={`Since ${formatDay(first.date, today)}`}
+            title={`Since ${formatDate(first.date, 'd MMM')}`}
             titleColor="muted"
             value={`${totalChange} ${unit}`}
           />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ChartPanel, PanelCaption } from '@/components/charts/chart-panel';
 import { LineChart } from '@/components/charts/line-chart';
 import { DisplayText } from '@/components/text/display-text';
+import { Text } from '@/components/text/text';
 import { countRangeDays } from '@/domain/absences/absence';
 import { formatDate, formatDay } from '@/domain/dates/format';
 import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
@@ -30,23 +31,27 @@ export function PainChart({ injury, today }: { injury: Injury; today: LocalDate 
       <DisplayText size="large">
         {resolvedAt ? formatCount(dayCount, 'day') : `Pain ${latest.pain}`}
       </DisplayText>
-      <LineChart
-        summary={`Pain from ${first.pain} on ${formatDay(first.date, today)} to ${latest.pain} on ${formatDay(latest.date, today)}`}
-        points={entries.map(({ date, pain }) => ({
-          x: countDaysBetween(startedAt, date),
-          y: pain,
-        }))}
-        yDomain={[MIN_PAIN, MAX_PAIN]}
-        reference={{
-          y: PENALTY_PAIN_THRESHOLD,
-          label: 'Lowers readiness',
-          color: 'amber',
-        }}
-      />
-      <PanelCaption
-        title={formatDate(startedAt, 'd MMM')}
-        detail={endDate === today ? 'Today' : formatDate(endDate, 'd MMM')}
-      />
+      {dayCount > 1 ? (
+        <>
+          <LineChart
+            summary={`Pain from ${first.pain} on ${formatDay(first.date, today)} to ${latest.pain} on ${formatDay(latest.date, today)}`}
+            points={entries.map(({ date, pain }) => ({
+              x: countDaysBetween(startedAt, date),
+              y: pain,
+            }))}
+            yDomain={[MIN_PAIN, MAX_PAIN]}
+            // The line would cross a label, so the legend is below the chart.
+            reference={{ y: PENALTY_PAIN_THRESHOLD, label: '', color: 'amber' }}
+          />
+          <PanelCaption
+            title={formatDate(startedAt, 'd MMM')}
+            detail={endDate === today ? 'Today' : formatDate(endDate, 'd MMM')}
+          />
+          <Text variant="caption" color="muted">
+            {`Pain ${PENALTY_PAIN_THRESHOLD} (dashed) or more lowers readiness.`}
+          </Text>
+        </>
+      ) : null}
     </ChartPanel>
   );
 }

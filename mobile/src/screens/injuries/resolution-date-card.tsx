@@ -19,7 +19,7 @@ export function ResolutionDateCard({ injury, today }: ResolutionDateCardProps): 
   return (
     <Card>
       <DateRow
-        label="Resolved on"
+        label="Ended"
         value={injury.resolvedAt}
         minDate={getMinResolutionDate(injury)}
         maxDate={today}

@@ -33,7 +33,11 @@ export function TimeAwayScreen(): ReactElement {
         />
       ) : (
         <GroupedList
-          header={<AbsenceYearPanel absences={absences} today={today} />}
+          header={
+            absences[0].startDate <= today ? (
+              <AbsenceYearPanel absences={absences} today={today} />
+            ) : undefined
+          }
           groups={[
             { title: 'Away now', items: current },
             { title: 'Upcoming', items: absences.filter(({ startDate }) => startDate > today) },
