@@ -1,5 +1,6 @@
-import { deleteOnServer } from '../support/account';
+import { confirmDeletion, deleteOnServer } from '../support/account';
 import { createAccount, createDemoAccount, expect, test } from '../support/fixtures';
+import { signIn } from '../support/sign-in';
 import { captureScreen, captureScrolled } from './capture';
 
 test('settings', async ({ openPhone }) => {
@@ -64,6 +65,41 @@ test('deletion', async ({ openPhone }) => {
   await captureScreen(phone, 'delete-account-done');
 });
 
+test('a slow deletion', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount(), { path: '/settings/delete-account' });
+  const heldRoute = new Promise((resolve) => phone.page.route('**/account', resolve, { times: 1 }));
+  await confirmDeletion(phone);
+  await expect(phone.page.getByText('Delete forever')).toBeHidden();
+  await captureScreen(phone, 'delete-account-sending');
+  await (await heldRoute).abort();
+  await phone.expectText('If the server already deleted');
+  await captureScreen(phone, 'delete-account-unconfirmed');
+  await phone.page.evaluate(() => {
+    globalThis.fakes.watchLink.clear = () => new Promise(() => undefined);
+  });
+  await phone.tap('Try again');
+  await phone.expectText('Clearing this phone');
+  await captureScreen(phone, 'delete-account-clearing');
+});
+
+test('export progress', async ({ openPhone }) => {
+  const phone = await openPhone(await createDemoAccount(), { path: '/settings' });
+  await phone.expectText('Last synced');
+  // Every batch appears slow enough to report progress, and the first route is never read.
+  await phone.page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    let elapsedMs = performance.now();
+    performance.now = () => (elapsedMs += 100);
+    Worker.prototype.postMessage = function (message, ...options) {
+      const isRouteRead = JSON.stringify(message).includes('SELECT entity FROM');
+      if (!isRouteRead) postMessage.call(this, message, ...options);
+    };
+  });
+  await phone.tap('Export My Data');
+  await phone.expectText(/Exporting [1-9]/);
+  await captureScreen(phone, 'settings-export-progress');
+});
+
 test('export', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount(), { path: '/settings/delete-account' });
   await phone.expectText("This can't be undone");
@@ -87,4 +123,11 @@ test('second phone', async ({ openPhone }) => {
   await captureScreen(phone, 'delete-copy');
   await phone.tap('Erase copy');
   await captureScreen(phone, 'delete-copy-confirm');
+  await phone.tap('Close');
+  await signIn(phone, (await createAccount()).credentials.email);
+  await phone.tap('Skip');
+  await phone.open('/settings');
+  await phone.screen.getByText('Roundbook 1').scrollIntoViewIfNeeded();
+  await phone.expectText('Copy of a deleted account');
+  await captureScreen(phone, 'settings-deleted-copy');
 });

@@ -17,6 +17,7 @@ test('camps', async ({ openPhone }) => {
   await captureScreen(phone, 'camps-detail-1');
   await captureScrolled(phone, 'camps-detail-2');
   await captureScrolled(phone, 'camps-detail-3');
+  await captureScrolled(phone, 'camps-detail-4');
   await phone.tap('Add weigh-in');
   await phone.fill('Weight', '8');
   await phone.tap('Save weigh-in');
@@ -25,6 +26,13 @@ test('camps', async ({ openPhone }) => {
   await phone.tap('Close');
   await phone.tap('Edit checklist');
   await captureScreen(phone, 'camps-checklist-edit');
+  await phone.tap('Add item');
+  await phone.fill(
+    'Item 7',
+    'Ask the promoter for the corner passes and two tickets for my parents',
+  );
+  await phone.tap('Plan food');
+  await captureScrolled(phone, 'camps-checklist-long');
   await phone.open('/camps');
   await phone.tap('Autumn camp');
   await phone.expectText('Finished');
@@ -33,6 +41,7 @@ test('camps', async ({ openPhone }) => {
   await phone.tap('Save camp');
   await phone.expectText('Name the camp');
   await captureScreen(phone, 'camps-form-error');
+  await captureScrolled(phone, 'camps-form-scrolled');
 });
 
 test('fight week, in pounds with a long name and days away', async ({ openPhone }) => {
@@ -42,6 +51,7 @@ test('fight week, in pounds with a long name and days away', async ({ openPhone 
     startDate: addDays(TODAY, -26),
     eventDate: addDays(TODAY, 4),
     targetWeightKg: 83.91,
+    weighInLeadDays: 1,
   });
   const weighIns = [-26, -22, -18, -9, -5, -2, -1, 0].map((offset, index) =>
     buildWeighIn(camp.id, addDays(TODAY, offset), 88 - index * 0.4),
@@ -68,14 +78,26 @@ test('fight week, in pounds with a long name and days away', async ({ openPhone 
   await phone.open('/');
   await phone.expectText('European Championship');
   await captureScreen(phone, 'camps-dashboard');
+  await phone.tap('European Championship');
+  for (const [name, offset, text] of [
+    ['camps-weigh-in-day', 3, 'Weigh-in day'],
+    ['camps-event-day', 4, 'Event day'],
+  ]) {
+    await phone.page.clock.setSystemTime(`${addDays(TODAY, offset)}T08:00:00Z`);
+    await phone.sync();
+    await phone.expectText(text);
+    await captureScreen(phone, name);
+  }
 });
 
-test('a first camp', async ({ openPhone }) => {
+test('a first camp, offline', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount(), { path: '/camps' });
   await phone.expectText('No camps');
   await captureScreen(phone, 'camps-empty');
+  await phone.setOffline(true);
   await phone.tap('Add camp');
   await phone.fill('Name', 'Spring Open');
+  await phone.fill('Target weight', '66.7');
   await phone.tap('Save camp');
   await phone.expectText('No sessions');
   await captureScreen(phone, 'camps-new');

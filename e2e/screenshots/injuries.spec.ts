@@ -12,6 +12,10 @@ test('injuries and time away', async ({ openPhone }) => {
   await phone.tap('Update pain');
   await phone.tap('Pain 7');
   await captureScreen(phone, 'injuries-update-pain');
+  await phone.open('/injuries');
+  await phone.tap('Right ribs');
+  await phone.expectText('Ended');
+  await captureScreen(phone, 'injuries-resolved');
   await phone.open('/time-away');
   await phone.expectText('Planned break');
   await captureScreen(phone, 'time-away-list');
@@ -28,6 +32,12 @@ test('a first injury, offline', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount(), { path: '/time-away' });
   await phone.expectText('No time away');
   await captureScreen(phone, 'time-away-empty');
+  await phone.tap('Add time away');
+  await captureScreen(phone, 'time-away-form');
+  for (const name of ['Monday 18 January', 'Sunday 24 January', 'Save time away'])
+    await phone.tap(name);
+  await phone.expectText('Upcoming');
+  await captureScreen(phone, 'time-away-upcoming');
   await phone.open('/injuries');
   await phone.expectText('No injuries');
   await captureScreen(phone, 'injuries-empty');
@@ -38,6 +48,9 @@ test('a first injury, offline', async ({ openPhone }) => {
   await captureScreen(phone, 'injuries-form-error');
   await phone.tap('Left knee');
   await captureScreen(phone, 'injuries-body-map');
+  await phone.tap('Back of the body');
+  await phone.tap('Lower back');
+  await captureScreen(phone, 'injuries-body-map-back');
   await phone.tap('Head');
   await phone.tap('Save injury');
   await phone.expectText('Resolve');
