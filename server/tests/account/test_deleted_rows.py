@@ -4,8 +4,7 @@ from datetime import UTC, date, datetime
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import event, select
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import JSON, event, select
 from sqlalchemy.exc import OperationalError
 
 from roundbook.auth.models import User
@@ -30,9 +29,7 @@ SAMPLE_VALUES = {
 
 def build_sample_row(table, user_id):
     row = {
-        column.name: []
-        if isinstance(column.type, JSONB)
-        else SAMPLE_VALUES[column.type.python_type]
+        column.name: [] if isinstance(column.type, JSON) else SAMPLE_VALUES[column.type.python_type]
         for column in table.c
     }
     return row | {"user_id": user_id}
