@@ -81,6 +81,22 @@ test('a wrestler', async ({ openPhone }) => {
   await captureScreen(phone, 'wrestling-medals-only');
 });
 
+test('a Muay Thai fighter after a stoppage', async ({ openPhone }) => {
+  const account = await createAccount({ profile: { disciplines: ['muay_thai'] } });
+  const phone = await openPhone(account, { path: '/competitions/edit' });
+  await phone.fill('Name', 'Riverside Fight Night');
+  await captureScreen(phone, 'muay-thai-competition-form');
+  await saveForm(phone, 'Riverside Fight Night');
+  await tapAll(phone, ['Add fight', 'Loss', 'TKO']);
+  await saveForm(phone, 'do not spar before Sun 7 Feb');
+  await captureScreen(phone, 'muay-thai-stoppage');
+  await phone.open('/log/combat');
+  await phone.expectText('TKO on Fri 8 Jan');
+  await captureScreen(phone, 'muay-thai-logger');
+  await phone.tap('Note without a partner');
+  await captureScrolled(phone, 'muay-thai-note');
+});
+
 test('an athlete without an art', async ({ openPhone }) => {
   const account = await createAccount({ profile: { disciplines: ['running'] } });
   const phone = await openPhone(account, { path: '/martial-arts' });

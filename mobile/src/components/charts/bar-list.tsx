@@ -13,7 +13,7 @@ const SEGMENT_WIDTH = 4;
 const SEGMENT_PITCH = 6;
 // Doto is monospaced, so a column's width follows from its longest text.
 const CHARACTER_WIDTH = 10.1;
-const MAX_LABEL_LENGTH = 16;
+const DEFAULT_MAX_LABEL_LENGTH = 16;
 
 export interface Bar {
   label: string;
@@ -48,13 +48,20 @@ interface BarListProps {
   /** The bars of every list in the panel, which then share their columns and their scale. */
   panelBars?: Bar[];
   maxValue?: number;
+  /** In characters. A longer label wraps. */
+  maxLabelLength?: number;
 }
 
 /** Horizontal bars, scaled to `maxValue` or to the largest one. */
-export function BarList({ bars, panelBars = bars, maxValue = 0 }: BarListProps): ReactElement {
+export function BarList({
+  bars,
+  panelBars = bars,
+  maxValue = 0,
+  maxLabelLength = DEFAULT_MAX_LABEL_LENGTH,
+}: BarListProps): ReactElement {
   const scaleMax = Math.max(maxValue, ...panelBars.map(({ value }) => value)) || 1;
   const labelLength = Math.min(
-    MAX_LABEL_LENGTH,
+    maxLabelLength,
     Math.max(0, ...panelBars.map(({ label }) => label.length)),
   );
   const valueLength = Math.max(0, ...panelBars.map(({ valueLabel }) => valueLabel.length));

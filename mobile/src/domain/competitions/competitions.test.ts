@@ -17,6 +17,7 @@ import { proposeEntry } from './entry-prefill';
 import { formatRecord, formatUncounted } from './labels';
 import { computeFinishRate, computeMatchStats, countMedals } from './match-stats';
 import { inferWeightGroup, listMethods, listWeightClasses, resolveRuleset } from './rulesets';
+import { findSparringRest } from './sparring-rest';
 import { getTicket } from './ticket';
 
 const IBJJF = resolveRuleset({ art: 'bjj', ruleset: 'IBJJF' });
@@ -185,4 +186,15 @@ test.each([
   const card = buildCompetition({ name: 'Fight night', date: '2026-03-01', art: 'mma' });
   const match = buildMatch({ outcome, method: 'TKO', endRound: 2 });
   expect(getTicket(upsertMatch(card, null, match))).toEqual(expected);
+});
+
+test.each([
+  ['loss', 'TKO', '2026-12-10', '2027-01-09'],
+  ['loss', 'TKO', '2026-12-09', undefined],
+  ['loss', 'KO', '2026-12-09', '2027-02-07'],
+  ['loss', 'Points', '2026-12-10', undefined],
+  ['win', 'KO', '2026-12-10', undefined],
+])('the sparring rest after a %s by %s on %s ends on %s', (outcome, method, date, expected) => {
+  const competition = buildTournament(date, [{ outcome, method }]);
+  expect(findSparringRest([competition], TODAY)?.endDate).toBe(expected);
 });

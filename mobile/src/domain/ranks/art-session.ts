@@ -2,7 +2,10 @@ import { proposeSession } from '@/domain/sessions/prefill';
 import { buildSession } from '@/domain/sessions/session';
 import type { Schemas, TrainingSession } from '@/types/records';
 
-import { buildArtFields, getSessionArt, PRESET_ARTS } from './arts';
+import { buildArtFields, getSessionArt, isCombatDiscipline, PRESET_ARTS } from './arts';
+
+/** Prefilled, since the estimate for an `other` session is that of a walk. */
+const OTHER_ART_INTENSITY = 5;
 
 /** A custom art always has a type, since `getSessionCategory` recognizes it by that. */
 export function getDefaultSessionType(art: string): Schemas['SessionType'] | null {
@@ -20,6 +23,7 @@ export function proposeArtSession(
   return buildSession({
     ...session,
     ...buildArtFields(art),
+    intensity: session.intensity ?? (isCombatDiscipline(art) ? null : OTHER_ART_INTENSITY),
     sessionType: session.sessionType ?? getDefaultSessionType(art),
   });
 }

@@ -45,6 +45,10 @@ test.each(['wrestling', 'judo', 'Sambo'])(
   },
 );
 
+test('a first judo session has the load of a first BJJ session', () => {
+  expect(proposeArtSession('judo', [], NOW).load).toBe(proposeArtSession('bjj', [], NOW).load);
+});
+
 test('an imported walk stays an endurance session', () => {
   expect(getSessionCategory(buildArtSession('Walking'))).toBe('endurance');
 });

@@ -64,7 +64,7 @@ function TrainingCard({ period }: { period: RankPeriod }): ReactElement {
       <StatGroup stats={stats} />
       {lateLogStartDate ? (
         <Text variant="caption" color="muted">
-          {`Counted from your first logged session, ${formatDate(lateLogStartDate)}.`}
+          {`Since your log began on ${formatDate(lateLogStartDate)}`}
         </Text>
       ) : null}
     </PaddedCard>

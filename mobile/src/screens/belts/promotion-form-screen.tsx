@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { BeltGraphic } from '@/components/belt/belt-graphic';
 import { FormDateRow, FormStepper, FormTextField } from '@/components/form/form-fields';
@@ -21,6 +22,7 @@ import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
 import { selectPromotions } from '@/store/martial-arts';
 import { selectToday } from '@/store/selectors';
+import { spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 import type { Belt } from '@/types/records';
 
@@ -86,6 +88,11 @@ function PromotionForm({ belt, mode, draftKey }: PromotionFormProps): ReactEleme
           {...LIMITS.Belt.stripeCount}
         />
       </Card>
+      {mode === 'rank' ? (
+        <Text variant="caption" color="muted" style={styles.hint}>
+          {`Your time at this ${getRankNoun(belt.art)} counts from that date.`}
+        </Text>
+      ) : null}
       <FormTextField
         name="instructor"
         label="Instructor"
@@ -123,3 +130,5 @@ export function PromotionFormScreen(): ReactElement {
   if (!belt) return <MissingRecordSheet name="Promotion" />;
   return <PromotionForm belt={belt} mode="edit" draftKey={`belt:${id}`} />;
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });

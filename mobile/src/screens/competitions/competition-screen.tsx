@@ -23,6 +23,7 @@ import { listAddActions } from './add-actions';
 import { CompetitionHeader } from './competition-header';
 import { CompetitionSessionRow } from './competition-session-row';
 import { EntrySection } from './entry-section';
+import { SparringRestNotice } from './sparring-rest-notice';
 
 export function CompetitionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -72,6 +73,7 @@ export function CompetitionScreen(): ReactElement {
       footer={footer}
     >
       <CompetitionHeader competition={competition} />
+      <SparringRestNotice competitions={[competition]} />
       {entries.map((entry) => (
         <EntrySection key={entry.id} competition={competition} entry={entry} />
       ))}

@@ -66,7 +66,7 @@ export function WeightClassSheet({
         />
       ) : null}
       <Text variant="caption" color="muted" style={styles.hint}>
-        Typical limits. Check those of your event and age group.
+        Typical limits. Check your event’s rules.
       </Text>
       <Card>
         {listWeightClasses(ruleset, groupField.value, attire).map(renderRow)}

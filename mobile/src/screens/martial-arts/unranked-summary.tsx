@@ -41,10 +41,18 @@ function RecordPanel({ art }: { art: string }): ReactElement {
   );
 }
 
-function HoursPanel({ art }: { art: string }): ReactElement | null {
+function HoursPanel({ art }: { art: string }): ReactElement {
   const training = useAppSelector((state) => selectArtTraining(state, art));
   const roundCount = useAppSelector((state) => selectArtRoundCount(state, art));
-  if (training.sessionCount === 0) return null;
+  if (training.sessionCount === 0) {
+    return (
+      <ChartPanel title={getHoursLabel(art)}>
+        <DisplayText size="score" color="displayDim" aria-label="No sessions yet">
+          --
+        </DisplayText>
+      </ChartPanel>
+    );
+  }
   return (
     <ChartPanel title={getHoursLabel(art)}>
       <DisplayText size="score">{formatHours(training)}</DisplayText>

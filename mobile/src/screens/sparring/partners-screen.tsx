@@ -3,12 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/icon-button';
 import { SearchField } from '@/components/controls/search-field';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { CardSegment } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
+import { SectionHeader } from '@/components/layout/section';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
 import { formatDay } from '@/domain/dates/format';
@@ -18,6 +20,7 @@ import { createSearchMatcher, normalizeText } from '@/domain/text/search';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { selectNoteEntries, selectPartners } from '@/store/sparring';
+import { spacing } from '@/theme';
 
 import { PartnerAvatar } from './partner-avatar';
 
@@ -64,6 +67,13 @@ export function PartnersScreen(): ReactElement {
             key={query}
             data={matches}
             keyExtractor={({ partner }) => partner.id}
+            ListHeaderComponent={
+              matches.length > 0 ? (
+                <View style={styles.header}>
+                  <SectionHeader title="Recent" detail="You – them" />
+                </View>
+              ) : null
+            }
             ListEmptyComponent={<EmptyState icon={SearchX} title="No partners match" />}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
@@ -76,3 +86,5 @@ export function PartnersScreen(): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -6,6 +6,9 @@ import { Text } from '@/components/text/text';
 import { getSideLabel } from '@/domain/sparring/notes';
 import type { RankedName, SparringSummary } from '@/domain/sparring/summary';
 
+/** The change in brackets widens the values, so the labels leave more room for the bars. */
+const COMPARED_LABEL_LENGTH = 12;
+
 interface SummaryPanelProps {
   summary: SparringSummary;
   /** Sets the vocabulary. */
@@ -49,7 +52,11 @@ export function SummaryPanel({
       {groups.map(({ title, bars }, index) => (
         <Fragment key={title}>
           <PanelCaption title={title} detail={index === 0 ? periodLabel : ''} />
-          <BarList bars={bars} panelBars={groups.flatMap((group) => group.bars)} />
+          <BarList
+            bars={bars}
+            panelBars={groups.flatMap((group) => group.bars)}
+            maxLabelLength={summary.hasPreviousNotes ? COMPARED_LABEL_LENGTH : undefined}
+          />
         </Fragment>
       ))}
       {summary.hasPreviousNotes ? (
