@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 
 import { addDays } from '@/domain/dates/local-date';
+import { formatInvitation } from '@/domain/gym/join-code';
+import { buildUpsert } from '@/domain/records/changes';
 
 import { readGym, seedDemoGym } from '../mobile/dev/demo/gym';
 import { buildTestSession, TODAY } from '../mobile/testing/builders';
@@ -103,6 +105,20 @@ test('an athlete creates and renames a gym, and replaces its code', async ({ ope
   await phone.tapOverlay('Replace');
   await phone.expectNoText(joinCode);
   await phone.expectText((await readGym(account)).joinCode);
+});
+
+test('without a gym, session detail leads to joining one and back', async ({ openPhone }) => {
+  const session = buildTestSession(TODAY);
+  const { joinCode } = await readGym(await createGymMember('Ana'));
+  const account = await createAccount({ changes: [buildUpsert('session', session)] });
+  const phone = await openPhone(account, { path: `/sessions/${session.id}` });
+  await phone.tap('Share with gym');
+  await phone.tap('Join with a code');
+  await phone.fill('Gym code', formatInvitation('Northside', joinCode));
+  await phone.tap('Join gym');
+  await phone.expectText('Nothing shared yet');
+  await phone.tap('Back');
+  await expect(phone.screen.getByRole('switch', { name: 'Share with gym' })).not.toBeChecked();
 });
 
 test('scrolling loads older pages of the feed', async ({ openPhone }) => {

@@ -34,7 +34,7 @@ test('round timer', async ({ openPhone }) => {
 
 test('round timer with many long rounds and no notifications', async ({ openPhone }) => {
   const timerSettings = {
-    discipline: 'muay_thai',
+    art: 'muay_thai',
     sessionType: 'pads',
     roundCount: 30,
     workSec: 600,

@@ -7,7 +7,8 @@ import type { Category } from '@/domain/sessions/disciplines';
 import { proposeSession } from '@/domain/sessions/prefill';
 import { listRecentPartners } from '@/domain/sparring/notes';
 import { sanitizeText } from '@/domain/text/sanitize';
-import { buildVoiceSession, describesTimedSession } from '@/domain/voice/draft';
+import { describesTimedSession } from '@/domain/voice/activity';
+import { buildVoiceSession } from '@/domain/voice/draft';
 import { listSpeechHints } from '@/domain/voice/hints';
 import type { Discipline, TrainingSession } from '@/types/records';
 

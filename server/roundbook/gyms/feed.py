@@ -3,7 +3,7 @@
 from collections import defaultdict
 from datetime import date
 
-from sqlalchemy import func, select, true, tuple_
+from sqlalchemy import case, func, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from roundbook.errors import ApiError
@@ -11,6 +11,7 @@ from roundbook.gyms.models import FeedItem, Membership, Reaction
 from roundbook.gyms.queries import select_display_name
 from roundbook.gyms.schemas import FeedEntry, FeedPage, ReactionCount, ReactionEmoji, SharedSession
 from roundbook.records.registry import SESSIONS
+from roundbook.records.schemas.fields import Discipline
 
 PAGE_SIZE = 20
 CURSOR_PATTERN = r"^[0-9]{4}-[0-9]{2}-[0-9]{2}_[0-9]{1,18}$"
@@ -18,6 +19,9 @@ CURSOR_PATTERN = r"^[0-9]{4}-[0-9]{2}-[0-9]{2}_[0-9]{1,18}$"
 # The only session columns that a gym can read.
 SHARED_COLUMNS = [
     SESSIONS.c.discipline,
+    case((SESSIONS.c.discipline == Discipline.OTHER, SESSIONS.c.activity_name)).label(
+        "activity_name"
+    ),
     SESSIONS.c.routine_name,
     SESSIONS.c.local_date,
     SESSIONS.c.duration_min,

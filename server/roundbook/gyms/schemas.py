@@ -74,6 +74,7 @@ class SharedSession(ApiModel):
     """Everything that a gym sees of a session."""
 
     discipline: Discipline
+    activity_name: str | None = Field(description="Only for `other`, which it names.")
     routine_name: str | None
     local_date: date
     duration_min: int

@@ -37,6 +37,7 @@ def test_feed_response_has_no_private_field(creator, member):
     page = creator.send("GET", "/current/feed").json()
     expected_session = {
         "discipline": "bjj",
+        "activityName": None,
         "routineName": None,
         "localDate": "2027-01-07",
         "durationMin": 90,
@@ -54,6 +55,12 @@ def test_feed_response_has_no_private_field(creator, member):
         "reactions": [],
     }
     assert page == {"items": [expected_item], "nextCursor": None}
+
+
+@pytest.mark.parametrize(("discipline", "expected_name"), [("other", "Judo"), ("team_sport", None)])
+def test_activity_name_is_shared_only_in_place_of_a_discipline(creator, discipline, expected_name):
+    creator.share_session(discipline=discipline, activityName="Judo")
+    assert creator.read_feed()[0]["session"]["activityName"] == expected_name
 
 
 def test_editing_a_session_reorders_it_and_keeps_its_reactions(creator, member):

@@ -94,6 +94,22 @@ test("gives the camp and the records in the athlete's units", () => {
   expect(text).toMatch(/Back squat · .*220\.\d+ lb/);
 });
 
+test('names the official weigh-in, which the safety rules depend on', () => {
+  expect(buildText({ camps: [{ ...CAMP, weighInLeadDays: 1 }] })).toContain(
+    'Official weigh-in Thu 21 Jan',
+  );
+});
+
+test('names an art that has no discipline', () => {
+  const fields = {
+    discipline: 'other',
+    activityName: 'Judo',
+    sparringNotes: [buildSparringNote({ text: 'Stiff arms' })],
+  };
+  const text = buildText({ sessions: [buildTestSession(TODAY, fields)] });
+  expect(text.match(/Fri 8 Jan · (Judo|Other)/g)).toEqual(['Fri 8 Jan · Judo', 'Fri 8 Jan · Judo']);
+});
+
 test('flags a possible minor, with or without a camp', () => {
   expect(buildText({ birthYear: 2009, camps: [CAMP] })).toContain('May be under 18');
   expect(buildText({ birthYear: 2009 })).toContain('May be under 18');

@@ -1,6 +1,6 @@
 import { groupBy, orderBy, uniq } from 'es-toolkit';
 
-import { findActiveCamp } from '@/domain/camps/camp';
+import { findActiveCamp, getWeighInDate } from '@/domain/camps/camp';
 import {
   computeWeightProgress,
   formatBodyWeight,
@@ -36,6 +36,7 @@ export function listCampLines(sources: ContextSources): string[] {
     `${formatCount(countDaysBetween(today, camp.eventDate), 'day')} left`,
     camp.targetWeightKg !== null && `Target ${formatBodyWeight(camp.targetWeightKg, unit)}`,
     weeklyRate && `Needs ${formatNumber(weeklyRate.percent, 1)}% of body weight a week`,
+    `Official weigh-in ${formatDay(getWeighInDate(camp), today)}`,
   ]);
   return [
     overview,

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { formatDay } from '@/domain/dates/format';
-import { DISCIPLINES } from '@/domain/sessions/disciplines';
+import { getArtLabel, getSessionArt } from '@/domain/ranks/arts';
 import {
   formatSessionAmount,
   getSessionTitle,
@@ -21,12 +21,11 @@ function describeSession(
   session: TrainingSession,
   { today, unitSystem, getTechniqueIndex }: ContextSources,
 ): string {
-  const { discipline, attire, sessionType, intensity, rounds, techniques } = session;
-  const name = session.routineName ?? session.activityName;
+  const { discipline, activityName, attire, sessionType, intensity, rounds, techniques } = session;
   return joinFacts([
     formatDay(session.localDate, today),
-    getSessionTitle({ discipline, attire }),
-    name,
+    getSessionTitle({ discipline, activityName, attire }),
+    session.routineName,
     sessionType && SESSION_TYPE_LABELS[sessionType],
     `${session.durationMin} min`,
     intensity !== null && `Intensity ${intensity}`,
@@ -35,7 +34,7 @@ function describeSession(
     rounds.length > 0 && `Rounds ${formatRounds(rounds)}`,
     formatNote(session.notes),
     techniques.length > 0 &&
-      `Drilled ${resolveNames(getTechniqueIndex(discipline), techniques).join(', ')}`,
+      `Drilled ${resolveNames(getTechniqueIndex(getSessionArt(session)), techniques).join(', ')}`,
     ...session.exercises.map(
       (exercise) => `${exercise.name}: ${summarizeSets(exercise.sets, exercise.kind, unitSystem)}`,
     ),
@@ -57,10 +56,10 @@ export function listSparringLines(
   return entries.map(({ note, session, partner }) =>
     joinFacts([
       formatDay(session.localDate, today),
-      DISCIPLINES[session.discipline].label,
+      getArtLabel(getSessionArt(session)),
       partner && `Partner ${partners.indexOf(partner) + 1}`,
       partner && getRankTitle(partner),
-      describeNoteDetails(note, getTechniqueIndex(session.discipline)),
+      describeNoteDetails(note, getTechniqueIndex(getSessionArt(session))),
       formatNote(note.text),
     ]),
   );

@@ -66,6 +66,14 @@ test('the share preview holds no private field', () => {
   expect(JSON.stringify(buildSharedSession(session))).not.toContain('private');
 });
 
+test.each([
+  ['other', 'Judo'],
+  ['team_sport', null],
+])('the preview of a %s session has the activity name %j', (discipline, expectedName) => {
+  const session = buildTestSession(undefined, { discipline, activityName: 'Judo' });
+  expect(buildSharedSession(session).activityName).toBe(expectedName);
+});
+
 test('a notification of an unknown kind keeps its topics', () => {
   const text = JSON.stringify({ topics: ['feed'], notification: { kind: 'future' } });
   expect(parseSocketMessage(text)).toEqual({ topics: ['feed'], notification: null });

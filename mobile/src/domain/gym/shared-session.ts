@@ -16,6 +16,7 @@ export function buildSharedSession(session: TrainingSession): SharedSession {
       'intensity',
       'load',
     ]),
+    activityName: session.discipline === 'other' ? session.activityName : null,
     roundCount: session.rounds.length,
   };
 }

@@ -1,5 +1,5 @@
 import { formatClock } from '@/domain/dates/format';
-import { DISCIPLINES, getCategory } from '@/domain/sessions/disciplines';
+import { getArtLabel, isCombatDiscipline } from '@/domain/ranks/arts';
 import type { Discipline, Schemas } from '@/types/records';
 
 export interface RoundFormat {
@@ -9,13 +9,13 @@ export interface RoundFormat {
 }
 
 export interface TimerPreset extends RoundFormat {
-  discipline: Discipline;
+  art: string;
   name: string;
   sessionType: Schemas['SessionType'];
 }
 
 export interface TimerSettings extends RoundFormat {
-  discipline: Discipline;
+  art: string;
   /** From the last chosen preset. */
   sessionType: Schemas['SessionType'];
   leadInSec: number;
@@ -31,7 +31,7 @@ export const TIMER_LIMITS = {
 };
 
 const PRESET_ROWS = [
-  // discipline, name, sessionType, roundCount, workSec, restSec
+  // art, name, sessionType, roundCount, workSec, restSec
   ['bjj', 'Sparring', 'sparring', 5, 300, 60],
   ['bjj', 'Positional', 'drilling', 8, 120, 30],
   ['bjj', 'Open mat', 'open_mat', 8, 360, 60],
@@ -49,11 +49,15 @@ const PRESET_ROWS = [
   ['wrestling', 'Live goes', 'sparring', 6, 120, 30],
   ['wrestling', 'Freestyle match', 'sparring', 2, 180, 30],
   ['wrestling', 'Short goes', 'drilling', 10, 30, 15],
+  ['judo', 'Randori', 'sparring', 6, 240, 60],
+  ['judo', 'Newaza', 'sparring', 6, 120, 30],
+  ['karate', 'Kumite', 'sparring', 5, 180, 60],
+  ['taekwondo', 'Sparring', 'sparring', 3, 120, 60],
 ] as const;
 
 const TIMER_PRESETS: TimerPreset[] = PRESET_ROWS.map(
-  ([discipline, name, sessionType, roundCount, workSec, restSec]) => ({
-    discipline,
+  ([art, name, sessionType, roundCount, workSec, restSec]) => ({
+    art,
     name,
     sessionType,
     roundCount,
@@ -62,14 +66,14 @@ const TIMER_PRESETS: TimerPreset[] = PRESET_ROWS.map(
   }),
 );
 
-/** The first one is the discipline's default. */
-export function listPresets(discipline: Discipline): TimerPreset[] {
-  return TIMER_PRESETS.filter((preset) => preset.discipline === discipline);
+/** The first one is the art's default. */
+export function listPresets(art: string): TimerPreset[] {
+  return TIMER_PRESETS.filter((preset) => preset.art === art);
 }
 
 /** undefined for custom rounds. */
 export function findPreset(settings: TimerSettings): TimerPreset | undefined {
-  return listPresets(settings.discipline).find(
+  return listPresets(settings.art).find(
     ({ roundCount, workSec, restSec }) =>
       roundCount === settings.roundCount &&
       workSec === settings.workSec &&
@@ -79,21 +83,21 @@ export function findPreset(settings: TimerSettings): TimerPreset | undefined {
 
 export function applyPreset(
   { leadInSec, hasWarning }: Pick<TimerSettings, 'leadInSec' | 'hasWarning'>,
-  { discipline, sessionType, roundCount, workSec, restSec }: TimerPreset,
+  { art, sessionType, roundCount, workSec, restSec }: TimerPreset,
 ): TimerSettings {
-  return { discipline, sessionType, roundCount, workSec, restSec, leadInSec, hasWarning };
+  return { art, sessionType, roundCount, workSec, restSec, leadInSec, hasWarning };
 }
 
 /** The default preset of the first combat sport in `disciplines`, or else of BJJ. */
 export function getDefaultSettings(disciplines: readonly Discipline[] = []): TimerSettings {
-  const discipline = disciplines.find((value) => getCategory(value) === 'combat') ?? 'bjj';
-  return applyPreset({ leadInSec: 10, hasWarning: true }, listPresets(discipline)[0]);
+  const art = disciplines.find(isCombatDiscipline) ?? 'bjj';
+  return applyPreset({ leadInSec: 10, hasWarning: true }, listPresets(art)[0]);
 }
 
 /** "BJJ sparring", or "BJJ rounds" for custom rounds. */
 export function getTimerTitle(settings: TimerSettings): string {
   const name = findPreset(settings)?.name.toLowerCase() ?? 'rounds';
-  return `${DISCIPLINES[settings.discipline].label} ${name}`;
+  return `${getArtLabel(settings.art)} ${name}`;
 }
 
 /** "5 × 5:00, rest 1:00". */

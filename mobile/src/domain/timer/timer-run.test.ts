@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
+import { PRESET_ARTS } from '@/domain/ranks/arts';
+
 import { buildTestSession, NOW } from '../../../testing/builders';
 import { listCues, listNotifications } from './cues';
-import { getDefaultSettings, getTimerTitle } from './settings';
+import { getDefaultSettings, getTimerTitle, listPresets } from './settings';
 import {
   changeSettings,
   getPosition,
@@ -148,6 +150,13 @@ describe('session', () => {
     expect(buildTimerSession(buildRun(), getTimestamp(700), sessions).attire).toBe('no_gi');
   });
 
+  test('of an art without a discipline keeps the name of the art', () => {
+    expect(buildSessionAt(buildRun({ art: 'judo' }), 700)).toMatchObject({
+      discipline: 'other',
+      activityName: 'Judo',
+    });
+  });
+
   test('never exceeds the planned rounds or the wall-clock time', () => {
     const steps = fc.array(
       fc.tuple(fc.constantFrom(pauseRun, resumeRun, skipPhase), fc.nat({ max: 200 })),
@@ -171,4 +180,8 @@ describe('session', () => {
 
 test('the default is the first preset of the first combat sport', () => {
   expect(getTimerTitle(getDefaultSettings(['running', 'boxing']))).toBe('Boxing sparring');
+});
+
+test.each(PRESET_ARTS)('%s has a preset', (art) => {
+  expect(listPresets(art)).not.toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { clamp, compact, groupBy } from 'es-toolkit';
 
+import { buildArtFields, getSessionArt } from '@/domain/ranks/arts';
 import { buildSession } from '@/domain/sessions/session';
 import { buildSessionStart } from '@/domain/sessions/start-time';
 import { buildSparringNote } from '@/domain/sparring/notes';
@@ -36,13 +37,13 @@ export function buildTimerSession(
   const partners = compact(workedPhases.map(({ roundIndex }) => run.partners[roundIndex]));
   const durationMin = Math.round((elapsedMs + run.pausedDurationMs) / millisecondsInMinute);
   const { min, max } = LIMITS.TrainingSession.durationMin;
-  const { discipline, sessionType } = run.settings;
+  const { art, sessionType } = run.settings;
 
   return buildSession({
     ...buildSessionStart(new Date(run.startedAtMs)),
-    discipline,
+    ...buildArtFields(art),
     sessionType,
-    attire: sessions.findLast((session) => session.discipline === discipline)?.attire ?? null,
+    attire: sessions.findLast((session) => getSessionArt(session) === art)?.attire ?? null,
     durationMin: clamp(durationMin, min, max),
     rounds: workedPhases.map((phase) => ({
       workSec: getSpentSec(phase),

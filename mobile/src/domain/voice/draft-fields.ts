@@ -48,7 +48,6 @@ export function buildCombatFields(
     (names ?? []).map((name) => matchTechnique(name, index));
   const previousPlan = getRoundPlan(previousRounds);
   return {
-    sessionType: spoken.sessionType ?? null,
     attire: spoken.attire ?? null,
     rounds: applyRoundPlan([], {
       roundCount: spoken.roundCount ?? 0,

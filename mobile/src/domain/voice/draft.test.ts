@@ -1,12 +1,14 @@
 import { range } from 'es-toolkit';
 
 import { deriveExerciseId } from '@/domain/exercises/custom-exercise';
+import { getSessionCategory } from '@/domain/ranks/arts';
 import { buildSparringNote } from '@/domain/sparring/notes';
 import { buildPartner } from '@/domain/sparring/partners';
 import { buildTechniqueIndex } from '@/domain/techniques/technique-index';
 
 import { buildTestSession, NOW, TODAY } from '../../../testing/builders';
-import { buildVoiceSession, describesTimedSession } from './draft';
+import { describesTimedSession } from './activity';
+import { buildVoiceSession } from './draft';
 import { listSpeechHints } from './hints';
 
 function buildDraft(spoken, overrides = {}) {
@@ -92,6 +94,26 @@ test.each([
 
 test("infers the athlete's own art from rounds", () => {
   expect(buildDraft({ roundCount: 6 }).discipline).toBe('boxing');
+});
+
+test.each([
+  [{ activityName: 'judo' }, 'Judo', 'combat'],
+  [{ activityName: 'Sambo', techniques: ['Leg lock'] }, 'Sambo', 'combat'],
+  [{ activityName: 'Rowing', sessionType: 'class', roundCount: 4 }, 'Rowing', 'endurance'],
+])('another activity %j is %s in the %s logger', (fields, expectedName, expectedCategory) => {
+  const session = buildDraft({ discipline: 'other', ...fields });
+  expect([session.activityName, getSessionCategory(session)]).toEqual([
+    expectedName,
+    expectedCategory,
+  ]);
+});
+
+test('infers an art without a discipline from the last combat session', () => {
+  const sessions = [buildTestSession(TODAY, { discipline: 'other', activityName: 'Judo' })];
+  expect(buildDraft({ roundCount: 6 }, { sessions })).toMatchObject({
+    activityName: 'Judo',
+    rounds: { length: 6 },
+  });
 });
 
 test('gives no session when nothing tells the discipline', () => {

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@/domain/dates/local-date';
-import { type Category, getCategory } from '@/domain/sessions/disciplines';
+import { getDefaultSessionType } from '@/domain/ranks/art-session';
+import { getSessionArt } from '@/domain/ranks/arts';
 import { proposeSession, proposeStart } from '@/domain/sessions/prefill';
 import { buildSession } from '@/domain/sessions/session';
 import {
@@ -9,53 +10,19 @@ import {
 } from '@/domain/sessions/start-time';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
 import { getDefaultDistanceUnit } from '@/domain/units/distance';
-import type {
-  Discipline,
-  Exercise,
-  Partner,
-  Schemas,
-  TrainingSession,
-  UnitSystem,
-} from '@/types/records';
+import type { Exercise, Partner, Schemas, TrainingSession, UnitSystem } from '@/types/records';
 
+import { type Activity, type ActivitySources, resolveActivity, resolveCategory } from './activity';
 import { buildCombatFields, buildSpokenExercise } from './draft-fields';
 import { buildTimedFields } from './timed-fields';
 
 type SpokenSession = Schemas['SpokenSession'];
 
-interface DraftSources {
-  spokenAt: Date;
+interface DraftSources extends ActivitySources {
   unitSystem: UnitSystem;
-  disciplines: readonly Discipline[];
-  sessions: readonly TrainingSession[];
-  /** The round timer's session, if `describesTimedSession` holds for it. */
-  timedSession: TrainingSession | null;
   partners: readonly Partner[];
   customExercises: readonly Exercise[];
   getTechniqueIndex: (art: string) => TechniqueIndex;
-}
-
-function inferCategory(spoken: SpokenSession): Category | null {
-  if (spoken.exercises?.length) return 'strength';
-  if (spoken.roundCount || spoken.techniques?.length || spoken.sparringNotes?.length) {
-    return 'combat';
-  }
-  return spoken.distanceM ? 'endurance' : null;
-}
-
-/** False when `spoken` names another day or another discipline than the round timer's `timed`. */
-export function describesTimedSession(spoken: SpokenSession, timed: TrainingSession): boolean {
-  if (spoken.date && spoken.date !== timed.localDate) return false;
-  if (spoken.discipline) return spoken.discipline === timed.discipline;
-  return (inferCategory(spoken) ?? 'combat') === 'combat';
-}
-
-function resolveDiscipline(spoken: SpokenSession, sources: DraftSources): Discipline | null {
-  if (spoken.discipline) return spoken.discipline;
-  if (sources.timedSession) return sources.timedSession.discipline;
-  const category = inferCategory(spoken);
-  const { sessions, disciplines, spokenAt } = sources;
-  return category && proposeSession(category, sessions, disciplines, spokenAt).discipline;
 }
 
 /** Without a time, a session of today has just ended and an earlier one starts like `previous`. */
@@ -82,15 +49,19 @@ function resolveStart(
 /** Only fields that the discipline's logger shows, so that nothing is saved unseen. */
 function buildLoggerFields(
   spoken: SpokenSession,
-  discipline: Discipline,
+  activity: Activity,
   previous: TrainingSession | undefined,
   sources: DraftSources,
 ): Partial<TrainingSession> {
-  const { activityName = null, distanceM = null } = spoken;
-  switch (getCategory(discipline)) {
+  const { distanceM = null } = spoken;
+  switch (resolveCategory(spoken, activity, previous)) {
     case 'combat': {
-      const index = sources.getTechniqueIndex(discipline);
-      return buildCombatFields(spoken, index, sources.partners, previous?.rounds ?? []);
+      const art = getSessionArt(activity);
+      const index = sources.getTechniqueIndex(art);
+      return {
+        ...buildCombatFields(spoken, index, sources.partners, previous?.rounds ?? []),
+        sessionType: spoken.sessionType ?? getDefaultSessionType(art),
+      };
     }
     case 'strength':
       return {
@@ -100,12 +71,12 @@ function buildLoggerFields(
       };
     case 'endurance':
       return {
-        activityName: discipline === 'other' ? activityName : null,
         distanceM,
-        distanceUnit: distanceM ? getDefaultDistanceUnit(discipline, sources.unitSystem) : null,
+        distanceUnit: distanceM
+          ? getDefaultDistanceUnit(activity.discipline, sources.unitSystem)
+          : null,
       };
     case 'team':
-      return { activityName };
     case 'mobility':
       return {};
   }
@@ -116,21 +87,22 @@ export function buildVoiceSession(
   spoken: SpokenSession,
   sources: DraftSources,
 ): TrainingSession | null {
-  const discipline = resolveDiscipline(spoken, sources);
-  if (!discipline) return null;
+  const activity = resolveActivity(spoken, sources);
+  if (!activity) return null;
   const { spokenAt, timedSession } = sources;
-  const sessions = sources.sessions.filter(
-    (session) => session.discipline === discipline && session.competitionId === null,
+  const art = getSessionArt(activity);
+  const previous = sources.sessions.findLast(
+    (session) => getSessionArt(session) === art && session.competitionId === null,
   );
-  const previous = sessions.at(-1);
   const durationMin =
     spoken.durationMin ??
-    proposeSession(getCategory(discipline), sessions, [discipline], spokenAt).durationMin;
+    previous?.durationMin ??
+    proposeSession(resolveCategory(spoken, activity, previous), [], [], spokenAt).durationMin;
   const draft = buildSession({
+    ...activity,
     ...resolveStart(spoken, durationMin, spokenAt, previous),
-    ...buildLoggerFields(spoken, discipline, previous, sources),
+    ...buildLoggerFields(spoken, activity, previous, sources),
     source: 'voice',
-    discipline,
     durationMin,
     intensity: spoken.intensity ?? null,
     notes: spoken.notes ?? '',

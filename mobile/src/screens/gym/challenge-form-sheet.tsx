@@ -68,13 +68,7 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
           onChange={changeMetric}
         />
         <Card>
-          <FormStepper
-            name="target"
-            label={`${METRIC_LABELS[metric]} a week`}
-            min={min}
-            max={range.max}
-            step={range.step}
-          />
+          <FormStepper name="target" label="Target" min={min} max={range.max} step={range.step} />
         </Card>
       </ModalSheet>
     </FormProvider>

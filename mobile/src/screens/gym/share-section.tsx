@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/controls/switch-row';
 import { Card } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { buildSharedSession } from '@/domain/gym/shared-session';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
@@ -23,7 +25,18 @@ export function ShareSection({ session }: { session: TrainingSession }): ReactEl
   const isPending = useAppSelector(({ queue }) =>
     queue.some((entry) => entry.type === 'sessionShare' && entry.id === id),
   );
-  if (!gym || !profile) return null;
+  if (!profile) return null;
+  if (!gym) {
+    return (
+      <Card>
+        <Row
+          title="Share with gym"
+          subtitle="Join a gym to share sessions"
+          onPress={() => router.push('/gym')}
+        />
+      </Card>
+    );
+  }
 
   const share = { id, membershipId: gym.membership.id };
   const syncedStatus = isShared ? `Visible to ${gym.name}` : 'Only you can see this session';

@@ -9,7 +9,6 @@ import { PaddedCard } from '@/components/layout/card';
 import { type Stat, StatGroup } from '@/components/layout/stat-group';
 import { Text } from '@/components/text/text';
 import { formatRelativeDay } from '@/domain/dates/format';
-import { DISCIPLINES } from '@/domain/sessions/disciplines';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { formatNumber } from '@/domain/text/numbers';
 import { formatDistance, getDefaultDistanceUnit } from '@/domain/units/distance';
@@ -57,7 +56,7 @@ export function SharedSessionCard({
   const unitSystem = useAppSelector(selectUnitSystem);
   const details = compact([
     displayName,
-    session.routineName && DISCIPLINES[session.discipline].label,
+    session.routineName && getSessionTitle({ ...session, routineName: null }),
     formatRelativeDay(session.localDate, today),
   ]);
   // As a fourth figure, the intensity would not fit with large text.

@@ -65,13 +65,14 @@ interface TimerDisplayProps {
 
 export function TimerDisplay({ state, footer }: TimerDisplayProps): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
-  const { roundCount, restSec, workSec } = state.run.settings;
+  const { roundCount, restSec } = state.run.settings;
   const { label, color } = STATUS_STYLES[state.status];
   const { clockSec, fraction } = getClockReading(state);
   const clock = formatClock(clockSec);
   const ringSize = Math.min(width, height);
-  // Sized for the whole round, so the digits keep their size from 10:00 to 9:59.
-  const characterCount = Math.max(clock.length, formatClock(workSec).length);
+  // Sized for the whole phase, so the digits keep their size from 10:00 to 9:59.
+  const { startMs, endMs } = state.position.phase;
+  const characterCount = Math.max(clock.length, formatClock((endMs - startMs) / 1000).length);
 
   return (
     <DisplayPanel>

@@ -10,7 +10,7 @@ import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { formatClock } from '@/domain/dates/format';
-import { DISCIPLINES, listDisciplines } from '@/domain/sessions/disciplines';
+import { getArtLabel, PRESET_ARTS } from '@/domain/ranks/arts';
 import {
   applyPreset,
   findPreset,
@@ -22,10 +22,7 @@ import {
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { saveTimerSettings, selectTimerSettings } from '@/store/timer';
 
-const DISCIPLINE_OPTIONS = listDisciplines('combat').map((value) => ({
-  value,
-  label: DISCIPLINES[value].label,
-}));
+const ART_OPTIONS = PRESET_ARTS.map((value) => ({ value, label: getArtLabel(value) }));
 
 interface TimerSettingsSheetProps {
   hasStarted: boolean;
@@ -46,7 +43,7 @@ export function TimerSettingsSheet({
 }: TimerSettingsSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectTimerSettings);
-  const presets = listPresets(settings.discipline);
+  const presets = listPresets(settings.art);
 
   function updateSettings(fields: Partial<TimerSettings>): void {
     void dispatch(saveTimerSettings({ ...settings, ...fields }));
@@ -72,9 +69,9 @@ export function TimerSettingsSheet({
       <ChipSelect
         label="Discipline"
         isScrollable
-        options={DISCIPLINE_OPTIONS}
-        value={settings.discipline}
-        onChange={(discipline) => selectPreset(listPresets(discipline)[0])}
+        options={ART_OPTIONS}
+        value={settings.art}
+        onChange={(art) => selectPreset(listPresets(art)[0])}
       />
       <Section title="Presets">
         <ChipSelect

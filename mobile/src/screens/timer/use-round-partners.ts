@@ -12,9 +12,9 @@ export function useRoundPartners({ partners, settings }: TimerRun): RoundPartner
   const savedPartners = useAppSelector(selectPartners);
   return useMemo(() => {
     const typed = compact(Object.values(partners)).filter(({ partnerId }) => partnerId === null);
-    const saved = [...listRecentPartners(entries, settings.discipline), ...savedPartners].map(
+    const saved = [...listRecentPartners(entries, settings.art), ...savedPartners].map(
       ({ id, name }) => ({ partnerId: id, partnerName: name }),
     );
     return uniqBy([...typed, ...saved], getPartnerKey);
-  }, [entries, savedPartners, partners, settings.discipline]);
+  }, [entries, savedPartners, partners, settings.art]);
 }

@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 
 import type { ModelFailure } from '@/api/describe-model-error';
 import { Notice } from '@/components/feedback/notice';
-import { DISCIPLINES } from '@/domain/sessions/disciplines';
+import { getArtLabel, getSessionArt } from '@/domain/ranks/arts';
 import { formatCount } from '@/domain/text/numbers';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
@@ -76,7 +76,7 @@ export function TimedRoundsNotice({ note }: { note: VoiceNote | null }): ReactEl
   const rounds = useAppSelector((state) => {
     const session = findTimedSession(state, note ? new Date(note.spokenAt) : clock.now());
     if (!session) return null;
-    return formatCount(session.rounds.length, `${DISCIPLINES[session.discipline].label} round`);
+    return formatCount(session.rounds.length, `${getArtLabel(getSessionArt(session))} round`);
   });
   if (!rounds) return null;
   return (
@@ -84,7 +84,7 @@ export function TimedRoundsNotice({ note }: { note: VoiceNote | null }): ReactEl
       tone="success"
       icon={Timer}
       title={`${rounds} from the timer`}
-      message="Say how it went, and you get one session with both."
+      message="They go into the session that you describe."
     />
   );
 }
