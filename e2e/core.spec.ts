@@ -198,6 +198,18 @@ test.describe('logging', () => {
     expect(await pullEntities(account, 'session')).toEqual([session]);
   });
 
+  test('history goes to a date chosen from the calendar', async ({ openPhone }) => {
+    const account = await createAccountWith(
+      buildTestSession('2025-12-30', { routineName: 'Seminar' }),
+      buildTestSession('2027-01-05', { routineName: 'Fundamentals' }),
+    );
+    const phone = await openPhone(account, { path: '/history' });
+    for (const name of ['Search and tags', 'Go to date', 'Previous year']) await phone.tap(name);
+    await phone.tap('Friday 2 January 2026');
+    await phone.expectText('Up to 2 Jan 2026');
+    await expect(phone.screen.getByText(/^(Seminar|Fundamentals)$/)).toHaveText(['Seminar']);
+  });
+
   test('history filters by discipline, tag and text', async ({ openPhone }) => {
     const account = await createAccountWith(
       buildTestSession('2027-01-04', {

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/domain/dates/local-date';
 import { getSessionCategory } from '@/domain/ranks/arts';
 import { type Category, DISCIPLINES } from '@/domain/sessions/disciplines';
 import { getSessionTitle, SESSION_TYPE_LABELS } from '@/domain/sessions/labels';
@@ -9,6 +10,7 @@ export interface HistoryFilter {
   discipline: Discipline | null;
   tag: string | null;
   query: string;
+  lastDate: LocalDate | null;
 }
 
 export const EMPTY_FILTER: HistoryFilter = {
@@ -16,6 +18,7 @@ export const EMPTY_FILTER: HistoryFilter = {
   discipline: null,
   tag: null,
   query: '',
+  lastDate: null,
 };
 
 // Sessions are immutable, so an edit is a new key.
@@ -43,13 +46,14 @@ function getSearchText(session: TrainingSession): string {
 
 export function filterSessions(
   sessions: readonly TrainingSession[],
-  { category, discipline, tag, query }: HistoryFilter,
+  { category, discipline, tag, query, lastDate }: HistoryFilter,
 ): TrainingSession[] {
   const matchesQuery = createSearchMatcher(query);
   return sessions.filter(
     (session) =>
       (!category || getSessionCategory(session) === category) &&
       (!discipline || session.discipline === discipline) &&
+      (!lastDate || session.localDate <= lastDate) &&
       (!tag || session.tags.includes(tag)) &&
       (!query || matchesQuery(getSearchText(session))),
   );

@@ -10,6 +10,8 @@ import { CATEGORY_LABELS, DISCIPLINES, listDisciplines } from '@/domain/sessions
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions } from '@/store/selectors';
 
+import { DateFilterChip } from './date-filter-chip';
+
 const CATEGORY_OPTIONS = [{ value: null, label: 'All' }, ...buildOptions(CATEGORY_LABELS)];
 
 interface HistoryFiltersProps {
@@ -53,14 +55,17 @@ export function HistoryFilters({
           onClear={() => onChange({ discipline: null })}
         />
       ) : null}
-      {tags.length > 0 ? (
-        <ChipList isScrollable radioGroupLabel="Tag">
+      {isSearchOpen ? (
+        <ChipList isScrollable>
+          <DateFilterChip
+            lastDate={filter.lastDate}
+            onChange={(lastDate) => onChange({ lastDate })}
+          />
           {tags.map((tag) => (
             <Chip
               key={tag}
               label={tag}
               icon={Tag}
-              isExclusive
               isSelected={tag === filter.tag}
               onPress={() => onChange({ tag: tag === filter.tag ? null : tag })}
             />

@@ -37,7 +37,7 @@ export function HistoryScreen(): ReactElement {
   const items = useHistoryItems(deferredFilter);
 
   function toggleSearch(): void {
-    if (isSearchOpen) setFilter({ ...filter, query: '', tag: null });
+    if (isSearchOpen) setFilter({ ...filter, query: '', tag: null, lastDate: null });
     setIsSearchOpen(!isSearchOpen);
   }
 

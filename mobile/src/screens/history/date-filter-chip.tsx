@@ -1,0 +1,50 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { Chip } from '@/components/controls/chip';
+import { MonthCalendar } from '@/components/pickers/month-calendar';
+import { ModalSheet } from '@/components/sheet/modal-sheet';
+import { formatDate } from '@/domain/dates/format';
+import type { LocalDate } from '@/domain/dates/local-date';
+import { useAppSelector } from '@/store/hooks';
+import { selectSessions, selectToday } from '@/store/selectors';
+
+interface DateFilterChipProps {
+  lastDate: LocalDate | null;
+  onChange: (lastDate: LocalDate | null) => void;
+}
+
+/** Starts the history at an earlier day, chosen from a calendar of the days trained. */
+export function DateFilterChip({ lastDate, onChange }: DateFilterChipProps): ReactElement {
+  const today = useAppSelector(selectToday);
+  const sessions = useAppSelector(selectSessions);
+  const [isOpen, setIsOpen] = useState(false);
+  const trainedDates = useMemo(
+    () => new Set(sessions.map(({ localDate }) => localDate)),
+    [sessions],
+  );
+  return (
+    <>
+      <Chip
+        label={lastDate ? `Up to ${formatDate(lastDate)}` : 'Go to date'}
+        icon={CalendarDays}
+        isSelected={lastDate !== null}
+        onPress={() => (lastDate ? onChange(null) : setIsOpen(true))}
+      />
+      {isOpen ? (
+        <ModalSheet title="Go to date" onDismiss={() => setIsOpen(false)}>
+          <MonthCalendar
+            startDate={null}
+            minDate={sessions.at(0)?.localDate}
+            maxDate={today}
+            isMarked={(date) => trainedDates.has(date)}
+            onSelect={(date) => {
+              setIsOpen(false);
+              onChange(date);
+            }}
+          />
+        </ModalSheet>
+      ) : null}
+    </>
+  );
+}
