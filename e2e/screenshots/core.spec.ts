@@ -1,3 +1,4 @@
+import { buildHealthReading } from '@/domain/readiness/health-day';
 import { buildUpsert } from '@/domain/records/changes';
 
 import { buildTestSession, TODAY } from '../../mobile/testing/builders';
@@ -30,6 +31,7 @@ test('onboarding and empty states', async ({ openPhone }) => {
   await phone.expectText('0 sessions this week');
   await captureScreen(phone, 'dashboard-empty');
   for (const [name, button, dismiss] of [
+    ['log-picker', 'Log', 'Close'],
     ['menu', 'Menu', 'Close'],
     ['history', 'History', 'Back'],
     ['readiness', 'Readiness', 'Back'],
@@ -66,6 +68,13 @@ test('demo account', async ({ openPhone }) => {
   await phone.tap('Combat');
   await phone.tap('Search and tags');
   await captureScreen(phone, 'history-filters');
+  await phone.tap('Go to date');
+  await captureScreen(phone, 'history-calendar');
+  await phone.tap('Thursday 7 January');
+  await phone.fill('Search sessions', 'capoeira');
+  await phone.expectText('No sessions match');
+  await captureScreen(phone, 'history-no-match');
+  await phone.tap('Clear filters');
   await phone.tap(/^BJJ no-gi/);
   await captureScreen(phone, 'session');
   await captureScrolled(phone, 'session-scrolled');
@@ -96,4 +105,35 @@ test('long content, offline', async ({ openPhone }) => {
   await phone.tap('Delete');
   await phone.expectText('This week');
   await captureScreen(phone, 'history-undo');
+});
+
+test('low readiness and a failed sync', async ({ openPhone }) => {
+  const sleep = buildHealthReading({
+    date: TODAY,
+    source: 'manual',
+    metric: 'sleep_min',
+    value: 200,
+  });
+  const changes = [
+    buildUpsert('session', buildTestSession(TODAY)),
+    buildUpsert('healthReading', sleep),
+  ];
+  const phone = await openPhone(await createAccount({ changes }), { path: '/readiness' });
+  await captureScreen(phone, 'readiness-low');
+  await phone.page.route('**/sync', (route) =>
+    route.continue({
+      postData: route.request().postData()?.replace('"durationMin":20', '"durationMin":0'),
+    }),
+  );
+  for (const name of ['Back', 'Log', 'Mobility']) await phone.tap(name);
+  await captureScreen(phone, 'logger-mobility');
+  await phone.tap('Save');
+  await phone.expectText("Couldn't upload this session");
+  await captureScreen(phone, 'session-rejected');
+  await phone.tap('Back');
+  await captureScreen(phone, 'dashboard-failed');
+  await phone.setServerReachable(false);
+  for (const name of ['Sync status', 'Sync now']) await phone.tap(name);
+  await phone.expectText('The last sync failed');
+  await captureScreen(phone, 'sync-failed');
 });

@@ -56,7 +56,7 @@ export function SyncScreen(): ReactElement {
       ) : (
         <>
           <SectionHeader
-            title={`${pending.length} pending`}
+            title={pending.length > 0 ? `${pending.length} pending` : 'Not uploaded'}
             detail={failed.length > 0 ? `${failed.length} failed` : undefined}
             detailColor="amber"
           />
