@@ -32,6 +32,7 @@ export function CheckRow({
     <Touchable
       role={isExclusive ? 'radio' : 'checkbox'}
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle ?? undefined}
       aria-checked={isChecked}
       haptic="selection"
       onPress={onPress}

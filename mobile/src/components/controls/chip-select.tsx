@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutRectangle } from 'react-native';
 
 import { Chip } from './chip';
 import { ChipList } from './chip-list';
@@ -36,10 +36,11 @@ export function ChipSelect<Value>({
   onClear,
   isScrollable,
 }: ChipSelectProps<Value>): ReactElement {
-  const [selectedEndX, setSelectedEndX] = useState(0);
+  const [endXByValue, setEndXByValue] = useState<Record<string, number>>({});
+  const selectedEndX = endXByValue[String(value)];
 
-  function handleSelectedLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setSelectedEndX(layout.x + layout.width);
+  function recordEndX(optionValue: Value, { x, width }: LayoutRectangle): void {
+    setEndXByValue((previous) => ({ ...previous, [String(optionValue)]: x + width }));
   }
 
   return (
@@ -50,7 +51,9 @@ export function ChipSelect<Value>({
           label={option.label}
           isExclusive
           isSelected={option.value === value}
-          onLayout={isScrollable && option.value === value ? handleSelectedLayout : undefined}
+          onLayout={
+            isScrollable ? (event) => recordEndX(option.value, event.nativeEvent.layout) : undefined
+          }
           onPress={() => (option.value === value ? onClear?.() : onChange(option.value))}
         />
       ))}

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Text } from '../text/text';
 
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text variant="captionBold" color="amber" role="alert" style={styles.message}>

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, sizes, spacing, textStyles } from '@/theme';
 
@@ -38,13 +38,15 @@ export function Stepper({
   const [typedText, setTypedText] = useState<string | null>(null);
   // Unlike text, an input does not widen with its content.
   const inputWidth = VALUE_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
-  const displayedValue = unit ? `${value} ${unit}` : String(value);
+  const describeValue = formatValue ?? ((count) => (unit ? `${count} ${unit}` : String(count)));
 
   function changeByStep(direction: 1 | -1): void {
     // A value between two steps moves to the next multiple of `step`.
     const stepIndex = direction > 0 ? Math.floor(value / step) : Math.ceil(value / step);
     setTypedText(null);
-    onChange(clamp((stepIndex + direction) * step, min, max));
+    const nextValue = clamp((stepIndex + direction) * step, min, max);
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(describeValue(nextValue));
   }
 
   function handleChangeText(text: string): void {
@@ -65,7 +67,7 @@ export function Stepper({
         onPress={() => changeByStep(-1)}
       />
       {formatValue ? (
-        <Text variant="label" align="center" aria-live="polite" style={styles.value}>
+        <Text variant="label" align="center" style={styles.value}>
           {formatValue(value)}
         </Text>
       ) : (
@@ -76,7 +78,7 @@ export function Stepper({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           selectTextOnFocus
           selectionColor={colors.accent}
-          value={typedText ?? displayedValue}
+          value={typedText ?? describeValue(value)}
           onChangeText={handleChangeText}
           onBlur={() => setTypedText(null)}
           style={[styles.input, { width: inputWidth }]}

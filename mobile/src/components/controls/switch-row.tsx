@@ -25,6 +25,7 @@ export function SwitchRow({
     <Touchable
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle ?? undefined}
       aria-checked={value}
       disabled={isDisabled}
       haptic="selection"

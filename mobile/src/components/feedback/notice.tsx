@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/theme';
 
 import { Touchable } from '../controls/touchable';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Icon, type IconComponent } from '../icons/icon';
 import { Text } from '../text/text';
 
@@ -32,6 +33,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const style = TONES[tone];
+  useAnnouncement(tone === 'warning' ? title : null);
   return (
     <View
       role={tone === 'warning' ? 'alert' : undefined}

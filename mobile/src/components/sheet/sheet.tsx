@@ -1,8 +1,8 @@
 import { router, useIsFocused, useNavigation } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { PressGuardContext } from '../controls/press-guard-context';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { useBackHandler } from '../hooks/use-back-handler';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
@@ -18,7 +18,7 @@ export function Sheet({ onDismiss, ...props }: SheetFrameProps): ReactElement {
   const navigation = useNavigation();
   useBackHandler(isFocused ? onDismiss : undefined);
   // The stack draws plain views, so a screen reader is not told of a new screen.
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(props.title), [props.title]);
+  useAnnouncement(props.title);
   return (
     <PressGuardContext value={navigation.isFocused}>
       <SheetFrame

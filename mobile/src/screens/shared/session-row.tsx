@@ -23,7 +23,7 @@ export function SessionRow({ session }: { session: TrainingSession }): ReactElem
   const unitSystem = useAppSelector(selectUnitSystem);
   const isUnsynced = useAppSelector((state) => selectUnsyncedSessionIds(state).has(session.id));
   const unsyncedMark = (
-    <View role="img" aria-label="Not synced yet">
+    <View accessible role="img" aria-label="Not synced yet">
       <Icon icon={CloudUpload} color="amber" size={sizes.iconSmall} />
     </View>
   );
