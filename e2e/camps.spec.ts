@@ -1,6 +1,6 @@
 import { buildCamp } from '@/domain/camps/camp';
 import { buildWeighIn } from '@/domain/camps/weight-progress';
-import { buildCompetition, buildEntry } from '@/domain/competitions/competition';
+import { buildCompetition, buildEntry, buildMatch } from '@/domain/competitions/competition';
 import { buildInjury } from '@/domain/injuries/injury';
 import { buildUpsert } from '@/domain/records/changes';
 import { createId } from '@/domain/records/ids';
@@ -189,6 +189,18 @@ test('a competition creates its camp in one step', async ({ openPhone }) => {
   await expect
     .poll(() => pullEntities(account, 'camp'))
     .toMatchObject([{ competitionId: competition.id, targetWeightKg: 82.3 }]);
+});
+
+test('a bout that is only scheduled still needs its result', async ({ openPhone }) => {
+  const entries = [buildEntry({ matches: [buildMatch({ outcome: 'scheduled' })] })];
+  const competition = buildCompetition({ name: 'Card', art: 'boxing', date: TODAY, entries });
+  const { account, path } = await createAccountWithCamp({
+    eventDate: TODAY,
+    competitionId: competition.id,
+  });
+  await account.pushChanges([buildUpsert('competition', competition)]);
+  const phone = await openPhone(account, { path });
+  await phone.expectText('Record result');
 });
 
 test('editing the checklist keeps its completed items', async ({ openPhone }) => {

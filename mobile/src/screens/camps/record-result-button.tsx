@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/controls/button';
-import { buildCompetition } from '@/domain/competitions/competition';
+import { buildCompetition, isUpcoming } from '@/domain/competitions/competition';
 import { buildUpsert } from '@/domain/records/changes';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import type { Camp, Competition } from '@/types/records';
@@ -12,10 +12,9 @@ interface RecordResultButtonProps {
   competition?: Competition;
 }
 
-function hasResult({ entries }: Competition): boolean {
-  return entries.some(
-    ({ matches, placement, result }) => matches.length > 0 || placement || result,
-  );
+function hasResult(competition: Competition): boolean {
+  // On its own date, a competition is upcoming exactly until it has a result.
+  return !isUpcoming(competition, competition.date);
 }
 
 /** Opens the camp's competition, first creating and linking one when it has none. */

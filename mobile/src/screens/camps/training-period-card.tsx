@@ -30,7 +30,7 @@ export function TrainingPeriodCard({ period }: { period: TrainingPeriod }): Reac
           stats={[
             { label: 'Load', value: formatNumber(period.load) },
             { label: 'Sessions', value: formatNumber(period.sessionCount) },
-            { label: 'Sparring rounds', value: formatNumber(period.sparringRoundCount) },
+            { label: 'Spar rounds', value: formatNumber(period.sparringRoundCount) },
           ]}
         />
       </PaddedCard>

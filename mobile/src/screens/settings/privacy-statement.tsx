@@ -19,7 +19,7 @@ const TOPICS = [
     paragraphs: [
       'Nothing until you send a message. Then your message, the recent conversation and a summary go to an AI model: 14 days of sessions with their sparring notes, readiness, records, the active camp and its weigh-ins, skills, ranks, time away and active injuries.',
       "The summary has no email address, route or partner's name, unless you wrote one in a note.",
-      'Partners appear as a number with their rank. During a camp, the summary says if you may be under 18.',
+      'Partners appear as a number with their rank. If you gave a birth year, the summary says when you may be under 18.',
       'When you speak a session, the audio stays on this phone. The model receives the transcript.',
     ],
   },
