@@ -257,7 +257,7 @@ test('an exercise keeps a rest of its own, which names the next set', async ({ o
   await addExercise(phone, 'Back squat');
   await phone.tap('Actions for Back squat');
   await phone.tap('Rest timer');
-  for (let tapCount = 0; tapCount < 6; tapCount++) await phone.tap('Increase rest after a set');
+  for (let tapCount = 0; tapCount < 6; tapCount++) await phone.tap('Increase rest');
   await phone.tap('Done');
   await phone.tap('Back squat set 1 done');
   await phone.expectLabel(/^Rest: (3:00|2:\d\d) left/);

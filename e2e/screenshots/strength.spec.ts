@@ -25,6 +25,7 @@ test('strength logger', async ({ openPhone }) => {
   await phone.fill('Back squat set 2 reps', '500');
   await phone.tap('Save');
   await phone.expectText('Check set 2 of Back squat.');
+  await phone.getField('Back squat warmup 1 reps').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'strength-logger-error');
   await phone.fill('Back squat set 2 reps', '5');
   await phone.tap('Actions for Plank');
@@ -39,7 +40,7 @@ test('strength logger', async ({ openPhone }) => {
   await phone.tap('Back');
   await phone.tap('Close');
   await phone.tap('Save');
-  await phone.expectText('Some sets are not ticked');
+  await phone.expectText('Unticked sets');
   await captureScreen(phone, 'strength-unticked');
   await phone.tap('Save all sets');
   await phone.expectText('Est. 1RM 131.3 kg');

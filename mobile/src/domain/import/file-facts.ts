@@ -1,9 +1,18 @@
+import { maxBy } from 'es-toolkit';
+
 import { forEachInBatches } from '@/domain/collections/batches';
 import type { WeightUnit } from '@/domain/units/weight';
 import type { DistanceUnit } from '@/types/records';
 
 import { guessWeightUnit } from './guess-weight-unit';
-import type { ParsedActivity, ParsedExercise, ParsedFile, ParsedSet } from './parsed-file';
+import {
+  listSets,
+  type ParsedActivity,
+  type ParsedExercise,
+  type ParsedFile,
+  type ParsedSession,
+  type ParsedSet,
+} from './parsed-file';
 import {
   type DurationProblem,
   estimateDurationSec,
@@ -25,7 +34,8 @@ export interface FileFacts {
   weightUnits: Set<WeightUnit | null>;
   distanceUnits: Set<DistanceUnit | 'pool' | null>;
   likelyWeightUnit: WeightUnit | null;
-  heaviestUnitlessLift: { name: string; weight: number } | null;
+  /** The heaviest of the latest session that has weights without a unit. */
+  latestUnitlessLift: { name: string; weight: number } | null;
   unknownTags: Map<string, TagUsage>;
   sessionCountsByType: Map<string, number>;
   durationProblemCounts: Record<DurationProblem, number>;
@@ -33,6 +43,10 @@ export interface FileFacts {
   needsFixedDuration: boolean;
   /** Whether some implausible duration is short enough to store. */
   canKeepDuration: boolean;
+}
+
+function hasUnitlessWeight({ weight, weightUnit }: ParsedSet): boolean {
+  return weight > 0 && weightUnit === null;
 }
 
 function countUnknownTags({ sets }: ParsedExercise, usages: Map<string, TagUsage>): void {
@@ -47,13 +61,21 @@ function countUnknownTags({ sets }: ParsedExercise, usages: Map<string, TagUsage
   }
 }
 
+function findLatestUnitlessLift(sessions: ParsedSession[]): FileFacts['latestUnitlessLift'] {
+  const session = sessions.findLast((item) => listSets(item).some(hasUnitlessWeight));
+  const lifts = (session?.exercises ?? []).flatMap(({ name, sets }) =>
+    sets.filter(hasUnitlessWeight).map(({ weight }) => ({ name, weight })),
+  );
+  return maxBy(lifts, ({ weight }) => weight) ?? null;
+}
+
 export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFacts> {
   const unitlessWeights: number[] = [];
   const facts: FileFacts = {
     weightUnits: new Set(),
     distanceUnits: new Set(),
     likelyWeightUnit: null,
-    heaviestUnitlessLift: null,
+    latestUnitlessLift: null,
     unknownTags: new Map(),
     sessionCountsByType: new Map(),
     durationProblemCounts: { missing: 0, implausible: 0 },
@@ -61,14 +83,11 @@ export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFa
     canKeepDuration: false,
   };
 
-  function addSet(name: string, { weight, weightUnit, distance, distanceUnit }: ParsedSet): void {
+  function addSet(set: ParsedSet): void {
+    const { weight, weightUnit, distance, distanceUnit } = set;
     if (distance > 0) facts.distanceUnits.add(distanceUnit);
     if (weight > 0) facts.weightUnits.add(weightUnit);
-    if (weight <= 0 || weightUnit !== null) return;
-    unitlessWeights.push(weight);
-    if (weight > (facts.heaviestUnitlessLift?.weight ?? 0)) {
-      facts.heaviestUnitlessLift = { name, weight };
-    }
+    if (hasUnitlessWeight(set)) unitlessWeights.push(weight);
   }
 
   function addActivity({ type, distance, distanceUnit }: ParsedActivity): void {
@@ -79,7 +98,7 @@ export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFa
   await forEachInBatches(sessions, (session) => {
     if (session.activity) addActivity(session.activity);
     for (const exercise of session.exercises) {
-      for (const set of exercise.sets) addSet(exercise.name, set);
+      exercise.sets.forEach(addSet);
       countUnknownTags(exercise, facts.unknownTags);
     }
     const problem = findDurationProblem(session);
@@ -89,5 +108,6 @@ export async function collectFileFacts({ sessions }: ParsedFile): Promise<FileFa
     facts.canKeepDuration ||= hasStorableDuration(session);
   });
   facts.likelyWeightUnit = guessWeightUnit(unitlessWeights.slice(-MAX_WEIGHT_SAMPLE_SIZE));
+  if (unitlessWeights.length > 0) facts.latestUnitlessLift = findLatestUnitlessLift(sessions);
   return facts;
 }

@@ -15,7 +15,13 @@ import { computeBarLoading } from './plates';
 import { listRecentWorkouts } from './recent-workouts';
 import { findPreviousSet, sumVolumeKg } from './sets';
 import { buildTemplateExercises, buildTemplateItems } from './templates';
-import { buildTrend, formatTrendChange, listMetrics, sliceTrend } from './trend';
+import {
+  buildTrend,
+  chooseDefaultRange,
+  formatTrendChange,
+  listMetrics,
+  sliceTrend,
+} from './trend';
 import { proposeWarmup } from './warmups';
 import { measureWorkout } from './workout-clock';
 
@@ -158,4 +164,12 @@ test('recent workouts hold the latest session of each routine without a template
     routineName,
   }));
   expect(listRecentWorkouts(sessions, [{ name: 'Legs' }], 4)).toEqual([sessions[2], sessions[1]]);
+});
+
+test.each([
+  ['2026-12-01', 'quarter'],
+  ['2023-12-01', 'all'],
+])('with sessions on %s and today, the default range is %s', (date, expected) => {
+  const points = [date, TODAY].map((pointDate) => ({ date: pointDate, value: 100 }));
+  expect(chooseDefaultRange([points], TODAY)).toBe(expected);
 });

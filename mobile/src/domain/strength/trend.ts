@@ -108,6 +108,13 @@ export function sliceTrend(
   return points.filter(({ date }) => date >= startDate);
 }
 
+/** Three months when that draws a line for one of `trends`, and otherwise all time. */
+export function chooseDefaultRange(trends: TrendPoint[][], today: LocalDate): TrendRange {
+  return trends.some((points) => sliceTrend(points, 'quarter', today).length > 1)
+    ? 'quarter'
+    : 'all';
+}
+
 /** From the first point to the last: "↑ 7.5 kg" or "No change". null with fewer than 2 points. */
 export function formatTrendChange(
   points: TrendPoint[],

@@ -31,3 +31,14 @@ test('a heart rate without a max heart rate asks for one', async () => {
   await renderApp(`/sessions/${session.id}`, { changes: [buildUpsert('session', session)] });
   expect(screen.getByRole('button', { name: 'Set up zones' })).toBeOnTheScreen();
 });
+
+test('an imported run does not ask for a max heart rate', async () => {
+  const session = buildTestSession(undefined, {
+    discipline: 'running',
+    source: 'csv_strava',
+    avgHr: 150,
+  });
+  await renderApp(`/sessions/${session.id}`, { changes: [buildUpsert('session', session)] });
+  await screen.findByText('150 bpm');
+  expect(screen.queryByRole('button', { name: 'Set up zones' })).toBeNull();
+});

@@ -19,6 +19,8 @@ export function ZoneChart({ session }: { session: TrainingSession }): ReactEleme
   const maxHr = useAppSelector(selectMaxHr);
   // With a distance, PaceSummary shows the average.
   const average = session.avgHr !== null && session.distanceM === null && `${session.avgHr} bpm`;
+  // A CSV holds only the average, so a max heart rate would never give its sessions zones.
+  const needsMaxHr = session.avgHr !== null && maxHr === null && !session.source.startsWith('csv_');
   if (session.hrZoneSec === null) {
     return (
       <>
@@ -27,7 +29,7 @@ export function ZoneChart({ session }: { session: TrainingSession }): ReactEleme
             <Row title="Average heart rate" value={average} />
           </Card>
         ) : null}
-        {session.avgHr !== null && maxHr === null ? <MaxHrNotice /> : null}
+        {needsMaxHr ? <MaxHrNotice /> : null}
       </>
     );
   }

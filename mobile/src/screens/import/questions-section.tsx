@@ -50,10 +50,10 @@ function describeDurationProblems({
 }
 
 /** A lift that the athlete remembers shows a wrong unit at once. */
-function describeUnitlessWeights({ heaviestUnitlessLift }: FileFacts, unit: WeightUnit): string {
-  if (!heaviestUnitlessLift) return NO_UNIT_REASON;
-  const { name, weight } = heaviestUnitlessLift;
-  return `${NO_UNIT_REASON} Heaviest lift: ${name}, ${formatNumber(weight, 2)}\u00a0${unit}.`;
+function describeUnitlessWeights({ latestUnitlessLift }: FileFacts, unit: WeightUnit): string {
+  if (!latestUnitlessLift) return NO_UNIT_REASON;
+  const { name, weight } = latestUnitlessLift;
+  return `${NO_UNIT_REASON} Your last top set: ${name}, ${formatNumber(weight, 2)}\u00a0${unit}.`;
 }
 
 function renderUnitQuestions(

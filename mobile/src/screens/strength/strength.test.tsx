@@ -58,6 +58,14 @@ test('a tick schedules the rest notification, and Skip cancels it', async () => 
   await waitFor(() => expect(services.timerAlerts.restNotificationMs).toBeNull());
 });
 
+test('unticking a set ends the rest that it started', async () => {
+  await renderWithWorkout(`/log/strength?repeatId=${PREVIOUS.id}`);
+  fireEvent.press(screen.getByLabelText('Back squat set 1 done'));
+  await screen.findByLabelText('Skip rest');
+  fireEvent.press(screen.getByLabelText('Back squat set 1 done'));
+  await waitFor(() => expect(screen.queryByLabelText('Skip rest')).toBeNull());
+});
+
 test('saving a dictated workout creates its unknown exercise', async () => {
   const exercise = buildCustomExercise('Jefferson curl');
   const exercises = [

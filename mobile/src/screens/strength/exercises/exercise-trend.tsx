@@ -9,6 +9,7 @@ import { formatDate } from '@/domain/dates/format';
 import type { ExerciseHistory } from '@/domain/strength/exercise-history';
 import {
   buildTrend,
+  chooseDefaultRange,
   formatTrendChange,
   listMetrics,
   type Metric,
@@ -35,8 +36,7 @@ export function ExerciseTrend({ history }: { history: ExerciseHistory }): ReactE
 
   const { label, format } = METRICS[metric];
   const allPoints = buildTrend(history, metric);
-  const defaultRange = sliceTrend(allPoints, 'quarter', today).length > 1 ? 'quarter' : 'all';
-  const range = selectedRange ?? defaultRange;
+  const range = selectedRange ?? chooseDefaultRange([allPoints], today);
   const points = sliceTrend(allPoints, range, today);
   const [first, latest] = [points.at(0), points.at(-1)];
   const best = maxBy(points, (point) => point.value);

@@ -15,7 +15,7 @@ export function describeNextSet({
   unitSystem,
   rest,
 }: Pick<WorkoutValues, 'exercises' | 'unitSystem' | 'rest'>): NextSet | null {
-  const restIndex = exercises.findIndex(({ key }) => key === rest?.exerciseKey);
+  const restIndex = exercises.findIndex(({ sets }) => sets.some(({ key }) => key === rest?.setKey));
   if (restIndex === -1) return null;
   for (const { name, kind, sets } of [
     ...exercises.slice(restIndex),

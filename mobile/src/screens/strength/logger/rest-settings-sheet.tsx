@@ -44,7 +44,7 @@ export function RestSettingsSheet({ exercise, onDismiss }: RestSettingsSheetProp
     >
       <Card>
         <Stepper
-          label="Rest after a set"
+          label="Rest"
           value={(exercise && durationsSec[exercise.id]) ?? defaultSec}
           min={0}
           max={MAX_REST_SEC}

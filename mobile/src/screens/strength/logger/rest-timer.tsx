@@ -56,7 +56,7 @@ export function RestTimer({ rest, nextSet, onChange }: RestTimerProps): ReactEle
       />
       <View style={styles.row}>
         <View aria-hidden style={styles.time}>
-          <DisplayText size="value">{formatClock(remainingSec)}</DisplayText>
+          <DisplayText size="heading">{formatClock(remainingSec)}</DisplayText>
         </View>
         <Chip
           label={`−${ADJUSTMENT_SEC}`}

@@ -75,8 +75,12 @@ function SetRowContent({
   function toggleDone(): void {
     const isValid = parsed.error === null;
     setWasTickRefused(!isValid && !isDone);
-    if (isDone) changeSet({ status: isValid ? 'proposed' : 'edited' });
-    else if (isValid) actions.tickSet(exerciseKey, key);
+    if (isDone) {
+      changeSet({ status: isValid ? 'proposed' : 'edited' });
+      actions.cancelRest(key);
+    } else if (isValid) {
+      actions.tickSet(exerciseKey, key);
+    }
   }
 
   return (

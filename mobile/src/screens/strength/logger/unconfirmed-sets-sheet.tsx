@@ -23,7 +23,7 @@ export function UnconfirmedSetsSheet({
 }: UnconfirmedSetsSheetProps): ReactElement {
   return (
     <ModalSheet
-      title="Some sets are not ticked"
+      title="Unticked sets"
       onDismiss={onDismiss}
       footer={
         <>

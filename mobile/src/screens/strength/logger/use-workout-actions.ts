@@ -35,6 +35,8 @@ export interface WorkoutActions {
   removeExercise(index: number): void;
   tickSet(exerciseKey: string, setKey: string): void;
   removeSet(exerciseKey: string, setKey: string): void;
+  /** Ends the rest if the set with `setKey` started it. */
+  cancelRest(setKey: string): void;
   /** null ends the rest. */
   setRest(rest: RestPeriod | null): void;
 }
@@ -83,6 +85,9 @@ function createWorkoutActions(dependencies: WorkoutDependencies): WorkoutActions
   return {
     updateExercise,
     setRest: (rest) => setRest(dependencies, rest),
+    cancelRest(setKey) {
+      if (form.getValues('rest')?.setKey === setKey) setRest(dependencies, null);
+    },
     addExercise: (exercise) => setExercises([...getExercises(), proposeExercise(exercise)]),
     addWorkout: ({ routineName, exercises }) => addRoutine(routineName, exercises),
     addTemplate(template) {
@@ -120,7 +125,7 @@ function createWorkoutActions(dependencies: WorkoutDependencies): WorkoutActions
         completeSet(item, setKey, form.getValues('unitSystem')),
       );
       const exercise = getExercises().find(({ key }) => key === exerciseKey);
-      if (exercise) recordSetTime(dependencies, exercise);
+      if (exercise) recordSetTime(dependencies, exercise.exerciseId, setKey);
     },
     removeSet(exerciseKey, setKey) {
       const sets = getExercises().find(({ key }) => key === exerciseKey)?.sets ?? [];

@@ -122,6 +122,6 @@ test.each([
   const exercise = buildProposal({}, { weightKg: 90 });
   const ticked = completeSet(exercise, exercise.sets[tickedIndex].key, 'metric');
   const exercises = [buildProposal({ weightKg: 20 }), ticked, buildProposal({ weightKg: 60 })];
-  const rest = { exerciseKey: exercise.key };
+  const rest = { setKey: exercise.sets[tickedIndex].key };
   expect(describeNextSet({ exercises, unitSystem: 'metric', rest }).setText).toBe(expected);
 });

@@ -12,8 +12,8 @@ import { isSetIncluded, parseSetValues } from './set-values';
 export interface RestPeriod {
   endMs: number;
   durationSec: number;
-  /** The `key` of the exercise whose set started it. */
-  exerciseKey: string;
+  /** The `key` of the set that started it. */
+  setKey: string;
 }
 
 export const workoutSchema = sessionFormSchema

@@ -8,7 +8,6 @@ import type { AppStore } from '@/store/store';
 import { selectRestDurationSec } from '@/store/strength';
 import type { TrainingSession } from '@/types/records';
 
-import type { ExerciseValues } from './exercise-values';
 import type { RestPeriod, WorkoutValues } from './workout-form';
 
 export interface WorkoutDependencies {
@@ -35,7 +34,11 @@ export function setRest(
 }
 
 /** Starts or extends the workout clock and starts the rest, unless the workout is in the past. */
-export function recordSetTime(dependencies: WorkoutDependencies, exercise: ExerciseValues): void {
+export function recordSetTime(
+  dependencies: WorkoutDependencies,
+  exerciseId: string,
+  setKey: string,
+): void {
   const { form, session, isEdit, store, services } = dependencies;
   const values = form.getValues();
   const nowMs = services.clock.now().getTime();
@@ -46,7 +49,7 @@ export function recordSetTime(dependencies: WorkoutDependencies, exercise: Exerc
 
   const isToday = !isEdit && values.start.localDate === selectToday(store.getState());
   if (!isLive && !isToday) return;
-  const durationSec = selectRestDurationSec(store.getState(), exercise.exerciseId);
-  const rest = { endMs: nowMs + durationSec * 1000, durationSec, exerciseKey: exercise.key };
+  const durationSec = selectRestDurationSec(store.getState(), exerciseId);
+  const rest = { endMs: nowMs + durationSec * 1000, durationSec, setKey };
   setRest(dependencies, durationSec > 0 ? rest : null);
 }

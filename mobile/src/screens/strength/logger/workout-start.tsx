@@ -8,7 +8,6 @@ import { Section } from '@/components/layout/section';
 import { formatRelativeDay } from '@/domain/dates/format';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { listRecentWorkouts } from '@/domain/strength/recent-workouts';
-import { formatCount } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions, selectToday } from '@/store/selectors';
 import { selectTemplates } from '@/store/strength';
@@ -64,7 +63,7 @@ export function WorkoutStart({ actions, onOpenPicker }: WorkoutStartProps): Reac
               <Row
                 key={workout.id}
                 title={getSessionTitle(workout)}
-                subtitle={`${formatRelativeDay(workout.localDate, today)}, ${formatCount(workout.exercises.length, 'exercise')}`}
+                subtitle={`${formatRelativeDay(workout.localDate, today)}: ${workout.exercises.map(({ name }) => name).join(', ')}`}
                 icon={Repeat}
                 iconColor="gold"
                 hasChevron={false}

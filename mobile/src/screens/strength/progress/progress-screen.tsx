@@ -12,9 +12,10 @@ import { Row } from '@/components/layout/row';
 import { SectionHeader } from '@/components/layout/section';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetList } from '@/components/sheet/sheet-list';
-import type { TrendRange } from '@/domain/strength/trend';
+import { chooseDefaultRange } from '@/domain/strength/trend';
 import { formatNumber } from '@/domain/text/numbers';
 import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
 import {
   selectExerciseSearchIndex,
   selectHasWorkoutDraft,
@@ -31,7 +32,13 @@ export function ProgressScreen(): ReactElement {
   const templateCount = useAppSelector(selectTemplates).length;
   const exerciseCount = useAppSelector(selectExerciseSearchIndex).length;
   const hasDraft = useAppSelector(selectHasWorkoutDraft);
-  const [range, setRange] = useState<TrendRange>('quarter');
+  const today = useAppSelector(selectToday);
+  const [range, setRange] = useState(() =>
+    chooseDefaultRange(
+      progressList.map(({ points }) => points),
+      today,
+    ),
+  );
   const header = (
     <View style={styles.header}>
       <Card>

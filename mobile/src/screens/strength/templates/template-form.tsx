@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useFieldArray, useFormState, useWatch } from 'react-hook-form';
@@ -12,6 +13,8 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Notice } from '@/components/feedback/notice';
 import { buildRequiredTextSchema } from '@/components/form/field-schemas';
 import { FormTextField } from '@/components/form/form-fields';
+import { Card } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
 import { closeSheet, Sheet } from '@/components/sheet/sheet';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
 import { hasReps } from '@/domain/strength/templates';
@@ -132,6 +135,16 @@ export function TemplateForm({ template, isStored, draftKey }: TemplateFormProps
             />
           </View>
         ))}
+        {fields.length === 0 ? (
+          <Card>
+            <Row
+              title="Pick the first exercise"
+              icon={Plus}
+              iconColor="gold"
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </Card>
+        ) : null}
         <FieldError message={errors.items?.message ?? errors.items?.root?.message} />
       </Sheet>
       {isPickerOpen ? (

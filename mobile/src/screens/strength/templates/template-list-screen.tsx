@@ -46,7 +46,7 @@ export function TemplateListScreen(): ReactElement {
         <EmptyState
           icon={ClipboardList}
           title="No templates yet"
-          message="Plan a workout once, then start it with one tap."
+          message="Plan once, then start with one tap."
         />
       ) : (
         <SheetList
