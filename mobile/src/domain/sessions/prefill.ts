@@ -25,6 +25,18 @@ export function proposeStart(now: Date, durationMin: number): SessionStart {
   return buildSessionStart(new Date(startMs - (startMs % START_PRECISION_MS)));
 }
 
+/** The start of `proposal`, or an earlier one when a longer `durationMin` would end after `now`. */
+export function fitProposedStart(
+  proposal: TrainingSession,
+  durationMin: number,
+  now: Date,
+): SessionStart {
+  const { startAt, utcOffsetMin, localDate } = proposal;
+  const endMs = Date.parse(startAt) + durationMin * millisecondsInMinute;
+  const isTooLate = durationMin > proposal.durationMin && endMs > now.getTime();
+  return isTooLate ? proposeStart(now, durationMin) : { startAt, utcOffsetMin, localDate };
+}
+
 /** A new session with the plan of `previous`, without what was measured or written that day. */
 export function buildRepeatedSession(previous: TrainingSession, now: Date): TrainingSession {
   return buildSession({

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getDatabaseName } from '@/account/account';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
+import { buildLocalStart } from '@/domain/sessions/start-time';
 import { saveRecords } from '@/store/records';
 import { selectSessionDrafts } from '@/store/session-drafts';
 
@@ -103,4 +104,23 @@ describe('an edit of a session that changes elsewhere', () => {
     await typeText('Notes', 'Scored twice');
     expect(Object.keys(selectSessionDrafts(store.getState()))).not.toContain(session.id);
   });
+});
+
+test.each([
+  ['120', 'Today, 18:00'],
+  ['10', 'Today, 19:40'],
+])('at 20:00, a duration of %s min gives the proposed start %s', async (duration, expected) => {
+  await renderApp('/log/mobility');
+  await typeText('Duration', '90');
+  await typeText('Duration', duration);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a longer duration does not move a start that was chosen', async () => {
+  const session = buildTestSession(TODAY, { discipline: 'mobility' });
+  const start = buildLocalStart(TODAY, 19 * 60 + 55);
+  const sessionDrafts = { [session.id]: { session, formValues: { start }, isEdit: false } };
+  await renderApp('/log/mobility', { localValues: { sessionDrafts } });
+  await typeText('Duration', '180');
+  expect(screen.getByText('Today, 19:55')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useShowToast } from '@/components/feedback/toast-context';
@@ -18,6 +19,7 @@ import type { TrainingSession } from '@/types/records';
 
 import { type LoggerParams, resolveDraft } from './resolve-draft';
 import { getSessionFields, getSessionFormValues, type SessionFormValues } from './session-form';
+import { useProposedStart } from './use-proposed-start';
 
 interface LoggerOptions<Input, Output> {
   category: Category;
@@ -106,5 +108,7 @@ export function useSessionLogger<
       deleteDraft: () => store.dispatch(deleteSessionDraft(session.id)),
     },
   );
+  // TypeScript cannot resolve the field paths of a generic `Input`.
+  useProposedStart(persistedForm.form as unknown as UseFormReturn<SessionFormValues>, draft);
   return { ...persistedForm, session, isEdit, discardDraft: hasDraft ? discardDraft : undefined };
 }
