@@ -1,6 +1,5 @@
-import { Mutex } from 'es-toolkit';
-
 import type { ApiError } from '@/api/api-error';
+import { SerialQueue } from '@/domain/concurrency/serial-queue';
 import type { Services } from '@/services/services';
 import type { Credentials } from '@/types/records';
 
@@ -16,7 +15,8 @@ export class AccountManager {
   private state: AccountState = { status: 'loading' };
   private readonly listeners = new Set<() => void>();
   private readonly localAccounts: LocalAccounts;
-  private readonly mutex = new Mutex();
+  /** One at a time, so a late 401 cannot interleave with a sign-in. */
+  private readonly transitions = new SerialQueue();
   private restoration?: Promise<void>;
   private stopFunctions: (() => void)[] = [];
 
@@ -33,15 +33,17 @@ export class AccountManager {
 
   /** Opens the stored account once. After a failure, the next call tries again. */
   restore(): Promise<void> {
-    this.restoration ??= this.runTransition(() => this.openStoredAccount()).catch(() => {
-      this.restoration = undefined;
-      this.setState({ status: 'failed' });
-    });
+    this.restoration ??= this.transitions
+      .run(() => this.openStoredAccount())
+      .catch(() => {
+        this.restoration = undefined;
+        this.setState({ status: 'failed' });
+      });
     return this.restoration;
   }
 
   signIn(credentials: Credentials): Promise<void> {
-    return this.runTransition(async () => {
+    return this.transitions.run(async () => {
       const deletedCopy = await this.settleReplacedAccounts(credentials);
       await this.localAccounts.setStatus(credentials, 'active');
       await this.services.credentialStore.write(credentials);
@@ -51,7 +53,7 @@ export class AccountManager {
 
   /** Keeps the account's data and queue on the phone for its next sign-in. */
   signOut(): Promise<void> {
-    return this.runTransition(async () => {
+    return this.transitions.run(async () => {
       const account = this.getOpenAccount();
       if (!account) return;
       await this.close(account, { status: 'signedOut' });
@@ -65,12 +67,12 @@ export class AccountManager {
     const account = this.getOpenAccount();
     if (!account) return;
     await requestDeletion(account, this.localAccounts);
-    await this.runTransition(() => this.handleAccountDeleted(account.credentials));
+    await this.transitions.run(() => this.handleAccountDeleted(account.credentials));
   }
 
   /** Runs the erasure of the `deleted` state again after a failure. */
   retryErasure(): Promise<void> {
-    return this.runTransition(async () => {
+    return this.transitions.run(async () => {
       if (this.state.status === 'deleted') await this.eraseWithProgress(this.state.identity);
     });
   }
@@ -86,7 +88,7 @@ export class AccountManager {
 
   /** Resolves to whether all of it was erased. The next launch finishes the rest. */
   eraseDeletedCopy(identity: AccountIdentity): Promise<boolean> {
-    return this.runTransition(() => this.erase(identity));
+    return this.transitions.run(() => this.erase(identity));
   }
 
   private async openStoredAccount(): Promise<void> {
@@ -127,7 +129,7 @@ export class AccountManager {
   private async open(credentials: Credentials, deletedCopy?: AccountIdentity): Promise<void> {
     const account = await openAccount(this.services, credentials, (error) => {
       // After a storage failure, the next request's 401 repeats the transition.
-      this.runTransition(() => this.handleUnauthorized(account, error)).catch(() => undefined);
+      this.transitions.run(() => this.handleUnauthorized(account, error)).catch(() => undefined);
     });
     this.setState({ status: 'signedIn', account, deletedCopy });
     this.stopFunctions = [
@@ -189,16 +191,6 @@ export class AccountManager {
 
   private getOpenAccount(): Account | undefined {
     return this.state.status === 'signedIn' ? this.state.account : undefined;
-  }
-
-  /** Transitions run one at a time, so a late 401 cannot interleave with a sign-in. */
-  private async runTransition<Result>(transition: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    try {
-      return await transition();
-    } finally {
-      this.mutex.release();
-    }
   }
 
   private setState(state: AccountState): void {

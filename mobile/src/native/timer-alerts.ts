@@ -1,9 +1,9 @@
-import { Mutex } from 'es-toolkit';
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
 
+import { SerialQueue } from '@/domain/concurrency/serial-queue';
 import { TIMER_PATH } from '@/domain/shortcuts/links';
 import type { CueKind, TimerNotification } from '@/domain/timer/cues';
 import type { TimerAlerts } from '@/services/timer-alerts';
@@ -49,7 +49,7 @@ const CUES = {
 
 const players: Partial<Record<CueKind, AudioPlayer>> = {};
 // Overlapping updates would leave the notifications of an earlier schedule behind.
-const scheduleMutex = new Mutex();
+const scheduleQueue = new SerialQueue();
 
 function getSoundFileName(kind: CueKind): string {
   return `round_${kind}.wav`;
@@ -110,15 +110,12 @@ async function replaceNotifications(
   group: NotificationGroup,
   notifications: TimerNotification[],
 ): Promise<void> {
-  await scheduleMutex.acquire();
-  try {
+  await scheduleQueue.run(async () => {
     await removeNotifications(group);
     if (notifications.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
     await createChannels();
     for (const notification of notifications) await addNotification(group, notification);
-  } finally {
-    scheduleMutex.release();
-  }
+  });
 }
 
 export const timerAlerts: TimerAlerts = {

@@ -1,5 +1,4 @@
-import { Mutex } from 'es-toolkit';
-
+import { SerialQueue } from '@/domain/concurrency/serial-queue';
 import { type CommittedChange, formatRecordKey, type RecordChange } from '@/domain/records/changes';
 import { type Collections, sortEntities } from '@/domain/records/collections';
 import { RECORD_TYPES } from '@/domain/records/registry';
@@ -37,7 +36,7 @@ export interface Commit {
 export class RecordRepository {
   /** Called after each transaction, in commit order. */
   onCommit?: (commit: Commit) => void;
-  private readonly mutex = new Mutex();
+  private readonly operations = new SerialQueue();
 
   private constructor(private readonly database: SqlDatabase) {}
 
@@ -49,42 +48,42 @@ export class RecordRepository {
   }
 
   close(): Promise<void> {
-    return this.runExclusively(() => this.database.closeAsync());
+    return this.operations.run(() => this.database.closeAsync());
   }
 
   async readCollections(): Promise<Collections> {
     const collections: Partial<Record<RecordType, Entity[]>> = {};
     for (const type of RECORD_TYPES) {
-      const entities = await this.runExclusively(() => selectEntities(this.database, type));
+      const entities = await this.operations.run(() => selectEntities(this.database, type));
       collections[type] = sortEntities(type, entities);
     }
     return collections as Collections;
   }
 
   readEntity<T extends RecordType>(type: T, id: string): Promise<Entity<T> | null> {
-    return this.runExclusively(
+    return this.operations.run(
       () => selectEntity(this.database, { type, id }) as Promise<Entity<T> | null>,
     );
   }
 
   readDeletedIds(type: RecordType): Promise<string[]> {
-    return this.runExclusively(() => selectDeletedIds(this.database, type));
+    return this.operations.run(() => selectDeletedIds(this.database, type));
   }
 
   readUpdateTimes(type: RecordType): Promise<Record<string, number>> {
-    return this.runExclusively(() => selectUpdateTimes(this.database, type));
+    return this.operations.run(() => selectUpdateTimes(this.database, type));
   }
 
   readQueue(): Promise<QueueEntry[]> {
-    return this.runExclusively(() => selectQueueEntries(this.database));
+    return this.operations.run(() => selectQueueEntries(this.database));
   }
 
   readPendingVersions(maxCount: number, maxBytes: number): Promise<RecordVersion[]> {
-    return this.runExclusively(() => selectPendingVersions(this.database, maxCount, maxBytes));
+    return this.operations.run(() => selectPendingVersions(this.database, maxCount, maxBytes));
   }
 
   async readSyncState(): Promise<{ cursor: number; hasCompletedPull: boolean }> {
-    const [row] = await this.runExclusively(() =>
+    const [row] = await this.operations.run(() =>
       this.database.getAllAsync<{ cursor: number; has_completed_pull: number }>(
         'SELECT * FROM sync_state',
         [],
@@ -168,21 +167,12 @@ export class RecordRepository {
   }
 
   private commit(origin: Commit['origin'], write: () => Promise<CommittedChange[]>): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.operations.run(async () => {
       const result = await runInTransaction(this.database, async () => ({
         changes: await write(),
         queue: await selectQueueEntries(this.database),
       }));
       this.onCommit?.({ ...result, origin });
     });
-  }
-
-  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      this.mutex.release();
-    }
   }
 }

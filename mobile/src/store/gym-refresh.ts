@@ -1,6 +1,5 @@
-import { Mutex } from 'es-toolkit';
-
 import { getErrorCode } from '@/api/api-error';
+import { SerialQueue } from '@/domain/concurrency/serial-queue';
 import { getWeekStart } from '@/domain/dates/local-date';
 import type { FeedPage } from '@/types/gym';
 import type { Schemas } from '@/types/records';
@@ -21,19 +20,14 @@ const SCREEN_TOPICS = ['gym', 'feed', 'challenge'] as const;
 export const GYM_TOPICS = [...SCREEN_TOPICS, 'ownReactions'] as const;
 export type GymTopic = (typeof GYM_TOPICS)[number];
 
-const mutexesByAccount = new WeakMap<AccountContext, Mutex>();
+const queuesByAccount = new WeakMap<AccountContext, SerialQueue>();
 
 /** Runs gym requests in order, so a slow response never overwrites a newer one. */
 export function runExclusively(thunk: AppThunk): AppThunk {
-  return async (dispatch, _getState, context) => {
-    const mutex = mutexesByAccount.get(context) ?? new Mutex();
-    mutexesByAccount.set(context, mutex);
-    await mutex.acquire();
-    try {
-      await dispatch(thunk);
-    } finally {
-      mutex.release();
-    }
+  return (dispatch, _getState, context) => {
+    const queue = queuesByAccount.get(context) ?? new SerialQueue();
+    queuesByAccount.set(context, queue);
+    return queue.run(() => dispatch(thunk));
   };
 }
 

@@ -1,6 +1,6 @@
 // The one path by which health, watch and CSV sessions enter the log.
-import { Mutex } from 'es-toolkit';
 
+import { SerialQueue } from '@/domain/concurrency/serial-queue';
 import {
   type IncomingSession,
   type IngestionOptions,
@@ -19,7 +19,7 @@ interface SaveOptions extends IngestionOptions {
 }
 
 // A plan is valid only for the log that it was made from.
-const ingestionMutex = new Mutex();
+const ingestionQueue = new SerialQueue();
 
 function collectIds(entities: readonly { id: string }[]): Set<string> {
   return new Set(entities.map(({ id }) => id));
@@ -66,8 +66,7 @@ export function ingestSessions(
     if (!getState().sync.hasCompletedPull) {
       throw new Error('ingestSessions requires sync.hasCompletedPull to be true');
     }
-    await ingestionMutex.acquire();
-    try {
+    return ingestionQueue.run(async () => {
       const plan = await dispatch(planForCurrentLog(incoming, options));
       const changes = [...plan.changes, ...(options.extraChanges ?? [])];
       for (const { sourceId, targetId, timestampMs } of plan.routeCopies) {
@@ -76,8 +75,6 @@ export function ingestSessions(
       }
       if (changes.length > 0) await dispatch(saveRecords(changes, options.onProgress));
       return plan;
-    } finally {
-      ingestionMutex.release();
-    }
+    });
   };
 }
