@@ -1,15 +1,16 @@
 // Matches the names in a spoken session to the catalogues and to the athlete's own records.
-import { uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
 import type { ExerciseKind } from '@/domain/exercises/attributes';
 import { buildCustomExercise } from '@/domain/exercises/custom-exercise';
 import { matchExercise } from '@/domain/exercises/match-exercise';
 import { buildSparringNote } from '@/domain/sparring/notes';
-import { applyRoundPlan, getRoundPlan, type Round } from '@/domain/sparring/rounds';
+import { applyRoundPlan, type RoundPlan } from '@/domain/sparring/rounds';
 import { buildStrengthSet } from '@/domain/strength/sets';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
 import { normalizeText } from '@/domain/text/search';
 import { convertToKg } from '@/domain/units/weight';
+import { LIMITS } from '@/types/limits.generated';
 import type { Exercise, Partner, Schemas, SessionExercise, TrainingSession } from '@/types/records';
 
 function capitalizeFirst(name: string): string {
@@ -37,20 +38,25 @@ function matchTechnique(name: string, index: TechniqueIndex): string {
   return technique?.name ?? capitalizeFirst(name);
 }
 
-/** `previousRounds` supplies the lengths that were not said. */
+/** "Three with Al and two with Bo" is five rounds. */
+function countRounds({ roundCount, sparringNotes }: Schemas['SpokenSession']): number {
+  const partnerRoundCount = sumBy(sparringNotes ?? [], (note) => note.roundCount ?? 0);
+  return roundCount ?? Math.min(partnerRoundCount, LIMITS.TrainingSession.rounds.maxItems);
+}
+
+/** `previousPlan` supplies the lengths that were not said. */
 export function buildCombatFields(
   spoken: Schemas['SpokenSession'],
   index: TechniqueIndex,
   partners: readonly Partner[],
-  previousRounds: readonly Round[],
+  previousPlan: RoundPlan,
 ): Partial<TrainingSession> {
   const matchTechniques = (names?: string[] | null): string[] =>
     (names ?? []).map((name) => matchTechnique(name, index));
-  const previousPlan = getRoundPlan(previousRounds);
   return {
     attire: spoken.attire ?? null,
     rounds: applyRoundPlan([], {
-      roundCount: spoken.roundCount ?? 0,
+      roundCount: countRounds(spoken),
       workSec: spoken.roundSec ?? previousPlan.workSec,
       restSec: spoken.restSec ?? previousPlan.restSec,
     }),

@@ -56,6 +56,20 @@ test('takes unsaid lengths from the last session of the discipline, and nothing 
   });
 });
 
+test("without an earlier session, rounds have the art's usual length", () => {
+  expect(buildDraft({ discipline: 'boxing', roundCount: 1 }).rounds[0].workSec).toBe(180);
+});
+
+test('an unsaid duration is at least as long as the rounds', () => {
+  const spoken = { discipline: 'bjj', roundCount: 12, roundSec: 360, restSec: 60 };
+  expect(buildDraft(spoken).durationMin).toBe(84);
+});
+
+test("an unsaid round count is the sum of the partners' rounds", () => {
+  const sparringNotes = [{ roundCount: 3 }, { roundCount: 2 }];
+  expect(buildDraft({ sparringNotes }).rounds).toHaveLength(5);
+});
+
 test('converts pounds, and makes an unknown exercise a custom one', () => {
   const exercises = [
     { name: 'back squats', weightUnit: 'lb', sets: [{ reps: 5, weight: 225 }] },

@@ -1,3 +1,5 @@
+import { clamp, sumBy } from 'es-toolkit';
+
 import { addDays, getLocalDate } from '@/domain/dates/local-date';
 import { getDefaultSessionType } from '@/domain/ranks/art-session';
 import { getSessionArt } from '@/domain/ranks/arts';
@@ -8,8 +10,11 @@ import {
   getStartMinuteOfDay,
   type SessionStart,
 } from '@/domain/sessions/start-time';
+import { getRoundPlan } from '@/domain/sparring/rounds';
+import { getArtCatalog } from '@/domain/techniques/catalog';
 import type { TechniqueIndex } from '@/domain/techniques/technique-index';
 import { getDefaultDistanceUnit } from '@/domain/units/distance';
+import { LIMITS } from '@/types/limits.generated';
 import type { Exercise, Partner, Schemas, TrainingSession, UnitSystem } from '@/types/records';
 
 import { type Activity, type ActivitySources, resolveActivity, resolveCategory } from './activity';
@@ -58,8 +63,9 @@ function buildLoggerFields(
     case 'combat': {
       const art = getSessionArt(activity);
       const index = sources.getTechniqueIndex(art);
+      const previousPlan = getRoundPlan(previous?.rounds ?? [], getArtCatalog(art).roundSec);
       return {
-        ...buildCombatFields(spoken, index, sources.partners, previous?.rounds ?? []),
+        ...buildCombatFields(spoken, index, sources.partners, previousPlan),
         sessionType: spoken.sessionType ?? getDefaultSessionType(art),
       };
     }
@@ -94,14 +100,17 @@ export function buildVoiceSession(
   const previous = sources.sessions.findLast(
     (session) => getSessionArt(session) === art && session.competitionId === null,
   );
+  const fields = buildLoggerFields(spoken, activity, previous, sources);
+  const category = resolveCategory(spoken, activity, previous);
+  const usualMin = (previous ?? proposeSession(category, [], [], spokenAt)).durationMin;
+  const roundsMin = sumBy(fields.rounds ?? [], ({ workSec, restSec }) => workSec + restSec) / 60;
   const durationMin =
     spoken.durationMin ??
-    previous?.durationMin ??
-    proposeSession(resolveCategory(spoken, activity, previous), [], [], spokenAt).durationMin;
+    clamp(Math.ceil(roundsMin), usualMin, LIMITS.TrainingSession.durationMin.max);
   const draft = buildSession({
     ...activity,
     ...resolveStart(spoken, durationMin, spokenAt, previous),
-    ...buildLoggerFields(spoken, activity, previous, sources),
+    ...fields,
     source: 'voice',
     durationMin,
     intensity: spoken.intensity ?? null,
