@@ -8,7 +8,7 @@ import { buildUpsert } from '@/domain/records/changes';
 
 import { readGym, seedDemoGym } from '../mobile/dev/demo/gym';
 import { buildTestSession, TODAY } from '../mobile/testing/builders';
-import { delayRequest } from './support/coach';
+import { delayRequest, failRequests } from './support/coach';
 import { createAccount, expect, test } from './support/fixtures';
 import { chooseMenuAction, createGymMember, shareSessions } from './support/gym';
 
@@ -119,6 +119,26 @@ test('without a gym, session detail leads to joining one and back', async ({ ope
   await phone.expectText('Nothing shared yet');
   await phone.tap('Back');
   await expect(phone.screen.getByRole('switch', { name: 'Share with gym' })).not.toBeChecked();
+});
+
+test('no banner covers the round timer', async ({ openPhone }) => {
+  const phone = await openPhone(await createGymMember('Ana'), { path: '/timer' });
+  await phone.page.evaluate(() => globalThis.fakes.pushService.panelActions[1].run());
+  await phone.tap('Start');
+  await phone.expectText('Get ready');
+  expect(await phone.page.getByRole('button', { name: 'Dismiss' }).count()).toBe(0);
+});
+
+test('a feed that fails to load says so, and recovers by itself', async ({ openPhone }) => {
+  const ana = await createGymMember('Ana');
+  const phone = await openPhone(await createAccount(), { path: '/gym' });
+  const restore = await failRequests(phone, '/gyms/current/feed', 503, 'database_unavailable');
+  await phone.tap('Join with a code');
+  await phone.fill('Gym code', (await readGym(ana)).joinCode);
+  await phone.tap('Join gym');
+  await phone.expectText("Couldn't load the feed");
+  await restore();
+  await phone.expectText('Nothing shared yet');
 });
 
 test('scrolling loads older pages of the feed', async ({ openPhone }) => {

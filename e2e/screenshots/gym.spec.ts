@@ -21,7 +21,7 @@ test('a gym with members', async ({ openPhone }) => {
   await captureScrolled(phone, 'gym-feed-scrolled');
 
   await chooseMenuAction(phone, 'Weekly challenge');
-  await phone.expectText('This week');
+  await phone.expectText('Minutes this week');
   await captureScreen(phone, 'gym-challenge');
   await chooseMenuAction(phone, 'Change challenge');
   await captureScreen(phone, 'gym-challenge-form');
@@ -73,6 +73,11 @@ test('joining and creating a gym', async ({ openPhone }) => {
   await captureScreen(phone, 'gym-challenge-empty');
   await phone.tap('Back');
   await phone.tap('Set a weekly challenge');
+  await phone.setServerReachable(false);
+  await phone.tap('Set challenge');
+  await phone.expectText("Couldn't set the challenge");
+  await captureScreen(phone, 'gym-challenge-form-error');
+  await phone.setServerReachable(true);
   await phone.tap('Set challenge');
   await phone.tap('Join the challenge');
   await expect(phone.page.getByText('Your total counts every session')).toBeVisible();

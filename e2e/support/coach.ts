@@ -1,4 +1,4 @@
-/** Answers each POST to `path` with the server's error body. Returns the function that undoes it. */
+/** Answers each request to `path` with the server's error body. Returns the function that undoes it. */
 export async function failRequests(phone, path, status, code) {
   const url = process.env.E2E_API_URL + path;
   const headers = { 'access-control-allow-origin': '*' };

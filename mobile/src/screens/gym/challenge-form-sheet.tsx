@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/controls/button';
 import { buildOptions, ChipSelect } from '@/components/controls/chip-select';
+import { Notice } from '@/components/feedback/notice';
 import { FormStepper } from '@/components/form/form-fields';
 import { Card } from '@/components/layout/card';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
@@ -12,11 +13,11 @@ import { SettingsNote } from '@/screens/settings/settings-note';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { selectChallengeWeeks } from '@/store/gym-cache';
 import { setChallenge } from '@/store/gym-commands';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { ChallengeMetric } from '@/types/gym';
 import { LIMITS } from '@/types/limits.generated';
 
-import { useGymCommand } from './use-gym-command';
+import { describeGymError } from './use-gym-command';
 
 const { min, max } = LIMITS.ChallengeRequest.target;
 const schema = z.object({
@@ -25,7 +26,8 @@ const schema = z.object({
 });
 
 export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const runCommand = useGymCommand();
+  const dispatch = useAppDispatch();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const current = useAppSelector(selectChallengeWeeks)?.current;
   const { form, submit } = useDraftForm('gym:challenge', {
     schema,
@@ -34,9 +36,14 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
       target: current?.target ?? TARGET_RANGES.minutes.defaultValue,
     },
     async onSubmit(values) {
-      const isSaved = await runCommand(setChallenge(values));
-      if (isSaved) onClose();
-      return isSaved;
+      try {
+        await dispatch(setChallenge(values));
+        onClose();
+        return true;
+      } catch (error) {
+        setErrorMessage(describeGymError(error));
+        return false;
+      }
     },
   });
   const metric = useWatch({ control: form.control, name: 'metric' });
@@ -57,6 +64,7 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
           <Button label="Set challenge" isBusy={form.formState.isSubmitting} onPress={submit} />
         }
       >
+        {errorMessage ? <Notice title="Couldn't set the challenge" message={errorMessage} /> : null}
         <SettingsNote>
           The target is per member. It counts from this Monday to Sunday, and repeats every week
           until you change it.

@@ -39,7 +39,7 @@ export function ChallengePanel({ leaderboard, membershipId }: ChallengePanelProp
   const bars = listPanelStandings(leaderboard, membershipId).map(buildBar);
   return (
     <ChartPanel
-      title={`${formatMetricAmount(metric, target)} this week`}
+      title={`${formatMetricAmount(metric, target)} a week`}
       titleColor="amber"
       detail={formatDaysLeft(today)}
     >

@@ -11,7 +11,8 @@ import { Row } from '@/components/layout/row';
 import { ActionMenu } from '@/components/sheet/action-menu';
 import { GroupedList } from '@/components/sheet/grouped-list';
 import { Sheet } from '@/components/sheet/sheet';
-import { formatMetricAmount, getStandingName } from '@/domain/gym/challenge';
+import { getStandingName, METRIC_LABELS } from '@/domain/gym/challenge';
+import { formatNumber } from '@/domain/text/numbers';
 import { formatOrdinal } from '@/domain/text/ordinal';
 import { selectChallengeWeeks } from '@/store/gym-cache';
 import { leaveChallenges } from '@/store/gym-commands';
@@ -32,12 +33,19 @@ interface StandingItem {
   standing: Standing;
 }
 
-function listItems(leaderboard: Leaderboard | null): StandingItem[] {
-  return leaderboard?.standings.map((standing) => ({ leaderboard, standing })) ?? [];
+/** The title names the metric, which can differ between the weeks. */
+function buildGroup(
+  week: string,
+  leaderboard: Leaderboard,
+): { title: string; items: StandingItem[] } {
+  return {
+    title: `${METRIC_LABELS[leaderboard.metric]} ${week}`,
+    items: leaderboard.standings.map((standing) => ({ leaderboard, standing })),
+  };
 }
 
 function StandingRow({
-  leaderboard: { metric, target, standings },
+  leaderboard: { target, standings },
   standing,
   membershipId,
 }: StandingItem & { membershipId: string }): ReactElement {
@@ -51,7 +59,7 @@ function StandingRow({
       title={getStandingName(standing, membershipId)}
       subtitle={hasReachedTarget ? `${rank}, target reached` : rank}
       subtitleColor={hasReachedTarget ? 'green' : 'muted'}
-      value={formatMetricAmount(metric, standing.total)}
+      value={formatNumber(standing.total)}
     />
   );
 }
@@ -111,10 +119,10 @@ function ChallengeSheet({ gym: { membership }, status }: GymScreenProps): ReactE
       {weeks?.current ? (
         <GroupedList
           header={<ChallengePanel leaderboard={weeks.current} membershipId={membership.id} />}
-          groups={[
-            { title: 'This week', items: listItems(weeks.current) },
-            { title: 'Last week', items: listItems(weeks.previous) },
-          ]}
+          groups={compact([
+            buildGroup('this week', weeks.current),
+            weeks.previous && buildGroup('last week', weeks.previous),
+          ])}
           getKey={({ leaderboard, standing }) => leaderboard.weekStart + standing.membershipId}
           renderRow={(item) => <StandingRow {...item} membershipId={membership.id} />}
         />

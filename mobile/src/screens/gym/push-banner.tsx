@@ -8,9 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/controls/icon-button';
 import { Row } from '@/components/layout/row';
+import { TIMER_PATH } from '@/domain/shortcuts/links';
 import type { PushMessage } from '@/services/push-service';
 import { useServices } from '@/services/services-context';
 import { colors, durations, radii, shadows, spacing } from '@/theme';
+
+/** A banner would cover these screens' controls in the middle of a round or a recording. */
+const PATHS_WITHOUT_BANNER = [TIMER_PATH, '/speak'];
 
 export function PushBanner(): ReactElement | null {
   const { pushService } = useServices();
@@ -20,7 +24,7 @@ export function PushBanner(): ReactElement | null {
 
   const showMessage = useEffectEvent((incoming: PushMessage) => {
     // The open screen already shows the change.
-    if (incoming.path === pathname) return;
+    if (incoming.path === pathname || PATHS_WITHOUT_BANNER.includes(pathname)) return;
     setMessage(incoming);
     AccessibilityInfo.announceForAccessibility(incoming.body);
   });

@@ -69,10 +69,8 @@ export function SharedSessionCard({
       <View style={styles.header}>
         <Avatar name={displayName} />
         <View style={styles.heading}>
-          <Text variant="label" numberOfLines={2}>
-            {getSessionTitle(session)}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="label">{getSessionTitle(session)}</Text>
+          <Text variant="caption" color="muted">
             {details.join(' · ')}
           </Text>
         </View>

@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { describeApiError } from '@/api/describe-error';
-import { gymCache } from '@/store/gym-cache';
+import { selectGym } from '@/store/gym-cache';
 import { refreshGym } from '@/store/gym-refresh';
-import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/selectors';
+import { SyncScheduler } from '@/sync/sync-scheduler';
 
 export interface GymRefresh {
   isOnline: boolean;
@@ -13,31 +14,29 @@ export interface GymRefresh {
   refresh: () => Promise<void>;
 }
 
-/** Refreshes the gym when the screen opens and when the phone comes back online. */
+/** Refreshes the gym on opening, on reconnecting and for a new membership. Retries a failure. */
 export function useGymRefresh(): GymRefresh {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const isOnline = useAppSelector(selectIsOnline);
-  const cachedResponse = useAppSelector(gymCache.select);
-  const [failure, setFailure] = useState<{ message: string; cachedResponse: unknown }>();
+  const membershipId = useAppSelector((state) => selectGym(state)?.membership.id);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const schedulerRef = useRef<SyncScheduler>(null);
 
-  const refresh = useCallback(
-    () =>
-      dispatch(refreshGym()).then(
-        () => setFailure(undefined),
-        (error) =>
-          setFailure({
-            message: describeApiError(error),
-            cachedResponse: gymCache.select(store.getState()),
-          }),
-      ),
-    [dispatch, store],
-  );
   useEffect(() => {
-    if (isOnline) void refresh();
-  }, [isOnline, refresh]);
+    if (!isOnline) return;
+    const scheduler = new SyncScheduler(async () => {
+      try {
+        await dispatch(refreshGym());
+        setErrorMessage(null);
+      } catch (error) {
+        setErrorMessage(describeApiError(error));
+        throw error;
+      }
+    });
+    schedulerRef.current = scheduler;
+    void scheduler.requestRun();
+    return () => scheduler.stop();
+  }, [dispatch, isOnline, membershipId]);
 
-  // A newer response, such as one from a background retry, supersedes the failure.
-  const isFailureCurrent = failure !== undefined && failure.cachedResponse === cachedResponse;
-  return { isOnline, errorMessage: isFailureCurrent ? failure.message : null, refresh };
+  return { isOnline, errorMessage, refresh: async () => schedulerRef.current?.requestRun() };
 }
