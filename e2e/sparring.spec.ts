@@ -242,3 +242,13 @@ test('a skill added from the catalogue can be deleted and restored', async ({ op
   await phone.tapOverlay('Undo');
   await phone.expectText('Rear naked choke');
 });
+
+test("choosing a partner shows the partner's own note", async ({ openPhone }) => {
+  const account = await createSparringAccount(
+    [],
+    [buildPartner({ name: 'Ana', note: 'Southpaw' })],
+  );
+  const phone = await openPhone(account, { path: '/log/combat' });
+  await phone.tap('Add Ana');
+  await phone.expectText('Southpaw');
+});

@@ -50,7 +50,9 @@ test('competitions', async ({ openPhone }) => {
   await phone.tap('Save');
   await captureScreen(phone, 'competition-match-error');
   await phone.open('/competitions?art=bjj');
+  await phone.expectText('Upcoming');
   await phone.tap('Winter Open');
+  await phone.expectText('Countdown');
   await captureScreen(phone, 'competition-upcoming');
   await phone.tap('Division details');
   await captureScreen(phone, 'competition-division');

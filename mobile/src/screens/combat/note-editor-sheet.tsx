@@ -9,6 +9,7 @@ import { TextField } from '@/components/controls/text-field';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
+import { Text } from '@/components/text/text';
 import { CONTACT_LABELS, NOTE_SIDES } from '@/domain/sparring/notes';
 import { getArtCatalog } from '@/domain/techniques/catalog';
 import { useAppSelector } from '@/store/hooks';
@@ -51,6 +52,11 @@ export function NoteEditorSheet({
       footer={<Button label="Done" onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
+      {partner?.note ? (
+        <Text variant="caption" color="muted" align="center" numberOfLines={2}>
+          {partner.note}
+        </Text>
+      ) : null}
       {partner ? <LastNoteCard partner={partner} session={session} /> : null}
       {NOTE_SIDES.map((side) => (
         <TechniqueTallyField

@@ -113,7 +113,7 @@ function CompetitionForm({ competition, isNew }: CompetitionFormProps): ReactEle
         <FormTextField
           name="division"
           label="Division"
-          placeholder="Or pick one after saving"
+          placeholder="Under 80 kg"
           {...LIMITS.CompetitionEntry.division}
         />
       ) : null}
