@@ -98,7 +98,7 @@ def read_leaderboard(session: Session, gym_id: UUID, week_start: date) -> Leader
         week_start=week_start,
         metric=metric,
         target=challenge.target,
-        standings=[Standing.model_validate(row, from_attributes=True) for row in rows],
+        standings=[Standing.model_validate(dict(row)) for row in rows.mappings()],
     )
 
 

@@ -5,6 +5,7 @@ import logging
 from collections import defaultdict
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
+from typing import Any
 from uuid import UUID
 
 import psycopg
@@ -18,6 +19,10 @@ logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
+DEFAULT_CONNECT_OPTIONS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
+}
 
 
 class Subscription:
@@ -35,8 +40,9 @@ class Subscription:
 
 class EventHub:
     def __init__(self, database_url: str) -> None:
-        url = make_url(database_url).set(drivername="postgresql")
-        self.database_url = url.render_as_string(hide_password=False)
+        # The engine's own arguments. A rendered URL has "+" for a space, which libpq keeps.
+        url = make_url(database_url).set(drivername="postgresql+psycopg")
+        _, self.connect_options = url.get_dialect()().create_connect_args(url)
         self.subscriptions_by_gym: dict[UUID, set[Subscription]] = defaultdict(set)
         self.is_listening = False
 
@@ -65,10 +71,7 @@ class EventHub:
 
     async def dispatch_notifications(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self.database_url,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+            autocommit=True, **{**DEFAULT_CONNECT_OPTIONS, **self.connect_options}
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self.is_listening = True

@@ -63,4 +63,4 @@ def read_own_reactions(session: Session, membership: Membership) -> list[OwnReac
         .where(Reaction.membership_id == membership.id)
         .order_by(Reaction.created_at)
     )
-    return [OwnReaction.model_validate(row, from_attributes=True) for row in rows]
+    return [OwnReaction.model_validate(dict(row)) for row in rows.mappings()]
