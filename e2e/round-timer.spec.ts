@@ -107,6 +107,14 @@ test('custom rounds are remembered', async ({ openPhone }) => {
   await phone.expectText('7 × 3:15, rest 0:30');
 });
 
+test('the settings open with the selected preset in view', async ({ openPhone }) => {
+  const phone = await openTimer(openPhone, await createAccount());
+  await phone.tap('Timer settings');
+  await phone.tap('Increase lead-in');
+  await phone.expectText('0:15');
+  await expect(phone.screen.getByRole('radio', { name: 'Sparring' })).toBeInViewport({ ratio: 1 });
+});
+
 test('one more round can follow the last bell', async ({ openPhone }) => {
   const phone = await openTimer(openPhone, await createAccount());
   await phone.tap('Start');

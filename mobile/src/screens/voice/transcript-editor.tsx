@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
@@ -19,7 +20,9 @@ import { LIMITS } from '@/types/limits.generated';
 
 import { EXAMPLE_TRANSCRIPT } from './recorder-view';
 
-const VISIBLE_LINE_COUNT = 6;
+const MIN_LINE_COUNT = 6;
+const MAX_LINE_COUNT = 10;
+const AVERAGE_LINE_LENGTH = 32;
 
 interface TranscriptEditorProps {
   note: VoiceNote | null;
@@ -40,6 +43,7 @@ export function TranscriptEditor({
 }: TranscriptEditorProps): ReactElement {
   const today = useAppSelector(selectToday);
   const transcript = note?.transcript ?? '';
+  const lineCount = Math.ceil(transcript.length / AVERAGE_LINE_LENGTH);
   return (
     <>
       <Section title="Transcript" detail={note ? formatInstant(note.spokenAt, today) : undefined}>
@@ -47,7 +51,7 @@ export function TranscriptEditor({
           label="Transcript"
           isLabelHidden
           multiline
-          numberOfLines={VISIBLE_LINE_COUNT}
+          numberOfLines={clamp(lineCount, MIN_LINE_COUNT, MAX_LINE_COUNT)}
           autoFocus={shouldFocus}
           readOnly={isReadOnly}
           placeholder={`For example: ${EXAMPLE_TRANSCRIPT}`}
