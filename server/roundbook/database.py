@@ -3,9 +3,10 @@
 from datetime import datetime
 from typing import Annotated
 
+import psycopg
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, event, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -25,8 +26,14 @@ class Base(DeclarativeBase):
     type_annotation_map = {datetime: DateTime(timezone=True), str: Text}  # noqa: RUF012
 
 
+def set_output_formats(connection: psycopg.Connection, _: object) -> None:
+    """Override the database's settings: psycopg parses only ISO dates, and floats must be exact."""
+    connection.execute("SET DateStyle = ISO; SET extra_float_digits = 1")
+    connection.commit()
+
+
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_pre_ping=True,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
@@ -34,6 +41,8 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    event.listen(engine, "connect", set_output_formats)
+    return engine
 
 
 def get_database(connection: HTTPConnection) -> Database:
