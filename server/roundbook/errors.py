@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Mapping
 from http import HTTPStatus
+from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -11,7 +12,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from roundbook.schema import ApiModel
+from roundbook.schema import STORABLE_TEXT_PATTERN, ApiModel
 
 logger = logging.getLogger(__name__)
 
@@ -45,6 +46,18 @@ def build_error_response(
     return JSONResponse(body.model_dump(by_alias=True, exclude_none=True), status_code, headers)
 
 
+def build_validation_issue(detail: Mapping[str, Any]) -> ValidationIssue:
+    """`detail` is one of Pydantic's errors. Its `loc` starts with body, query or path."""
+    context = detail.get("ctx", {})
+    if detail["type"] == "json_invalid":
+        message = f"Invalid JSON at character {detail['loc'][1]}: {context['error']}"
+        return ValidationIssue(path=[], message=message)
+    message = detail["msg"]
+    if context.get("pattern") == STORABLE_TEXT_PATTERN:
+        message = "String should not contain a NUL character"
+    return ValidationIssue(path=list(detail["loc"][1:]), message=message)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
@@ -57,10 +70,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        issues = [
-            ValidationIssue(path=list(detail["loc"][1:]), message=detail["msg"])
-            for detail in error.errors()[:MAX_REPORTED_ISSUES]
-        ]
+        issues = [build_validation_issue(detail) for detail in error.errors()[:MAX_REPORTED_ISSUES]]
         body = ErrorResponse(code="validation_failed", message="Invalid request.", issues=issues)
         return build_error_response(422, body)
 

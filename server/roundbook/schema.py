@@ -30,7 +30,8 @@ def format_timestamp(value: datetime) -> str:
 
 
 # PostgreSQL cannot store NUL. Matching a pattern also rejects lone surrogates.
-StorableText = Annotated[str, Field(pattern=r"^[^\x00]*$")]
+STORABLE_TEXT_PATTERN = r"^[^\x00]*$"
+StorableText = Annotated[str, Field(pattern=STORABLE_TEXT_PATTERN)]
 Name = Annotated[StorableText, Field(min_length=1, max_length=120)]
 OptionalName = Annotated[StorableText, Field(max_length=120)]
 Notes = Annotated[StorableText, Field(max_length=10_000)]

@@ -1,6 +1,5 @@
 import json
 import re
-from uuid import uuid4
 
 import pytest
 from hypothesis import HealthCheck, given, settings
@@ -8,6 +7,7 @@ from hypothesis import strategies as st
 
 from dev.fake_language_model import FakeLanguageModel
 from tests.factories import build_session_write
+from tests.schema_samples import SampleBuilder
 
 EDGE_VALUES = [
     "\0",
@@ -38,6 +38,18 @@ def language_model():
     return FakeLanguageModel()
 
 
+def list_operations(app):
+    return [
+        (method, path, operation)
+        for path, operations in app.openapi()["paths"].items()
+        for method, operation in operations.items()
+    ]
+
+
+def fill_path_parameters(path, value):
+    return re.sub(r"{\w+}", value, path)
+
+
 @settings(
     max_examples=200,
     deadline=None,
@@ -60,11 +72,33 @@ def test_any_field_value_is_stored_and_readable_or_rejected(user, field, value):
 def test_no_route_responds_500_to_a_malformed_body(app, user, body):
     statuses = {
         (method, path): user.request(
-            method, re.sub(r"{\w+}", str(uuid4()), path), content=body
+            method, fill_path_parameters(path, "1"), content=body
         ).status_code
-        for path, operations in app.openapi()["paths"].items()
-        for method, operation in operations.items()
+        for method, path, operation in list_operations(app)
         if "requestBody" in operation
     }
     assert statuses
     assert {route: status for route, status in statuses.items() if not 400 <= status < 500} == {}
+
+
+@pytest.mark.parametrize("value", ["a\0b", "\ud800", float("nan"), float("inf")], ids=ascii)
+def test_every_body_field_rejects_an_unstorable_value_by_name(app, user, value):
+    for method, path, operation in list_operations(app):
+        if "requestBody" not in operation:
+            continue
+        schema = operation["requestBody"]["content"]["application/json"]["schema"]
+        body = SampleBuilder(app.openapi()).build_value(schema)
+        for field in body:
+            content = json.dumps(body | {field: value})
+            response = user.request(method, fill_path_parameters(path, "1"), content=content)
+            assert response.status_code == 422, (method, path, field)
+            assert [issue["path"] for issue in response.json()["issues"]] == [[field]]
+
+
+@pytest.mark.parametrize("value", ["%00", "%ED%A0%80", "NaN", "-1", "9" * 30])
+def test_every_url_parameter_rejects_an_invalid_value_by_name(app, user, value):
+    for method, path, operation in list_operations(app):
+        for name in (parameter["name"] for parameter in operation.get("parameters", [])):
+            response = user.request(method, f"{fill_path_parameters(path, value)}?{name}={value}")
+            assert response.status_code == 422, (method, path, name)
+            assert [name] in [issue["path"] for issue in response.json()["issues"]]

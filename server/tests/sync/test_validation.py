@@ -50,6 +50,21 @@ def test_malformed_body_is_a_client_error(user, body):
     assert user.request("POST", "/sync", content=body).status_code in (400, 422)
 
 
+def test_nul_character_is_named_in_the_message(user):
+    [issue] = user.push(build_session_write(notes="a\0b")).json()["issues"]
+    assert issue["message"] == "String should not contain a NUL character"
+
+
+def test_json_syntax_error_gives_its_position(user):
+    [issue] = user.request("POST", "/sync", content='{"writes": [').json()["issues"]
+    assert issue == {"path": [], "message": "Invalid JSON at character 12: Expecting value"}
+
+
+@pytest.mark.parametrize("limit", [0, 501])
+def test_pull_limit_outside_1_to_500_is_rejected(user, limit):
+    assert user.request("GET", "/sync", params={"limit": limit}).status_code == 422
+
+
 def test_batch_over_500_records_is_rejected(user):
     assert user.push(*(build_session_write() for _ in range(501))).status_code == 422
 
