@@ -4,11 +4,13 @@ import { startDuplicateMatching } from './tasks/duplicate-matching';
 import { startGymUpdates } from './tasks/gym-updates';
 import { startHealthSync } from './tasks/health-sync';
 import { startSyncTriggers } from './tasks/sync-triggers';
+import { startTimeZoneReload } from './tasks/time-zone-reload';
 import { startTimerCues } from './tasks/timer-cues';
 import { startVoiceNoteCleanup } from './tasks/voice-note-cleanup';
 import { startWatchSync } from './tasks/watch-sync';
 
 const ACCOUNT_TASKS: AccountTask[] = [
+  startTimeZoneReload,
   startDateRollover,
   startSyncTriggers,
   startDuplicateMatching,
