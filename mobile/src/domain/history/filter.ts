@@ -1,9 +1,11 @@
+import { isEqual } from 'es-toolkit';
+
 import type { LocalDate } from '@/domain/dates/local-date';
 import { getSessionCategory } from '@/domain/ranks/arts';
 import { type Category, DISCIPLINES } from '@/domain/sessions/disciplines';
 import { getSessionTitle, SESSION_TYPE_LABELS } from '@/domain/sessions/labels';
 import { createSearchMatcher, normalizeText } from '@/domain/text/search';
-import type { Discipline, TrainingSession } from '@/types/records';
+import type { Absence, Discipline, TrainingSession } from '@/types/records';
 
 export interface HistoryFilter {
   category: Category | null;
@@ -57,6 +59,16 @@ export function filterSessions(
       (!tag || session.tags.includes(tag)) &&
       (!query || matchesQuery(getSearchText(session))),
   );
+}
+
+/** The absences started by `lastDate`, or by `today`. Every other filter matches only sessions. */
+export function filterAbsences(
+  absences: readonly Absence[],
+  filter: HistoryFilter,
+  today: LocalDate,
+): Absence[] {
+  if (!isEqual({ ...filter, lastDate: null }, EMPTY_FILTER)) return [];
+  return absences.filter(({ startDate }) => startDate <= (filter.lastDate ?? today));
 }
 
 /** Every tag in the log, most used first. */

@@ -8,7 +8,12 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { IconButton } from '@/components/controls/icon-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Sheet } from '@/components/sheet/sheet';
-import { EMPTY_FILTER, filterSessions, type HistoryFilter } from '@/domain/history/filter';
+import {
+  EMPTY_FILTER,
+  filterAbsences,
+  filterSessions,
+  type HistoryFilter,
+} from '@/domain/history/filter';
 import { buildHistoryItems, type HistoryItem } from '@/domain/history/items';
 import { useAppSelector } from '@/store/hooks';
 import { selectRecordSessionIds } from '@/store/personal-records';
@@ -23,8 +28,7 @@ function useHistoryItems(filter: HistoryFilter): HistoryItem[] {
   const recordSessionIds = useAppSelector(selectRecordSessionIds);
   const today = useAppSelector(selectToday);
   return useMemo(() => {
-    const startedAbsences = absences.filter(({ startDate }) => startDate <= today);
-    const shownAbsences = isEqual(filter, EMPTY_FILTER) ? startedAbsences : [];
+    const shownAbsences = filterAbsences(absences, filter, today);
     return buildHistoryItems(filterSessions(sessions, filter), shownAbsences, recordSessionIds);
   }, [sessions, absences, recordSessionIds, today, filter]);
 }
