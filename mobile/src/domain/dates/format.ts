@@ -19,6 +19,14 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatDay(date, today);
 }
 
+/** "Today", "Thu" within the past week, "7 Jan" within a year, or else "Jan 2025". */
+export function formatShortDay(date: LocalDate, today: LocalDate): string {
+  const daysAgo = countDaysBetween(date, today);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo > 0 && daysAgo < 7) return formatDate(date, 'EEE');
+  return formatDate(date, Math.abs(daysAgo) < 365 ? 'd MMM' : 'MMM yyyy');
+}
+
 /** "28 Dec to 3 Jan" or "4 to 10 Jan", with the year outside `today`'s year or across a year. */
 export function formatDateRange(
   startDate: LocalDate,

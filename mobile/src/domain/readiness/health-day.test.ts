@@ -55,3 +55,11 @@ test('a manual reading overrides the health store in either order', () => {
   expect(getHealthDay(readings, TODAY, null).sleepMin).toBe(420);
   expect(getHealthDay(readings.reverse(), TODAY, null).sleepMin).toBe(420);
 });
+
+test('a manual HRV overrides a synced one of the other method', () => {
+  const readings = [3, 2, 1, 0].flatMap((daysAgo) => [
+    ...buildReadings('hrv_sdnn_ms', [[daysAgo, 60]]),
+    ...buildReadings('hrv_rmssd_ms', [[daysAgo, 40]], 'manual'),
+  ]);
+  expect(getHealthDay(readings, TODAY, null).hrv).toEqual({ value: 40, baseline: 40 });
+});

@@ -48,6 +48,17 @@ function measure(
   return { value, baseline: hasBaseline ? mean([...valuesByDate.values()]) : fallbackBaseline };
 }
 
+/** SDNN and RMSSD each have a baseline. Prefers a reading that has one, then a manual reading. */
+function measureHrv(readings: HealthReading[], date: LocalDate): Measurement | null {
+  const metrics: HealthMetric[] = ['hrv_sdnn_ms', 'hrv_rmssd_ms'];
+  const hasManualRmssd = readings.some(
+    (item) => item.date === date && item.source === 'manual' && item.metric === 'hrv_rmssd_ms',
+  );
+  if (hasManualRmssd) metrics.reverse();
+  const candidates = metrics.flatMap((metric) => measure(readings, metric, date) ?? []);
+  return candidates.find(({ baseline }) => baseline !== null) ?? candidates.at(0) ?? null;
+}
+
 /** `readings` must be in date order. */
 export function getHealthDay(
   readings: readonly HealthReading[],
@@ -60,14 +71,9 @@ export function getHealthDay(
     addDays(date, -BASELINE_DAY_COUNT),
     date,
   );
-  // SDNN and RMSSD are different measures, so each has its own baseline.
-  const hrvCandidates = [
-    measure(window, 'hrv_sdnn_ms', date),
-    measure(window, 'hrv_rmssd_ms', date),
-  ].filter((candidate) => candidate !== null);
   return {
     sleepMin: measure(window, 'sleep_min', date)?.value ?? null,
-    hrv: hrvCandidates.find(({ baseline }) => baseline !== null) ?? hrvCandidates.at(0) ?? null,
+    hrv: measureHrv(window, date),
     restingHr: measure(window, 'resting_hr', date, fallbackRestingHr),
   };
 }

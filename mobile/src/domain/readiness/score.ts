@@ -9,7 +9,7 @@ export const INJURY_PENALTY = 10;
 export const PENALTY_PAIN_THRESHOLD = 6;
 const SHORT_SLEEP_MIN = 300;
 const ELEVATED_RESTING_HR_PERCENT = 115;
-const LIGHT_WEEK_LOAD = 300;
+export const LIGHT_WEEK_LOAD = 300;
 const WEIGHTS = { sleep: 30, hrv: 30, restingHr: 20, load: 20 };
 
 export type ComponentName = keyof typeof WEIGHTS;

@@ -67,3 +67,9 @@ test('a history search without a match offers to clear the filters', async () =>
   await pressButton('Clear filters');
   expect(screen.getByText('Fri 8 Jan, 60 min')).toBeOnTheScreen();
 });
+
+test('a light week after a break explains its full load score', async () => {
+  const sessions = [buildTestSession('2026-10-01'), buildTestSession(TODAY, { intensity: 3 })];
+  await renderApp('/readiness', { changes: sessions.map((item) => buildUpsert('session', item)) });
+  expect(screen.getByText('Ratio 4.00, light week')).toBeOnTheScreen();
+});

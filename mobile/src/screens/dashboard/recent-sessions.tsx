@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { useIsCompact } from '@/components/hooks/use-is-compact';
 import { DisplayText } from '@/components/text/display-text';
-import { formatDate } from '@/domain/dates/format';
-import { countDaysBetween, type LocalDate } from '@/domain/dates/local-date';
+import { formatShortDay } from '@/domain/dates/format';
 import { getSessionTitle } from '@/domain/sessions/labels';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions, selectToday } from '@/store/selectors';
@@ -14,11 +13,6 @@ import { colors, sizes, spacing } from '@/theme';
 
 const SESSION_COUNT = 3;
 const COMPACT_ROW_HEIGHT = 32;
-
-function formatShortDay(date: LocalDate, today: LocalDate): string {
-  if (date === today) return 'Today';
-  return formatDate(date, countDaysBetween(date, today) < 7 ? 'EEE' : 'd MMM');
-}
 
 export function RecentSessions(): ReactElement {
   const sessions = useAppSelector(selectSessions).slice(-SESSION_COUNT).reverse();

@@ -13,7 +13,7 @@ import { formatHoursAndMinutes } from '@/domain/dates/format';
 import type { LoadSummary } from '@/domain/load/load-summary';
 import type { Measurement } from '@/domain/readiness/health-day';
 import type { Readiness } from '@/domain/readiness/readiness';
-import { FULL_SLEEP_MIN } from '@/domain/readiness/score';
+import { FULL_SLEEP_MIN, LIGHT_WEEK_LOAD } from '@/domain/readiness/score';
 import { spacing } from '@/theme';
 
 import { formatRatio } from './readiness-labels';
@@ -38,7 +38,9 @@ function describeMeasurement(measurement: Measurement | null, unit: string): str
 function describeLoad(load: LoadSummary): string {
   if (load.ratio === null) return 'No sessions in 28 days';
   if (load.isAbsenceDay) return 'Away, no penalty';
-  return load.isCalibrating ? formatRatio(load) : `Ratio ${formatRatio(load)}`;
+  if (load.isCalibrating) return formatRatio(load);
+  const isLightWeek = load.calendarWeekLoad < LIGHT_WEEK_LOAD;
+  return `Ratio ${formatRatio(load)}${isLightWeek ? ', light week' : ''}`;
 }
 
 function Contribution({ points, maxPoints }: { points: number; maxPoints: number }): ReactElement {

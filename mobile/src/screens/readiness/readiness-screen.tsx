@@ -44,7 +44,11 @@ export function ReadinessScreen(): ReactElement {
         <Notice
           tone="info"
           title="A score needs two inputs"
-          message="Log a session, connect health data in Settings, or enter readings by hand."
+          message={
+            day.load.ratio === null
+              ? 'Log a session, connect health data in Settings, or enter readings by hand.'
+              : 'Training load is the only one for this day. Enter your sleep to get a score.'
+          }
           action={entryAction}
         />
       ) : null}

@@ -43,6 +43,15 @@ export function getReadingFormValues(
   };
 }
 
+/** A reading must be above 0, so a sleepless night is stored as 1 minute. */
+function getSleepMin({
+  sleepHours,
+  sleepMinutes,
+}: z.output<typeof readingFormSchema>): number | null {
+  if (sleepHours === null && sleepMinutes === null) return null;
+  return Math.max(1, Math.round((sleepHours ?? 0) * 60) + (sleepMinutes ?? 0));
+}
+
 /** An emptied field removes the manual reading. The health store's readings are untouched. */
 export function buildReadingChanges(
   readings: readonly HealthReading[],
@@ -50,7 +59,7 @@ export function buildReadingChanges(
   values: z.output<typeof readingFormSchema>,
 ): RecordChange[] {
   const enteredValues: [HealthMetric, number | null][] = [
-    ['sleep_min', Math.round((values.sleepHours ?? 0) * 60) + (values.sleepMinutes ?? 0)],
+    ['sleep_min', getSleepMin(values)],
     [values.hrvMetric, values.hrvMs],
     ['resting_hr', values.restingHr],
   ];
