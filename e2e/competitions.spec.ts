@@ -90,7 +90,7 @@ test('a scheduled fight stays out of the record until it has a result', async ({
     profile: { disciplines: ['mma'] },
   });
   const phone = await openPhone(account, { path: '/martial-arts' });
-  await tapAll(phone, ['Cage Night', 'Add opponent']);
+  await tapAll(phone, ['Cage Night', 'Add fight']);
   await phone.fill('Opponent', 'Reyes');
   await saveForm(phone, 'Scheduled');
   await phone.tap('Back');

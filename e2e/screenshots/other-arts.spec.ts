@@ -41,7 +41,7 @@ test('an MMA fighter', async ({ openPhone }) => {
   const phone = await openPhone(account, { path: '/martial-arts' });
   await phone.tap('Cage Night 9');
   await captureScreen(phone, 'mma-upcoming');
-  await phone.tap('Add opponent');
+  await phone.tap('Add fight');
   await phone.fill('Opponent', 'A. Reyes');
   await captureScreen(phone, 'mma-opponent-form');
   await saveForm(phone, 'Scheduled');

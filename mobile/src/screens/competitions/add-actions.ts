@@ -31,7 +31,7 @@ export function listAddActions(competition: Competition, today: LocalDate): Comp
       isSuggested: true,
     },
     {
-      label: hasStarted ? `Add ${getMatchNoun(art)}` : 'Add opponent',
+      label: `Add ${getMatchNoun(art)}`,
       href: getMatchHref(id),
       isSuggested: hasBracket ? hasStarted && !pendingMatch : matches.length === 0,
     },
