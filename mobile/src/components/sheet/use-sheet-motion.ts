@@ -5,6 +5,7 @@ import {
   type AnimatedStyle,
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -20,7 +21,8 @@ export function useSheetMotion(onDismiss?: () => void): {
   gesture: PanGesture;
   style: AnimatedStyle<ViewStyle>;
 } {
-  const offset = useSharedValue(useWindowDimensions().height);
+  const { height } = useWindowDimensions();
+  const offset = useSharedValue(useReducedMotion() ? 0 : height);
   useEffect(() => {
     offset.set(withTiming(0, { duration: durations.sheet, easing: Easing.out(Easing.exp) }));
   }, [offset]);
