@@ -36,23 +36,23 @@ export function ChipSelect<Value>({
   onClear,
   isScrollable,
 }: ChipSelectProps<Value>): ReactElement {
-  const [endXByValue, setEndXByValue] = useState<Record<string, number>>({});
-  const selectedEndX = endXByValue[String(value)];
+  const [endXByIndex, setEndXByIndex] = useState<Record<number, number>>({});
+  const selectedEndX = endXByIndex[options.findIndex((option) => option.value === value)];
 
-  function recordEndX(optionValue: Value, { x, width }: LayoutRectangle): void {
-    setEndXByValue((previous) => ({ ...previous, [String(optionValue)]: x + width }));
+  function recordEndX(index: number, { x, width }: LayoutRectangle): void {
+    setEndXByIndex((previous) => ({ ...previous, [index]: x + width }));
   }
 
   return (
     <ChipList radioGroupLabel={label} isScrollable={isScrollable} selectedEndX={selectedEndX}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           label={option.label}
           isExclusive
           isSelected={option.value === value}
           onLayout={
-            isScrollable ? (event) => recordEndX(option.value, event.nativeEvent.layout) : undefined
+            isScrollable ? (event) => recordEndX(index, event.nativeEvent.layout) : undefined
           }
           onPress={() => (option.value === value ? onClear?.() : onChange(option.value))}
         />
