@@ -5,8 +5,7 @@ import { getLocalDate, type LocalDate } from '@/domain/dates/local-date';
 import { useServices } from '@/services/services-context';
 
 import { Row } from '../layout/row';
-import { ModalSheet } from '../sheet/modal-sheet';
-import { MonthCalendar } from './month-calendar';
+import { DateSheet } from './date-sheet';
 
 export interface DateRowProps {
   label: string;
@@ -32,16 +31,13 @@ export function DateRow({ label, value, onChange, error, ...bounds }: DateRowPro
         onPress={() => setIsOpen(true)}
       />
       {isOpen ? (
-        <ModalSheet title={label} onDismiss={() => setIsOpen(false)}>
-          <MonthCalendar
-            {...bounds}
-            startDate={value}
-            onSelect={(date) => {
-              setIsOpen(false);
-              onChange(date);
-            }}
-          />
-        </ModalSheet>
+        <DateSheet
+          title={label}
+          onDismiss={() => setIsOpen(false)}
+          {...bounds}
+          startDate={value}
+          onSelect={onChange}
+        />
       ) : null}
     </>
   );

@@ -58,7 +58,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
   );
 }
 
-interface MonthCalendarProps {
+export interface MonthCalendarProps {
   /** The selected date, or the start of the selected range. */
   startDate: LocalDate | null;
   endDate?: LocalDate | null;

@@ -2,8 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Chip } from '@/components/controls/chip';
-import { MonthCalendar } from '@/components/pickers/month-calendar';
-import { ModalSheet } from '@/components/sheet/modal-sheet';
+import { DateSheet } from '@/components/pickers/date-sheet';
 import { formatDate } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { useAppSelector } from '@/store/hooks';
@@ -32,18 +31,15 @@ export function DateFilterChip({ lastDate, onChange }: DateFilterChipProps): Rea
         onPress={() => (lastDate ? onChange(null) : setIsOpen(true))}
       />
       {isOpen ? (
-        <ModalSheet title="Go to date" onDismiss={() => setIsOpen(false)}>
-          <MonthCalendar
-            startDate={null}
-            minDate={sessions.at(0)?.localDate}
-            maxDate={today}
-            isMarked={(date) => trainedDates.has(date)}
-            onSelect={(date) => {
-              setIsOpen(false);
-              onChange(date);
-            }}
-          />
-        </ModalSheet>
+        <DateSheet
+          title="Go to date"
+          onDismiss={() => setIsOpen(false)}
+          startDate={null}
+          minDate={sessions.at(0)?.localDate}
+          maxDate={today}
+          isMarked={(date) => trainedDates.has(date)}
+          onSelect={onChange}
+        />
       ) : null}
     </>
   );
