@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { type ColorName, colors, radii, sizes, spacing } from '@/theme';
 
 import { Icon, type IconComponent } from '../icons/icon';
 import { Text } from '../text/text';
+import { ButtonRowContext } from './button-row';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
@@ -32,6 +33,7 @@ export function Button({
   isBusy = false,
 }: ButtonProps): ReactElement {
   const { background, foreground } = VARIANTS[variant];
+  const flexGrow = use(ButtonRowContext) ? 1 : 0;
   return (
     <Touchable
       aria-label={label}
@@ -39,7 +41,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       haptic="press"
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[background] }]}
+      style={[styles.button, { backgroundColor: colors[background], flexGrow }]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
       {icon && !isBusy ? <Icon icon={icon} color={foreground} /> : null}

@@ -28,6 +28,10 @@ const styles = StyleSheet.create({
     height: sizes.iconBadge,
     borderRadius: radii.pill,
     borderWidth: 3,
+    // Sets a black belt's ring off from the card.
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.inactive,
     backgroundColor: colors.control,
     alignItems: 'center',
     justifyContent: 'center',

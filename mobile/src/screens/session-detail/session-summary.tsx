@@ -48,7 +48,8 @@ export function SessionSummary({ session, previous }: SessionSummaryProps): Reac
           stats={[
             {
               value: formatNumber(session.load),
-              label: loadChange ? `Load, ${loadChange}` : 'Load',
+              // A no-break space keeps the arrow with its number when the label wraps.
+              label: loadChange ? `Load, ${loadChange.replace(' ', '\u00A0')}` : 'Load',
             },
             { value: formatNumber(session.durationMin), label: 'Minutes' },
             {
