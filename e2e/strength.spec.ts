@@ -2,15 +2,11 @@ import { buildUpsert } from '@/domain/records/changes';
 import { createId } from '@/domain/records/ids';
 
 import { buildSessionExercise, buildSet, buildTestSession } from '../mobile/testing/builders';
-import { createAccount, expect, pullEntities, test } from './support/fixtures';
+import { createAccount, createAccountWith, expect, pullEntities, test } from './support/fixtures';
 
 function buildWorkout(date, sets, overrides = {}) {
   const exercises = [buildSessionExercise(sets)];
   return buildTestSession(date, { discipline: 'strength', exercises, ...overrides });
-}
-
-function createAccountWith(...sessions) {
-  return createAccount({ changes: sessions.map((session) => buildUpsert('session', session)) });
 }
 
 async function addExercise(phone, name) {

@@ -28,6 +28,10 @@ export async function createAccount({ changes = [], profile = {} } = {}) {
   return account;
 }
 
+export function createAccountWith(...sessions) {
+  return createAccount({ changes: sessions.map((session) => buildUpsert('session', session)) });
+}
+
 export function createDemoAccount() {
   return createAccount({ changes: buildDemoRecords(TODAY) });
 }
