@@ -20,7 +20,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
   from: [...LAYERS.slice(0, index + 1).flat(), 'native'].map((name) => `${SOURCE}/${name}`),
 }));
 
-const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/(Text|Label|Note)$/]';
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/(Text|Label)$/]';
 const BARE_TEXT_SELECTORS = [
   'JSXText[value=/\\S|^ +$/]',
   'JSXExpressionContainer > :matches(TemplateLiteral, Literal[value=type(string)])',

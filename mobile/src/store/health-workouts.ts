@@ -14,7 +14,7 @@ import { selectMaxHr } from './heart-rate';
 import { ingestSessions } from './ingestion';
 import { defineLocalValue } from './local-values';
 import { saveRecords } from './records';
-import { selectProfile, selectRecordById, selectSessions } from './selectors';
+import { selectDisciplines, selectRecordById, selectSessions } from './selectors';
 import type { AppThunk } from './state';
 
 const EMPTY_DETAILS: WorkoutDetails = {
@@ -67,7 +67,7 @@ export function ingestWorkouts(workouts: HealthWorkout[], signal: AbortSignal): 
   return async (dispatch, getState, { services: { healthStore } }) => {
     const athlete = {
       maxHr: selectMaxHr(getState()),
-      mainArt: getMainArt(selectSessions(getState()), selectProfile(getState())?.disciplines ?? []),
+      mainArt: getMainArt(selectSessions(getState()), selectDisciplines(getState())),
     };
     const incoming: IncomingSession[] = [];
     const consentWorkoutIds = { ...routeConsentWorkoutIds.select(getState()) };

@@ -4,7 +4,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { computeReadiness, type ReadinessSources } from '@/domain/readiness/readiness';
 import { type Collections, findRecordById } from '@/domain/records/collections';
-import type { Profile, RecordType, UnitSystem } from '@/types/records';
+import type { Discipline, Profile, RecordType, UnitSystem } from '@/types/records';
 
 import { healthAccess } from './health-access';
 import type { RootState } from './state';
@@ -13,6 +13,10 @@ export const selectToday = (state: RootState): LocalDate => state.today;
 export const selectSessions = (state: RootState): Collections['session'] => state.records.session;
 export const selectProfile = (state: RootState): Profile | undefined => state.records.profile.at(0);
 export const selectIsOnline = (state: RootState): boolean => state.sync.isOnline;
+
+export function selectDisciplines(state: RootState): Discipline[] {
+  return selectProfile(state)?.disciplines ?? [];
+}
 
 export function selectUnitSystem(state: RootState): UnitSystem {
   return selectProfile(state)?.unitSystem ?? 'metric';

@@ -10,12 +10,12 @@ import { sanitizeText } from '@/domain/text/sanitize';
 import { describesTimedSession } from '@/domain/voice/activity';
 import { buildVoiceSession } from '@/domain/voice/draft';
 import { listSpeechHints } from '@/domain/voice/hints';
-import type { Discipline, TrainingSession } from '@/types/records';
+import type { TrainingSession } from '@/types/records';
 
 import { defineLocalValue } from './local-values';
 import { selectPrimaryArt } from './martial-arts';
 import { selectCustomExercises } from './personal-records';
-import { selectProfile, selectRecordById, selectSessions, selectUnitSystem } from './selectors';
+import { selectDisciplines, selectRecordById, selectSessions, selectUnitSystem } from './selectors';
 import { selectNoteEntries, selectPartners } from './sparring';
 import type { AppThunk, RootState } from './state';
 import { selectTechniqueIndex, selectTechniqueIndexGetter } from './techniques';
@@ -70,10 +70,6 @@ export function buildSpeechHints(state: RootState): string[] {
     selectSessions(state),
     techniques.map(({ name }) => name),
   );
-}
-
-function selectDisciplines(state: RootState): Discipline[] {
-  return selectProfile(state)?.disciplines ?? [];
 }
 
 export interface VoiceDraft {

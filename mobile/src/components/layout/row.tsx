@@ -12,6 +12,8 @@ import { Text } from '../text/text';
 export interface RowProps {
   title: string;
   titleColor?: ColorName;
+  /** 0 shows all of it. */
+  titleLineCount?: number;
   subtitle?: string | null;
   subtitleColor?: ColorName;
   /** 0 shows all of it. */
@@ -33,6 +35,7 @@ export interface RowProps {
 export function Row({
   title,
   titleColor,
+  titleLineCount = 2,
   subtitle,
   subtitleColor = 'muted',
   subtitleLineCount = 2,
@@ -49,7 +52,7 @@ export function Row({
     <>
       {icon ? <IconBadge icon={icon} color={iconColor} /> : leading}
       <View style={styles.text}>
-        <Text variant="label" color={titleColor} numberOfLines={2}>
+        <Text variant="label" color={titleColor} numberOfLines={titleLineCount || undefined}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/text/text';
 import { spacing } from '@/theme';
 
-export function SettingsNote({ children }: { children: ReactNode }): ReactElement {
+import { Text } from './text';
+
+/** A muted line that explains the fields or the card beside it. */
+export function HintText({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Text variant="caption" color="muted" style={styles.note}>
+    <Text variant="caption" color="muted" style={styles.hint}>
       {children}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });

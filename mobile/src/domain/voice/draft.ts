@@ -3,6 +3,7 @@ import { clamp, sumBy } from 'es-toolkit';
 import { addDays, getLocalDate } from '@/domain/dates/local-date';
 import { getDefaultSessionType } from '@/domain/ranks/art-session';
 import { getSessionArt } from '@/domain/ranks/arts';
+import type { Category } from '@/domain/sessions/disciplines';
 import { proposeSession, proposeStart } from '@/domain/sessions/prefill';
 import { buildSession } from '@/domain/sessions/session';
 import {
@@ -55,11 +56,12 @@ function resolveStart(
 function buildLoggerFields(
   spoken: SpokenSession,
   activity: Activity,
+  category: Category,
   previous: TrainingSession | undefined,
   sources: DraftSources,
 ): Partial<TrainingSession> {
   const { distanceM = null } = spoken;
-  switch (resolveCategory(spoken, activity, previous)) {
+  switch (category) {
     case 'combat': {
       const art = getSessionArt(activity);
       const index = sources.getTechniqueIndex(art);
@@ -100,8 +102,8 @@ export function buildVoiceSession(
   const previous = sources.sessions.findLast(
     (session) => getSessionArt(session) === art && session.competitionId === null,
   );
-  const fields = buildLoggerFields(spoken, activity, previous, sources);
   const category = resolveCategory(spoken, activity, previous);
+  const fields = buildLoggerFields(spoken, activity, category, previous, sources);
   const usualMin = (previous ?? proposeSession(category, [], [], spokenAt)).durationMin;
   const roundsMin = sumBy(fields.rounds ?? [], ({ workSec, restSec }) => workSec + restSec) / 60;
   const durationMin =

@@ -4,6 +4,7 @@ import { useAccountManager } from '@/account/account-manager-context';
 import { ApiError } from '@/api/api-error';
 import { useShowToast } from '@/components/feedback/toast-context';
 import { useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/selectors';
 
 import { type DeletionErrorText, describeDeletionError } from './describe-deletion-error';
 
@@ -22,7 +23,7 @@ export function useAccountDeletion(): AccountDeletion {
   const manager = useAccountManager();
   const showToast = useShowToast();
   const [isDeleting, setIsDeleting] = useState(false);
-  const isOnline = useAppSelector((state) => state.sync.isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
 

@@ -2,13 +2,13 @@ import { omit } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { BeltGraphic } from '@/components/belt/belt-graphic';
 import { FormDateRow, FormStepper, FormTextField } from '@/components/form/form-fields';
 import { Card, PaddedCard } from '@/components/layout/card';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { closeSheet } from '@/components/sheet/sheet';
+import { HintText } from '@/components/text/hint-text';
 import { Text } from '@/components/text/text';
 import { getRankNoun } from '@/domain/ranks/arts';
 import { canAddStripe, proposePromotion } from '@/domain/ranks/promotions';
@@ -22,7 +22,6 @@ import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppSelector } from '@/store/hooks';
 import { selectPromotions } from '@/store/martial-arts';
 import { selectToday } from '@/store/selectors';
-import { spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 import type { Belt } from '@/types/records';
 
@@ -89,9 +88,7 @@ function PromotionForm({ belt, mode, draftKey }: PromotionFormProps): ReactEleme
         />
       </Card>
       {mode === 'rank' ? (
-        <Text variant="caption" color="muted" style={styles.hint}>
-          {`Your time at this ${getRankNoun(belt.art)} counts from that date.`}
-        </Text>
+        <HintText>{`Your time at this ${getRankNoun(belt.art)} counts from that date.`}</HintText>
       ) : null}
       <FormTextField
         name="instructor"
@@ -130,5 +127,3 @@ export function PromotionFormScreen(): ReactElement {
   if (!belt) return <MissingRecordSheet name="Promotion" />;
   return <PromotionForm belt={belt} mode="edit" draftKey={`belt:${id}`} />;
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });

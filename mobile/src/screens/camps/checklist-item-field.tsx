@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
 import { FormTextField } from '@/components/form/form-fields';
+import { Row } from '@/components/layout/row';
 import { colors, radii, spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
-
-import { ChecklistItemLayout } from './checklist-item-layout';
 
 const PLACEHOLDER = 'Something to do or pack';
 
@@ -51,7 +50,7 @@ export function ChecklistItemField({
   ) : (
     <View style={styles.item}>
       <Touchable accessibilityHint="Edits this item" onPress={onEdit} style={styles.text}>
-        <ChecklistItemLayout text={text || PLACEHOLDER} color={text ? 'text' : 'muted'} />
+        <Row title={text || PLACEHOLDER} titleColor={text ? 'text' : 'muted'} titleLineCount={0} />
       </Touchable>
       {removeButton}
     </View>

@@ -10,7 +10,6 @@ import { Section } from '@/components/layout/section';
 import { colors, radii, sizes } from '@/theme';
 import type { Camp } from '@/types/records';
 
-import { ChecklistItemLayout } from './checklist-item-layout';
 import { ChecklistSheet } from './checklist-sheet';
 import { useChecklistToggle } from './use-checklist-toggle';
 
@@ -37,9 +36,10 @@ export function ChecklistSection({ camp, title }: { camp: Camp; title: string })
             haptic="selection"
             onPress={() => toggleItem(id)}
           >
-            <ChecklistItemLayout
-              text={text}
-              color={isDone ? 'muted' : 'text'}
+            <Row
+              title={text}
+              titleColor={isDone ? 'muted' : 'text'}
+              titleLineCount={0}
               leading={
                 <View style={[styles.checkbox, isDone && styles.checked]}>
                   {isDone ? <Icon icon={Check} color="onLight" size={sizes.iconSmall} /> : null}

@@ -1,6 +1,7 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { toggleChecklistItem } from '@/domain/camps/checklist';
+import { SerialQueue } from '@/domain/concurrency/serial-queue';
 import { buildUpsert } from '@/domain/records/changes';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { useAppStore } from '@/store/hooks';
@@ -10,14 +11,12 @@ import { selectRecordById } from '@/store/selectors';
 export function useChecklistToggle(campId: string): (itemId: string) => void {
   const store = useAppStore();
   const writer = useRecordWriter();
-  const lastWrite = useRef(Promise.resolve());
+  const [writes] = useState(() => new SerialQueue());
 
   async function saveToggle(itemId: string): Promise<void> {
     const camp = selectRecordById(store.getState(), 'camp', campId);
     if (camp) await writer.save([buildUpsert('camp', toggleChecklistItem(camp, itemId))]);
   }
 
-  return (itemId) => {
-    lastWrite.current = lastWrite.current.then(() => saveToggle(itemId));
-  };
+  return (itemId) => void writes.run(() => saveToggle(itemId));
 }

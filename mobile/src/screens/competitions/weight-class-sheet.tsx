@@ -2,19 +2,17 @@ import { compact, uniq } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { ChipSelect } from '@/components/controls/chip-select';
 import { Icon } from '@/components/icons/icon';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
-import { Text } from '@/components/text/text';
+import { HintText } from '@/components/text/hint-text';
 import type { Ruleset } from '@/domain/competitions/ruleset-catalog';
 import { listWeightClasses } from '@/domain/competitions/rulesets';
 import type { WeightClass } from '@/domain/competitions/weight-class-catalog';
 import { formatWeight, type WeightUnit } from '@/domain/units/weight';
-import { spacing } from '@/theme';
 
 import type { EntryValues } from './entry-form';
 
@@ -65,9 +63,7 @@ export function WeightClassSheet({
           onChange={groupField.onChange}
         />
       ) : null}
-      <Text variant="caption" color="muted" style={styles.hint}>
-        Typical limits. Check your event’s rules.
-      </Text>
+      <HintText>Typical limits. Check your event’s rules.</HintText>
       <Card>
         {listWeightClasses(ruleset, groupField.value, attire).map(renderRow)}
         <Row
@@ -79,5 +75,3 @@ export function WeightClassSheet({
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });

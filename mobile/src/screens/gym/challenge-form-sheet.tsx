@@ -8,8 +8,8 @@ import { Notice } from '@/components/feedback/notice';
 import { FormStepper } from '@/components/form/form-fields';
 import { Card } from '@/components/layout/card';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
+import { HintText } from '@/components/text/hint-text';
 import { METRIC_LABELS, TARGET_RANGES } from '@/domain/gym/challenge';
-import { SettingsNote } from '@/screens/settings/settings-note';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { selectChallengeWeeks } from '@/store/gym-cache';
 import { setChallenge } from '@/store/gym-commands';
@@ -65,10 +65,10 @@ export function ChallengeFormSheet({ onClose }: { onClose: () => void }): ReactE
         }
       >
         {errorMessage ? <Notice title="Couldn't set the challenge" message={errorMessage} /> : null}
-        <SettingsNote>
+        <HintText>
           The target is per member. It counts from this Monday to Sunday, and repeats every week
           until you change it.
-        </SettingsNote>
+        </HintText>
         <ChipSelect
           label="What counts"
           options={buildOptions(METRIC_LABELS)}

@@ -7,8 +7,8 @@ import type { TextFieldProps } from '@/components/controls/text-field';
 import { buildRequiredTextSchema } from '@/components/form/field-schemas';
 import { FormTextField } from '@/components/form/form-fields';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
+import { HintText } from '@/components/text/hint-text';
 import { joinCodeSchema } from '@/domain/gym/join-code';
-import { SettingsNote } from '@/screens/settings/settings-note';
 import { useDraftForm } from '@/screens/shared/use-draft-form';
 import { createGym, joinGym, renameGym } from '@/store/gym-commands';
 import { useAppDispatch } from '@/store/hooks';
@@ -65,7 +65,7 @@ function TextCommandSheet(props: TextCommandSheetProps): ReactElement {
           <Button label={submitLabel} isBusy={form.formState.isSubmitting} onPress={submit} />
         }
       >
-        <SettingsNote>{note}</SettingsNote>
+        <HintText>{note}</HintText>
         <FormTextField name="text" autoFocus onSubmitEditing={submit} {...field} />
       </ModalSheet>
     </FormProvider>

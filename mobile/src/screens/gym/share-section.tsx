@@ -5,9 +5,9 @@ import { SwitchRow } from '@/components/controls/switch-row';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
+import { HintText } from '@/components/text/hint-text';
 import { buildSharedSession } from '@/domain/gym/shared-session';
 import { buildDeletion, buildUpsert } from '@/domain/records/changes';
-import { SettingsNote } from '@/screens/settings/settings-note';
 import { useRecordWriter } from '@/screens/shared/use-record-writer';
 import { selectGym, selectIsShared } from '@/store/gym-cache';
 import { useAppSelector } from '@/store/hooks';
@@ -59,7 +59,7 @@ export function ShareSection({ session }: { session: TrainingSession }): ReactEl
           displayName={profile.displayName}
           session={buildSharedSession(session)}
         />
-        <SettingsNote>Notes, tags, partners, routes and heart rate are never shared.</SettingsNote>
+        <HintText>Notes, tags, partners, routes and heart rate are never shared.</HintText>
       </Section>
     </>
   );

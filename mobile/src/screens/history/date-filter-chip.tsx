@@ -1,10 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/controls/chip';
 import { DateSheet } from '@/components/pickers/date-sheet';
 import { formatDate } from '@/domain/dates/format';
 import type { LocalDate } from '@/domain/dates/local-date';
+import { sliceSessions } from '@/domain/sessions/session';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessions, selectToday } from '@/store/selectors';
 
@@ -18,10 +19,6 @@ export function DateFilterChip({ lastDate, onChange }: DateFilterChipProps): Rea
   const today = useAppSelector(selectToday);
   const sessions = useAppSelector(selectSessions);
   const [isOpen, setIsOpen] = useState(false);
-  const trainedDates = useMemo(
-    () => new Set(sessions.map(({ localDate }) => localDate)),
-    [sessions],
-  );
   return (
     <>
       <Chip
@@ -37,7 +34,7 @@ export function DateFilterChip({ lastDate, onChange }: DateFilterChipProps): Rea
           startDate={null}
           minDate={sessions.at(0)?.localDate}
           maxDate={today}
-          isMarked={(date) => trainedDates.has(date)}
+          isMarked={(date) => sliceSessions(sessions, date, date).length > 0}
           onSelect={onChange}
         />
       ) : null}

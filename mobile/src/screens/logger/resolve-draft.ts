@@ -3,7 +3,7 @@ import { getSessionArt, getSessionCategory, sanitizeArt } from '@/domain/ranks/a
 import type { Category } from '@/domain/sessions/disciplines';
 import { buildRepeatedSession, proposeSession } from '@/domain/sessions/prefill';
 import { pickChangedValues } from '@/screens/shared/changed-values';
-import { selectProfile, selectRecordById, selectSessions } from '@/store/selectors';
+import { selectDisciplines, selectRecordById, selectSessions } from '@/store/selectors';
 import { selectSessionDrafts, type SessionDraft } from '@/store/session-drafts';
 import type { RootState } from '@/store/state';
 import type { TrainingSession } from '@/types/records';
@@ -43,7 +43,7 @@ export function resolveDraft(
   );
   if (unfinishedDraft) return unfinishedDraft;
 
-  const disciplines = selectProfile(state)?.disciplines ?? [];
+  const disciplines = selectDisciplines(state);
   const sessions = selectSessions(state);
   const session = art
     ? proposeArtSession(art, sessions, now)

@@ -5,12 +5,12 @@ import { Button } from '@/components/controls/button';
 import { ButtonRow } from '@/components/controls/button-row';
 import { FormTextField } from '@/components/form/form-fields';
 import { closeSheet, Sheet } from '@/components/sheet/sheet';
+import { HintText } from '@/components/text/hint-text';
 import { useAppSelector } from '@/store/hooks';
 import { selectProfile, selectToday } from '@/store/selectors';
 import type { Profile } from '@/types/records';
 
 import { buildHeartRateSchema, previewMaxHr, toHeartRateFormValues } from './heart-rate-form';
-import { SettingsNote } from './settings-note';
 import { useProfileForm } from './use-profile-form';
 import { ZonesSection } from './zones-section';
 
@@ -40,10 +40,10 @@ function HeartRateForm({ profile }: { profile: Profile }): ReactElement {
           />
         </ButtonRow>
         <FormTextField name="restingHr" label="Resting heart rate" {...BPM_FIELD_PROPS} />
-        <SettingsNote>
+        <HintText>
           Without a max, zones use 220 minus your age. The resting rate is your readiness baseline
           until there are three days of readings.
-        </SettingsNote>
+        </HintText>
         <ZonesSection maxHr={previewMaxHr(values, today)} />
       </Sheet>
     </FormProvider>

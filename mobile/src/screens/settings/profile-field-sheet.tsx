@@ -7,6 +7,7 @@ import { Button } from '@/components/controls/button';
 import { buildRequiredTextSchema } from '@/components/form/field-schemas';
 import { FormTextField } from '@/components/form/form-fields';
 import { ModalSheet } from '@/components/sheet/modal-sheet';
+import { HintText } from '@/components/text/hint-text';
 import {
   DisciplinesField,
   ImportSourcesField,
@@ -15,7 +16,6 @@ import {
 import { LIMITS } from '@/types/limits.generated';
 import type { Profile } from '@/types/records';
 
-import { SettingsNote } from './settings-note';
 import { useProfileForm } from './use-profile-form';
 
 const PROFILE_FIELDS = {
@@ -82,7 +82,7 @@ export function ProfileFieldSheet({
         footer={<Button label="Save" onPress={submit} />}
         onDismiss={onClose}
       >
-        <SettingsNote>{note}</SettingsNote>
+        <HintText>{note}</HintText>
         {control}
       </ModalSheet>
     </FormProvider>

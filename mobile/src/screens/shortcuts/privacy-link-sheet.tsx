@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { ModalSheet } from '@/components/sheet/modal-sheet';
-import { PrivacyStatement } from '@/screens/settings/privacy-statement';
+import { PrivacySheet } from '@/screens/settings/privacy-sheet';
 
 import { privacyLinks } from './system-links';
 
@@ -10,9 +9,5 @@ export function PrivacyLinkSheet(): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => privacyLinks.subscribe(() => setIsOpen(true)), []);
   if (!isOpen) return null;
-  return (
-    <ModalSheet title="Privacy" layout="scroll" onDismiss={() => setIsOpen(false)}>
-      <PrivacyStatement />
-    </ModalSheet>
-  );
+  return <PrivacySheet onDismiss={() => setIsOpen(false)} />;
 }

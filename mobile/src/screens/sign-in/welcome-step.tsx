@@ -11,10 +11,9 @@ import { useIsCompact } from '@/components/hooks/use-is-compact';
 import { CATEGORY_ICONS } from '@/components/icons/discipline-icons';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { ModalSheet } from '@/components/sheet/modal-sheet';
 import { DisplayText } from '@/components/text/display-text';
 import { Text } from '@/components/text/text';
-import { PrivacyStatement } from '@/screens/settings/privacy-statement';
+import { PrivacySheet } from '@/screens/settings/privacy-sheet';
 import { StandaloneSheet } from '@/screens/shell/standalone-sheet';
 import { spacing } from '@/theme';
 
@@ -62,11 +61,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactEl
           subtitle="Log now, and it syncs later"
         />
       </Card>
-      {isPrivacyOpen ? (
-        <ModalSheet title="Privacy" layout="scroll" onDismiss={() => setIsPrivacyOpen(false)}>
-          <PrivacyStatement />
-        </ModalSheet>
-      ) : null}
+      {isPrivacyOpen ? <PrivacySheet onDismiss={() => setIsPrivacyOpen(false)} /> : null}
     </StandaloneSheet>
   );
 }

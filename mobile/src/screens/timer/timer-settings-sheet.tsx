@@ -44,7 +44,6 @@ export function TimerSettingsSheet({
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectTimerSettings);
   const presets = listPresets(settings.art);
-  const selectedPreset = findPreset(settings);
 
   function updateSettings(fields: Partial<TimerSettings>): void {
     void dispatch(saveTimerSettings({ ...settings, ...fields }));
@@ -78,9 +77,9 @@ export function TimerSettingsSheet({
         <ChipSelect
           label="Preset"
           isScrollable
-          options={presets.map(({ name }, index) => ({ value: index, label: name }))}
-          value={selectedPreset ? presets.indexOf(selectedPreset) : null}
-          onChange={(index) => selectPreset(presets[index])}
+          options={presets.map((preset) => ({ value: preset, label: preset.name }))}
+          value={findPreset(settings) ?? null}
+          onChange={selectPreset}
         />
       </Section>
       <Section title={hasStarted ? 'From the next bell' : 'Rounds'}>

@@ -2,20 +2,18 @@ import { clamp } from 'es-toolkit';
 import Mic from 'lucide-react-native/icons/mic';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/controls/text-field';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { Text } from '@/components/text/text';
+import { HintText } from '@/components/text/hint-text';
 import { hasWarningSign } from '@/domain/coach/warning-signs';
 import { formatInstant } from '@/domain/dates/format';
 import { WarningSignsNotice } from '@/screens/coach/warning-signs';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import type { VoiceNote } from '@/store/voice';
-import { spacing } from '@/theme';
 import { LIMITS } from '@/types/limits.generated';
 
 import { EXAMPLE_TRANSCRIPT } from './recorder-view';
@@ -59,9 +57,9 @@ export function TranscriptEditor({
           value={transcript}
           onChangeText={onChange}
         />
-        <Text variant="caption" color="muted" style={styles.hint}>
+        <HintText>
           An AI model drafts the session from this text. Nothing is saved until you confirm it.
-        </Text>
+        </HintText>
       </Section>
       {hasWarningSign(transcript) ? <WarningSignsNotice /> : null}
       {isReadOnly ? null : (
@@ -88,5 +86,3 @@ export function TranscriptEditor({
     </>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.sm } });
