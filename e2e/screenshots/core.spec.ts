@@ -1,6 +1,7 @@
 import { buildHealthReading } from '@/domain/readiness/health-day';
 import { buildUpsert } from '@/domain/records/changes';
 
+import { CREDENTIALS_KEY } from '../../mobile/dev/fakes/credential-store';
 import { buildTestSession, TODAY } from '../../mobile/testing/builders';
 import { createAccount, createDemoAccount, createEmail, test } from '../support/fixtures';
 import { readSignInCode, requestCode } from '../support/sign-in';
@@ -136,4 +137,12 @@ test('low readiness and a failed sync', async ({ openPhone }) => {
   for (const name of ['Sync status', 'Sync now']) await phone.tap(name);
   await phone.expectText('The last sync failed');
   await captureScreen(phone, 'sync-failed');
+});
+
+test('an account that cannot be opened', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount());
+  await phone.page.evaluate((key) => localStorage.setItem(key, '{'), CREDENTIALS_KEY);
+  await phone.open('/');
+  await phone.expectText('Try again');
+  await captureScreen(phone, 'open-failed');
 });
